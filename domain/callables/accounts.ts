@@ -1,0 +1,3 @@
+import type {CallableContracts} from './contract';
+
+export const accountContracts = {} as const satisfies CallableContracts;

@@ -1,0 +1,3 @@
+import type {CallableContracts} from './contract';
+
+export const donorImportContracts = {} as const satisfies CallableContracts;

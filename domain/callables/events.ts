@@ -1,0 +1,3 @@
+import type {CallableContracts} from './contract';
+
+export const eventContracts = {} as const satisfies CallableContracts;

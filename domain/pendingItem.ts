@@ -1,0 +1,19 @@
+import {z} from 'zod';
+import {timestampSchema} from './fields';
+
+export const pendingItemSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  donorId: z.string(),
+  amountPaise: z.int(),
+  purpose: z.string(),
+  /** An IST date key. */
+  dueDate: z.string().nullable(),
+  /** The member who created the item and may change it. */
+  collectorUid: z.string(),
+  collectorName: z.string(),
+  status: z.enum(['open', 'collected', 'dropped']),
+  receiptId: z.string().nullable(),
+  createdAt: timestampSchema,
+});
+export type PendingItem = z.infer<typeof pendingItemSchema>;
