@@ -1,0 +1,5 @@
+import type {PurchaseDependencies} from './dependencies';
+
+export function createPurchaseDependencies(): PurchaseDependencies {
+  return {};
+}
