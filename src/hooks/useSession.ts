@@ -1,0 +1,15 @@
+import {useStore} from 'zustand';
+import type {Language} from '../../domain/language';
+import type {Session} from '../services/session/createSession';
+import type {SessionState} from '../store/sessionState';
+import {createRequiredContext} from './createRequiredContext';
+
+export const [SessionContext, useSession] = createRequiredContext<Session>('SessionContext');
+
+export function useSessionState<Value>(selectValue: (state: SessionState) => Value): Value {
+  return useStore(useSession().store, selectValue);
+}
+
+export function useLanguage(): Language {
+  return useSessionState(state => state.language);
+}

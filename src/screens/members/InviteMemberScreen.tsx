@@ -1,0 +1,9 @@
+import {Header, ListSkeleton, Screen} from '../../components/ui';
+
+export default function InviteMemberScreen(): React.JSX.Element {
+  return (
+    <Screen header={<Header title="InviteMember" leading="back" />}>
+      <ListSkeleton />
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import type {ScreenMap} from '../../navigation/types';
+import ReportsScreen from './ReportsScreen';
+
+export type ReportsRoutes = {
+  Reports: undefined;
+};
+
+export const reportsScreens: ScreenMap<keyof ReportsRoutes> = {
+  Reports: ReportsScreen,
+};

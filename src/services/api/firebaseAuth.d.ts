@@ -1,0 +1,5 @@
+import type {Persistence, ReactNativeAsyncStorage} from 'firebase/auth';
+// The React Native build exports getReactNativePersistence; the published declarations omit it.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}

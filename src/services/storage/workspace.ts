@@ -1,0 +1,47 @@
+import type {PlatformServices} from '../../platform/services';
+import type {KeyValueStorage} from '../../platform/storage';
+
+/** Everything that one user keeps on the phone for one organization. */
+export interface Workspace {
+  uid: string;
+  orgId: string;
+  storage: KeyValueStorage;
+  cacheDirectory: string;
+  documentDirectory: string;
+  /** Erases the workspace. Later writes to `storage` are dropped, so a late response cannot restore data. */
+  purge(): Promise<void>;
+}
+
+export function createWorkspace(
+  {storage, files}: Pick<PlatformServices, 'storage' | 'files'>,
+  uid: string,
+  orgId: string,
+): Workspace {
+  const scope = `workspaces/${uid}/${orgId}`;
+  const keyPrefix = `${scope}/`;
+  const cacheDirectory = `${files.cacheDirectory}/${scope}`;
+  const documentDirectory = `${files.documentDirectory}/${scope}`;
+  let isPurged = false;
+
+  const scopedStorage: KeyValueStorage = {
+    getItem: key => storage.getItem(keyPrefix + key),
+    async setItem(key, value) {
+      if (!isPurged) {
+        await storage.setItem(keyPrefix + key, value);
+      }
+    },
+    removeMany: keys => storage.removeMany(keys.map(key => keyPrefix + key)),
+    async getAllKeys() {
+      const keys = await storage.getAllKeys();
+      return keys.filter(key => key.startsWith(keyPrefix)).map(key => key.slice(keyPrefix.length));
+    },
+  };
+
+  async function purge(): Promise<void> {
+    isPurged = true;
+    await scopedStorage.removeMany(await scopedStorage.getAllKeys());
+    await Promise.all([files.remove(cacheDirectory), files.remove(documentDirectory)]);
+  }
+
+  return {uid, orgId, storage: scopedStorage, cacheDirectory, documentDirectory, purge};
+}
