@@ -1,0 +1,28 @@
+import './reactNativePolyfills';
+import {browserLocalPersistence} from 'firebase/auth';
+import {AppRegistry} from 'react-native';
+import App from '../../App';
+import {name as appName} from '../../app.json';
+import {watchSignedInUid} from '../../src/services/api/auth';
+import {createFunctionMediaStore} from '../../src/services/api/mediaStore';
+import {createFakeBilling} from '../../test/fakes/billing';
+import {createEmulatorClients, signInAsUser} from '../emulatorClients';
+import {registerFonts} from './fonts';
+import {showDeliveredCodes, showNotice} from './notice';
+import {browserStandIns} from './standIns';
+
+registerFonts();
+showDeliveredCodes();
+
+const firebase = createEmulatorClients(browserLocalPersistence);
+const platform = {
+  ...browserStandIns,
+  firebase,
+  mediaStore: createFunctionMediaStore(firebase),
+  billing: createFakeBilling(),
+};
+watchSignedInUid(firebase, () => showNotice(''));
+window.preview = {platform, signInAsUser: uid => signInAsUser(firebase, uid)};
+
+AppRegistry.registerComponent(appName, () => App);
+AppRegistry.runApplication(appName, {rootTag: document.getElementById('root'), initialProps: {platform}});

@@ -1,0 +1,5 @@
+import type {PurchaseDependencies} from '../../functions/src/purchases/dependencies';
+
+export function createFakePurchaseDependencies(): PurchaseDependencies {
+  return {};
+}

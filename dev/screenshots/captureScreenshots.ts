@@ -1,0 +1,59 @@
+import {readdirSync} from 'node:fs';
+import {join, parse} from 'node:path';
+import {parseArgs} from 'node:util';
+import {LANGUAGES} from '../../domain/language';
+import {type Backend, createBackend} from '../backend';
+import {launchChromium} from '../chromium';
+import {startPreviewServer} from '../previewServer';
+import {createDriver, type Driver, type Variant} from './driver';
+
+// Usage: npm run screenshots -- [scenario ...] [--variant en-390] [--variant mr-360]
+
+interface Scenario {
+  captureScreens(driver: Driver, backend: Backend): Promise<void>;
+}
+
+const SCENARIO_DIRECTORY = join(__dirname, 'scenarios');
+const VARIANTS: Variant[] = [
+  {language: 'en', viewport: {width: 390, height: 844}},
+  ...LANGUAGES.map(language => ({language, viewport: {width: 360, height: 640}})),
+];
+
+function getVariantName({language, viewport}: Variant): string {
+  return `${language}-${viewport.width}`;
+}
+
+async function captureScreenshots(): Promise<void> {
+  const {values, positionals} = parseArgs({
+    allowPositionals: true,
+    options: {variant: {type: 'string', multiple: true}},
+  });
+  const scenarioNames =
+    positionals.length > 0 ? positionals : readdirSync(SCENARIO_DIRECTORY).map(fileName => parse(fileName).name);
+  const variants = VARIANTS.filter(variant => values.variant?.includes(getVariantName(variant)) ?? true);
+  const backend = createBackend();
+  const browser = await launchChromium();
+  const {server, url} = await startPreviewServer(browser, {port: 5200, hmr: false, watch: null});
+  let failureCount = 0;
+
+  for (const scenarioName of scenarioNames) {
+    const scenario = (await import(join(SCENARIO_DIRECTORY, `${scenarioName}.ts`))) as Scenario;
+    for (const variant of variants) {
+      const outputPrefix = `screenshots/${getVariantName(variant)}/${scenarioName}`;
+      const driver = await createDriver(browser, url, variant, outputPrefix);
+      try {
+        await scenario.captureScreens(driver, backend);
+        console.log(`Captured ${outputPrefix}-*.png`);
+      } catch (error) {
+        failureCount += 1;
+        console.error(`Failed; see ${outputPrefix}-failure.png`, error);
+        await driver.capture('failure');
+      }
+      await driver.page.close();
+    }
+  }
+  await Promise.all([server.close(), browser.close()]);
+  process.exit(failureCount === 0 ? 0 : 1);
+}
+
+void captureScreenshots();

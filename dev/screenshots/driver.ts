@@ -1,0 +1,83 @@
+import type {TFunction} from 'i18next';
+import type {Browser, Locator, Page, ViewportSize} from 'playwright-core';
+import type {Language} from '../../domain/language';
+import {getTranslator} from '../../src/i18n';
+
+const ANIMATION_TIMEOUT_MS = 400;
+const ACTION_TIMEOUT_MS = 40_000;
+const LOAD_TIMEOUT_MS = 180_000;
+
+export interface Variant {
+  language: Language;
+  viewport: ViewportSize;
+}
+
+/** Drives one freshly installed app in the browser preview. */
+export interface Driver {
+  page: Page;
+  language: Language;
+  t: TFunction;
+  signIn(uid: string): Promise<void>;
+  /** Presses the topmost visible control with this accessibility label. */
+  press(label: string | RegExp): Promise<void>;
+  fill(label: string, text: string): Promise<void>;
+  waitForText(text: string | RegExp): Promise<void>;
+  setOnline(isOnline: boolean): Promise<void>;
+  capture(name: string): Promise<void>;
+}
+
+export async function createDriver(
+  browser: Browser,
+  url: string,
+  {language, viewport}: Variant,
+  outputPrefix: string,
+): Promise<Driver> {
+  const page = await browser.newPage({
+    viewport,
+    locale: language,
+    timezoneId: 'America/New_York',
+    deviceScaleFactor: 2,
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.on('pageerror', error => console.error(`${outputPrefix}: ${error.stack}`));
+  page.on('console', message => {
+    if (
+      ['error', 'warning'].includes(message.type()) &&
+      !/Failed to load resource|@firebase\/firestore|deprecated|scrollable ref|WebSocket|\[vite\]/.test(message.text())
+    ) {
+      console.error(`${outputPrefix}: ${message.text()}`);
+    }
+  });
+  // tsx wraps named functions in a __name helper, which page.evaluate does not send to the page.
+  await page.addInitScript('window.__name = target => target;');
+  await page.goto(url, {timeout: LOAD_TIMEOUT_MS});
+  await page.getByRole('button').first().waitFor();
+
+  function findControl(label: string | RegExp): Locator {
+    return page
+      .getByLabel(label, {exact: true})
+      .and(page.locator(':not([aria-hidden="true"] *)'))
+      .filter({visible: true})
+      .last();
+  }
+
+  return {
+    page,
+    language,
+    t: getTranslator(language),
+    signIn: uid => page.evaluate(signedInUid => window.preview.signInAsUser(signedInUid), uid),
+    press: label => findControl(label).click(),
+    async fill(label, text) {
+      // Unlike fill, click waits until a sheet has stopped moving.
+      await findControl(label).click();
+      await findControl(label).fill(text);
+    },
+    waitForText: text =>
+      page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({visible: true}).first().waitFor(),
+    setOnline: isOnline => page.context().setOffline(!isOnline),
+    async capture(name) {
+      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      await page.screenshot({path: `${outputPrefix}-${name}.png`, style: '#notice {display: none}'});
+    },
+  };
+}
