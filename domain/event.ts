@@ -1,5 +1,9 @@
 import {z} from 'zod';
 import {timestampSchema} from './fields';
+import {MIN_AMOUNT_PAISE} from './limits';
+
+/** ₹100 crore. firestore.rules has the same limit. */
+const MAX_TARGET_PAISE = 100_000_000_000;
 
 export const eventSchema = z.object({
   id: z.string(),
@@ -11,3 +15,8 @@ export const eventSchema = z.object({
   endedAt: timestampSchema.nullable(),
 });
 export type OrganizationEvent = z.infer<typeof eventSchema>;
+
+export const targetPaiseSchema = z
+  .int('validation.amountFormat')
+  .min(MIN_AMOUNT_PAISE, 'validation.amountTooSmall')
+  .max(MAX_TARGET_PAISE, 'events.targetTooLarge');

@@ -1,6 +1,7 @@
-import type {CloudFunctions} from '../common/defineCallable';
+import {type CloudFunctions, defineCallable} from '../common/defineCallable';
 import type {FunctionDependencies} from '../dependencies';
+import {startEvent} from './startEvent';
 
-export function createEventFunctions(_dependencies: FunctionDependencies): CloudFunctions {
-  return {};
+export function createEventFunctions(dependencies: FunctionDependencies): CloudFunctions {
+  return defineCallable(dependencies, 'startEvent', startEvent);
 }

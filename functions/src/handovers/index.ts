@@ -1,6 +1,11 @@
-import type {CloudFunctions} from '../common/defineCallable';
+import {type CloudFunctions, defineCallable} from '../common/defineCallable';
 import type {FunctionDependencies} from '../dependencies';
+import {recordHandover} from './recordHandover';
+import {voidHandover} from './voidHandover';
 
-export function createHandoverFunctions(_dependencies: FunctionDependencies): CloudFunctions {
-  return {};
+export function createHandoverFunctions(dependencies: FunctionDependencies): CloudFunctions {
+  return {
+    ...defineCallable(dependencies, 'recordHandover', recordHandover),
+    ...defineCallable(dependencies, 'voidHandover', voidHandover),
+  };
 }

@@ -1,0 +1,37 @@
+import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import type {CallableInput} from '../../domain/callables';
+import type {CashBalance, Handover} from '../../domain/cashBalance';
+import {callFunction} from '../services/api/callFunction';
+import {watchCashBalance, watchCashBalances, watchHandovers} from '../services/api/cash';
+import {type LiveQuery, useLiveQuery} from './useLiveQuery';
+import {usePlatform} from './usePlatform';
+import {useWorkspace} from './useWorkspace';
+
+/** The data is null for a collector with no cash receipt. */
+export function useCashBalanceQuery(collectorUid: string): LiveQuery<CashBalance | null> {
+  const source = watchCashBalance(usePlatform().firebase, useWorkspace().orgId, collectorUid);
+  return useLiveQuery(`cashBalances/${collectorUid}`, source);
+}
+
+/** Owner only. */
+export function useCashBalancesQuery(): LiveQuery<CashBalance[]> {
+  return useLiveQuery('cashBalances', watchCashBalances(usePlatform().firebase, useWorkspace().orgId));
+}
+
+/** Follows the collector's `limit` newest handovers. */
+export function useHandoversQuery(collectorUid: string, limit: number): LiveQuery<Handover[]> {
+  const source = watchHandovers(usePlatform().firebase, useWorkspace().orgId, collectorUid, limit);
+  return useLiveQuery(`handovers/${collectorUid}`, source);
+}
+
+export function useRecordHandover(): UseMutationResult<unknown, Error, Omit<CallableInput<'recordHandover'>, 'orgId'>> {
+  const {firebase} = usePlatform();
+  const {orgId} = useWorkspace();
+  return useMutation({mutationFn: handover => callFunction(firebase, 'recordHandover', {orgId, ...handover})});
+}
+
+export function useVoidHandover(): UseMutationResult<unknown, Error, string> {
+  const {firebase} = usePlatform();
+  const {orgId} = useWorkspace();
+  return useMutation({mutationFn: handoverId => callFunction(firebase, 'voidHandover', {orgId, handoverId})});
+}
