@@ -5,3 +5,14 @@ Object.assign(Platform, {constants: {reactNativeVersion: {major: 0, minor: 87, p
 
 // The bottom sheet calls this when one of its inputs loses focus.
 Object.assign(TextInput.State, {currentlyFocusedInput: () => null});
+
+// A browser scrolls even a clipped view to reveal a focused input, which displaces a sheet. A phone does not.
+document.addEventListener(
+  'scroll',
+  ({target}) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
+      target.scrollTo(0, 0);
+    }
+  },
+  {capture: true},
+);

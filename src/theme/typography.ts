@@ -1,4 +1,6 @@
-export type Script = 'latin' | 'devanagari' | 'gujarati';
+import type {Script} from '../../domain/script';
+
+export {detectScript, type Script} from '../../domain/script';
 export type FontWeight = 'Regular' | 'Medium' | 'SemiBold' | 'Bold';
 /** `print` and `display` are the faces of a receipt: its text, and the organization's name. */
 export type Typeface = 'interface' | 'print' | 'display';
@@ -23,13 +25,6 @@ export const textVariants = {
 export type TextVariant = keyof typeof textVariants;
 
 export const MAX_FONT_SCALE = 1.5;
-
-export function detectScript(text: string): Script {
-  if (/[\u0A80-\u0AFF]/.test(text)) {
-    return 'gujarati';
-  }
-  return /[\u0900-\u097F]/.test(text) ? 'devanagari' : 'latin';
-}
 
 /** Returns the PostScript name, which is also the name of the font's file. */
 export function getFontFamily(script: Script, weight: FontWeight, typeface: Typeface = 'interface'): string {

@@ -1,11 +1,99 @@
 import type {Donor} from '../../../domain/donor';
+import {parseMobilePrefix} from '../../../domain/mobileNumber';
+import {detectScript, type Script} from '../../../domain/script';
 import {normalizeDigits} from '../../../domain/text';
+import {getPhoneticKey} from './phoneticKey';
 
-/** Returns the donors that match `searchText`, best first and otherwise in the given order. */
-export function searchDonors<Item extends Pick<Donor, 'name' | 'mobile'>>(
+type SearchableDonor = Pick<Donor, 'name' | 'mobile'>;
+
+/** Each word follows a space, so a substring search for ` text` matches the start of any word. */
+interface SearchEntry {
+  words: string;
+  phoneticKeys: string;
+  script: Script | 'mixed';
+}
+
+const WORD_SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~‘-”।॥]+/;
+const INDEXING_BATCH_SIZE = 100;
+
+const entriesByDonor = new WeakMap<SearchableDonor, SearchEntry>();
+
+function splitWords(text: string): string[] {
+  return normalizeDigits(text)
+    .toLowerCase()
+    .replace(/\u200C|\u200D/g, '')
+    .split(WORD_SEPARATOR_PATTERN)
+    .filter(word => word !== '');
+}
+
+function detectCommonScript(words: string[]): SearchEntry['script'] {
+  const [firstScript = 'latin', ...otherScripts] = words.map(detectScript);
+  return otherScripts.every(script => script === firstScript) ? firstScript : 'mixed';
+}
+
+function indexDonor(donor: SearchableDonor, keysByWord: Map<string, string>): SearchEntry {
+  const words = splitWords(donor.name);
+  const phoneticKeys = words.map(word => {
+    const key = keysByWord.get(word) ?? getPhoneticKey(word);
+    keysByWord.set(word, key);
+    return key;
+  });
+  const entry = {
+    words: ` ${words.join(' ')}`,
+    phoneticKeys: ` ${phoneticKeys.join(' ')}`,
+    script: detectCommonScript(words),
+  };
+  entriesByDonor.set(donor, entry);
+  return entry;
+}
+
+/** Indexes `donors` in short batches, so that the first keystroke does not. Returns a function that stops it. */
+export function startIndexingDonors(donors: readonly SearchableDonor[]): () => void {
+  const remainingDonors = donors.filter(donor => !entriesByDonor.has(donor));
+  const keysByWord = new Map<string, string>();
+  const interval = setInterval(() => {
+    remainingDonors.splice(-INDEXING_BATCH_SIZE).forEach(donor => indexDonor(donor, keysByWord));
+    if (remainingDonors.length === 0) {
+      clearInterval(interval);
+    }
+  }, 0);
+  return () => clearInterval(interval);
+}
+
+function createPrefixMatcher(prefixes: string[]): (words: string) => boolean {
+  const [firstPattern = '', ...otherPatterns] = prefixes.map(prefix => ` ${prefix}`);
+  return words => words.includes(firstPattern) && otherPatterns.every(pattern => words.includes(pattern));
+}
+
+/**
+ * Matches the first digits of a mobile number, or the start of any word of a name. Donors whose name
+ * matches in another script follow those that match as typed; each group keeps the order of `donors`.
+ */
+export function searchDonors<Item extends SearchableDonor>(
   donors: readonly Item[],
   searchText: string,
 ): readonly Item[] {
-  const text = normalizeDigits(searchText).toLowerCase();
-  return donors.filter(({name, mobile}) => mobile?.startsWith(text) || ` ${name.toLowerCase()}`.includes(` ${text}`));
+  const words = splitWords(searchText);
+  if (words.length === 0) {
+    return donors;
+  }
+  const mobilePrefix = parseMobilePrefix(searchText);
+  const phoneticKeys = words.map(getPhoneticKey);
+  const canMatchPhonetically = !phoneticKeys.includes('');
+  const script = detectScript(searchText);
+  const matchesWords = createPrefixMatcher(words);
+  const matchesPhoneticKeys = createPrefixMatcher(phoneticKeys);
+
+  const keysByWord = new Map<string, string>();
+  const exactMatches: Item[] = [];
+  const phoneticMatches: Item[] = [];
+  donors.forEach(donor => {
+    const entry = entriesByDonor.get(donor) ?? indexDonor(donor, keysByWord);
+    if ((mobilePrefix !== null && donor.mobile?.startsWith(mobilePrefix)) || matchesWords(entry.words)) {
+      exactMatches.push(donor);
+    } else if (canMatchPhonetically && entry.script !== script && matchesPhoneticKeys(entry.phoneticKeys)) {
+      phoneticMatches.push(donor);
+    }
+  });
+  return exactMatches.concat(phoneticMatches);
 }
