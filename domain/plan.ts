@@ -1,5 +1,11 @@
+import {countDaysBetween, getIstDateKey} from './istDate';
 import {FREE_RECEIPT_LIMIT} from './limits';
 import type {Organization} from './organization';
+
+/** The product id in both stores: a Google Play consumable and an App Store non-renewing subscription. */
+export const YEARLY_PLAN_ID = 'saabhar_plan_1_year';
+
+const EXPIRY_REMINDER_DAY_COUNT = 14;
 
 type PlanFields = Pick<Organization, 'plan' | 'planExpiresAt' | 'receiptsIssued'>;
 
@@ -7,7 +13,22 @@ export function isPlanActive({plan, planExpiresAt}: PlanFields, nowMs: number): 
   return plan === 'paid' && (planExpiresAt === null || planExpiresAt > nowMs);
 }
 
+export function isPlanExpiring(organization: PlanFields, nowMs: number): boolean {
+  const {planExpiresAt} = organization;
+  return (
+    planExpiresAt !== null &&
+    isPlanActive(organization, nowMs) &&
+    countDaysBetween(getIstDateKey(nowMs), getIstDateKey(planExpiresAt)) <= EXPIRY_REMINDER_DAY_COUNT
+  );
+}
+
 /** Returns Infinity on an active plan. Cancelled receipts count toward the free limit. */
 export function countRemainingReceipts(organization: PlanFields, nowMs: number): number {
   return isPlanActive(organization, nowMs) ? Infinity : Math.max(0, FREE_RECEIPT_LIMIT - organization.receiptsIssued);
+}
+
+/** Returns the time one calendar year after the later of `planExpiresAt` and `nowMs`. */
+export function extendPlanExpiry(planExpiresAt: number | null, nowMs: number): number {
+  const start = new Date(Math.max(planExpiresAt ?? nowMs, nowMs));
+  return start.setUTCFullYear(start.getUTCFullYear() + 1);
 }
