@@ -1,0 +1,41 @@
+import {createHash} from 'node:crypto';
+import {FieldValue} from 'firebase-admin/firestore';
+import type {Receipt} from '../../../domain/receipt';
+import {getIstDateKey} from '../../../domain/istDate';
+import {getSummaryId, type SummaryKey} from '../../../domain/summary';
+import type {TransactionContext} from './transactionQueues';
+
+function hashPurpose(purpose: string): string {
+  return createHash('sha256').update(purpose).digest('hex').slice(0, 16);
+}
+
+function listSummaryKeys({issuedAt, eventId, collectorUid}: Receipt): SummaryKey[] {
+  return [null, collectorUid].flatMap((uid): SummaryKey[] => [
+    {period: 'day', periodKey: getIstDateKey(issuedAt), collectorUid: uid},
+    {period: 'event', periodKey: eventId, collectorUid: uid},
+  ]);
+}
+
+/** Adds an issued `receipt` to its four summaries and its collector's cash balance, or subtracts a cancelled one. */
+export function updateTotals({transaction, getCollection}: TransactionContext, receipt: Receipt): void {
+  const {amountPaise, collectorUid, mode, purpose} = receipt;
+  const isCancelled = receipt.status === 'cancelled';
+  const sign = isCancelled ? -1 : 1;
+  const subtotal = {totalPaise: FieldValue.increment(sign * amountPaise), receiptCount: FieldValue.increment(sign)};
+  const changes = {
+    ...subtotal,
+    cancelledPaise: FieldValue.increment(isCancelled ? amountPaise : 0),
+    cancelledCount: FieldValue.increment(isCancelled ? 1 : 0),
+    byMode: {[mode]: subtotal},
+    // An old receipt can carry a name that its collector has since changed.
+    byCollector: {[collectorUid]: isCancelled ? subtotal : {...subtotal, name: receipt.collectorName}},
+    byPurpose: {[hashPurpose(purpose)]: {...subtotal, name: purpose}},
+  };
+  for (const key of listSummaryKeys(receipt)) {
+    transaction.set(getCollection('summaries').doc(getSummaryId(key)), {...key, ...changes}, {merge: true});
+  }
+  if (mode === 'cash') {
+    const balanceChanges = {collectorUid, collectedPaise: subtotal.totalPaise};
+    transaction.set(getCollection('cashBalances').doc(collectorUid), balanceChanges, {merge: true});
+  }
+}

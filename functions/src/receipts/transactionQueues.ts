@@ -1,0 +1,54 @@
+import type {CollectionReference, DocumentReference, Transaction} from 'firebase-admin/firestore';
+import pLimit, {type LimitFunction} from 'p-limit';
+import {getOrganizationPath, type OrganizationCollection} from '../../../domain/paths';
+import type {StoreDependencies} from '../dependencies';
+
+const MAX_TRANSACTION_ATTEMPTS = 10;
+
+interface OrganizationCache {
+  /** The event of the previous receipt. The next one probably has the same, so its batched read includes it. */
+  eventId?: string;
+}
+
+/** One attempt of a transaction on one organization. */
+export interface TransactionContext {
+  transaction: Transaction;
+  now: Date;
+  cache: OrganizationCache;
+  organizationReference: DocumentReference;
+  getCollection(name: OrganizationCollection): CollectionReference;
+}
+
+type QueueHandler = <Request extends {orgId: string}, Response>(
+  handler: (context: TransactionContext, callerUid: string, request: Request) => Promise<Response>,
+) => (dependencies: StoreDependencies, callerUid: string, request: Request) => Promise<Response>;
+
+/**
+ * Returns a wrapper that runs a handler in a transaction, one at a time for each organization. Every receipt
+ * writes the same counter and summaries, so concurrent transactions would abort each other until they time out.
+ */
+export function createTransactionQueues(): QueueHandler {
+  const queues = new Map<string, {enqueue: LimitFunction; cache: OrganizationCache}>();
+  return handler =>
+    ({firestore, clock}, callerUid, request) => {
+      const queue = queues.get(request.orgId) ?? {enqueue: pLimit(1), cache: {}};
+      queues.set(request.orgId, queue);
+      const organizationReference = firestore.doc(getOrganizationPath(request.orgId));
+
+      function createContext(transaction: Transaction): TransactionContext {
+        return {
+          transaction,
+          now: clock.now(),
+          cache: queue.cache,
+          organizationReference,
+          getCollection: name => organizationReference.collection(name),
+        };
+      }
+
+      return queue.enqueue(() =>
+        firestore.runTransaction(transaction => handler(createContext(transaction), callerUid, request), {
+          maxAttempts: MAX_TRANSACTION_ATTEMPTS,
+        }),
+      );
+    };
+}
