@@ -24,3 +24,14 @@ export const donorSchema = z.object({
   updatedAt: timestampSchema,
 });
 export type Donor = z.infer<typeof donorSchema>;
+
+/** The fields that a user types. */
+export type DonorDetails = Pick<Donor, 'name' | 'mobile' | 'address' | 'notes'>;
+
+export const NEW_DONOR_DEFAULTS = {
+  archived: false,
+  isDeleted: false,
+  totalAmount: 0,
+  receiptCount: 0,
+  lastReceipt: null,
+} satisfies Partial<Donor>;
