@@ -49,6 +49,8 @@ export const organizationSchema = z.object({
   planExpiresAt: timestampSchema.nullable(),
   ownerUid: z.string(),
   createdAt: timestampSchema,
+  /** When the owner's deletion request can no longer be withdrawn. */
+  deletionDueAt: timestampSchema.nullable().default(null),
 });
 export type Organization = z.infer<typeof organizationSchema>;
 

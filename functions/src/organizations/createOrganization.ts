@@ -46,6 +46,7 @@ export async function createOrganization(
     planExpiresAt: null,
     ownerUid: callerUid,
     createdAt: now,
+    deletionDueAt: null,
   };
   const owner: Stored<Member> = {
     orgId,

@@ -1,0 +1,24 @@
+import {type HttpsFunction, onRequest} from 'firebase-functions/https';
+import {detectMime} from '../../../domain/media';
+import type {FunctionDependencies} from '../dependencies';
+import {verifySignedQuery} from './signedQuery';
+import {readMedia} from './storage';
+
+/** The signature is the only credential, so any origin may send the request. */
+export function createMediaEndpoint(dependencies: FunctionDependencies): HttpsFunction {
+  return onRequest({cors: true}, async (request, response) => {
+    response.set({'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff'});
+    const path = verifySignedQuery(dependencies, request.query);
+    if (path === null) {
+      response.sendStatus(403);
+      return;
+    }
+    const bytes = await readMedia(dependencies.firestore.doc(path));
+    const mime = detectMime(bytes);
+    if (mime === null) {
+      response.sendStatus(404);
+      return;
+    }
+    response.type(mime).send(bytes);
+  });
+}

@@ -1,0 +1,45 @@
+import {parseMediaPath} from '../../../domain/media';
+import type {PlatformServices} from '../../platform/services';
+import {createId} from '../createId';
+import type {Workspace} from '../storage/workspace';
+import {buildDataUri} from './dataUri';
+import {downloadMedia} from './downloadMedia';
+
+type MediaServices = Pick<PlatformServices, 'files' | 'mediaStore'>;
+type MediaDirectories = Pick<Workspace, 'cacheDirectory' | 'documentDirectory'>;
+
+// The system can empty the cache directory, and the QR must still show offline.
+function getFilePath({documentDirectory}: MediaDirectories, path: string): string {
+  return `${documentDirectory}/media/${parseMediaPath(path).mediaId}`;
+}
+
+/** Writes through a temporary file: a cached file is never revalidated, so it must never be partial. */
+export async function cacheMedia(
+  {files}: MediaServices,
+  workspace: MediaDirectories,
+  path: string,
+  base64: string,
+): Promise<void> {
+  const temporaryPath = `${workspace.cacheDirectory}/${createId()}`;
+  await files.writeFile(temporaryPath, base64, 'base64');
+  await files.moveFile(temporaryPath, getFilePath(workspace, path));
+}
+
+/** Returns the content at `path` as base64. It is downloaded only if the phone has no copy. */
+export async function loadMedia(platform: MediaServices, workspace: MediaDirectories, path: string): Promise<string> {
+  const filePath = getFilePath(workspace, path);
+  if (await platform.files.exists(filePath)) {
+    return platform.files.readFile(filePath, 'base64');
+  }
+  const base64 = await downloadMedia(platform.mediaStore, path);
+  await cacheMedia(platform, workspace, path, base64);
+  return base64;
+}
+
+export async function loadMediaUri(
+  platform: MediaServices,
+  workspace: MediaDirectories,
+  path: string,
+): Promise<string> {
+  return buildDataUri(await loadMedia(platform, workspace, path));
+}
