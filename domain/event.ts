@@ -20,3 +20,8 @@ export const targetPaiseSchema = z
   .int('validation.amountFormat')
   .min(MIN_AMOUNT_PAISE, 'validation.amountTooSmall')
   .max(MAX_TARGET_PAISE, 'events.targetTooLarge');
+
+/** Rounds down, so that 100% shows only once the target is reached. */
+export function calculateTargetPercent(totalPaise: number, targetPaise: number): number {
+  return Math.floor((totalPaise * 100) / targetPaise);
+}
