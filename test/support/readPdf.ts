@@ -1,0 +1,51 @@
+import jsQR from 'jsqr';
+
+// unpdf is ESM only. Node's own require can load it; Jest's cannot.
+const requireWithNode = process.getBuiltinModule('module').createRequire(__filename);
+const {createCanvas, DOMMatrix, ImageData, Path2D} = requireWithNode('@napi-rs/canvas');
+const {getDocumentProxy, createIsomorphicCanvasFactory} = requireWithNode('unpdf');
+
+const RENDER_SCALE = 2;
+
+async function readPage(document, pageNumber) {
+  const page = await document.getPage(pageNumber);
+  const {width, height} = page.getViewport({scale: 1});
+  const {items} = await page.getTextContent();
+  return {
+    widthPoints: Math.round(width),
+    heightPoints: Math.round(height),
+    text: items.map(({str, hasEOL}) => (hasEOL ? `${str} ` : str)).join(''),
+    /** Each run of text, with its baseline measured from the top of the page. */
+    textRuns: items
+      .filter(({str}) => str.trim() !== '')
+      .map(({str, width: runWidth, height: fontSize, transform: [, skew, , , left, bottom]}) => ({
+        text: str,
+        left,
+        right: left + runWidth,
+        baseline: height - bottom,
+        fontSize,
+        isRotated: skew !== 0,
+      })),
+  };
+}
+
+/** Reads a PDF's text, with each line break as a space. PDF.js cannot map Indic conjuncts back to their letters. */
+export async function readPdf(bytes) {
+  const document = await getDocumentProxy(new Uint8Array(bytes));
+  const pages = await Promise.all(Array.from({length: document.numPages}, (_, index) => readPage(document, index + 1)));
+  const fontNames = Buffer.from(bytes)
+    .toString('latin1')
+    .match(/(?<=\/FontName \/[A-Z]{6}\+)\S+/g);
+  return {pages, text: pages.map(({text}) => text).join(' '), fontNames: [...new Set(fontNames)].sort()};
+}
+
+/** Renders the first page at 144 dpi and returns the text of its QR code, if one decodes. */
+export async function decodePdfQrCode(bytes) {
+  const CanvasFactory = await createIsomorphicCanvasFactory(async () => ({createCanvas, DOMMatrix, ImageData, Path2D}));
+  const page = await (await getDocumentProxy(new Uint8Array(bytes), {CanvasFactory})).getPage(1);
+  const viewport = page.getViewport({scale: RENDER_SCALE});
+  const canvas = createCanvas(viewport.width, viewport.height);
+  await page.render({canvas, viewport}).promise;
+  const {data, width, height} = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+  return jsQR(data, width, height)?.data;
+}
