@@ -1,0 +1,27 @@
+import {type Receipt, receiptSchema} from '../../../domain/receipt';
+import type {ReceiptCriteria} from '../../../domain/receiptFilter';
+import type {FirebaseClients} from '../../platform/firebase';
+import {type LiveSource, watchDocuments} from './liveSource';
+import type {QueryDescriptor} from './queryDescriptor';
+import {buildReceiptFilters} from './receipts';
+
+export const RECENT_RECEIPT_COUNT = 200;
+
+export function describeRecentReceipts(orgId: string, criteria: ReceiptCriteria, minSeq: number): QueryDescriptor {
+  return {
+    orgId,
+    collection: 'receipts',
+    filters: [...buildReceiptFilters(criteria), {field: 'seq', operator: '>=', value: minSeq}],
+    orderBy: [{field: 'seq', direction: 'desc'}],
+    limit: RECENT_RECEIPT_COUNT,
+  };
+}
+
+export function watchRecentReceipts(
+  firebase: FirebaseClients,
+  orgId: string,
+  criteria: ReceiptCriteria,
+  minSeq: number,
+): LiveSource<Receipt[]> {
+  return watchDocuments(firebase, describeRecentReceipts(orgId, criteria, minSeq), receiptSchema);
+}
