@@ -44,7 +44,7 @@ export function createReceiptCache(
   }
 
   async function saveReceipts(syncedSeq: number | undefined): Promise<void> {
-    const recentReceipts = store.getState().receipts.slice(0, RECENT_RECEIPT_COUNT);
+    const recentReceipts = store.getState().slice(0, RECENT_RECEIPT_COUNT);
     await replaceStoredReceipts(storage, storedReceipts, recentReceipts);
     storedReceipts = recentReceipts;
     if (syncedSeq !== undefined) {

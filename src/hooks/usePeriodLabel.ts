@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import type {DateRange} from '../../domain/istDate';
+import type {ReceiptPeriod} from '../../domain/receiptFilter';
+import {useDateFormat} from './useDateFormat';
+import {useEventsQuery} from './useEvents';
+import {useOrganization} from './useOrganization';
+
+/** Returns a function that formats a range as `5 Sep – 14 Sep`, or as `5 Sep` if it has one day. */
+export function useRangeFormat(): (range: DateRange) => string {
+  const {formatDay} = useDateFormat();
+  return ({startKey, endKey}) =>
+    startKey === endKey ? formatDay(startKey) : `${formatDay(startKey)} – ${formatDay(endKey)}`;
+}
+
+/** Names `period` briefly, for a chip. An undefined period covers all time. */
+export function usePeriodLabel(period: ReceiptPeriod | undefined): string {
+  const {t} = useTranslation();
+  const formatRange = useRangeFormat();
+  const {currentEventId} = useOrganization().organization;
+  const events = useEventsQuery().data;
+
+  if (period?.type === 'custom') {
+    return formatRange(period);
+  }
+  if (period?.type !== 'event') {
+    return t(`history.periods.${period?.type ?? 'allTime'}`);
+  }
+  if (period.eventId === currentEventId) {
+    return t('history.periods.thisEvent');
+  }
+  return events?.find(({id}) => id === period.eventId)?.name ?? t('history.periods.earlierEvent');
+}

@@ -1,0 +1,24 @@
+import {type QueryClient, skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import type {ReceiptCriteria} from '../../domain/receiptFilter';
+import {fetchReceiptTotals, type ReceiptTotals} from '../services/api/receiptTotals';
+import {usePlatform} from './usePlatform';
+import {useWorkspace} from './useWorkspace';
+
+const TOTALS_KEY = 'receiptTotals';
+
+/** A null `criteria` fetches nothing. */
+export function useReceiptTotalsQuery(criteria: ReceiptCriteria | null): UseQueryResult<ReceiptTotals> {
+  const {firebase} = usePlatform();
+  const {orgId} = useWorkspace();
+  return useQuery({
+    queryKey: [TOTALS_KEY, criteria],
+    queryFn: criteria ? () => fetchReceiptTotals(firebase, orgId, criteria) : skipToken,
+  });
+}
+
+export async function refreshReceiptTotals(queryClient: QueryClient): Promise<void> {
+  // A running request can predate the change. It is awaited, because restarting it for every receipt of a busy
+  // evening would never let it finish on a slow network.
+  await queryClient.refetchQueries({queryKey: [TOTALS_KEY], fetchStatus: 'fetching'}, {cancelRefetch: false});
+  await queryClient.invalidateQueries({queryKey: [TOTALS_KEY]}, {cancelRefetch: false});
+}
