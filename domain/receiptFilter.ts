@@ -14,7 +14,8 @@ export type DatePeriod =
   | {type: 'today' | 'yesterday' | 'thisMonth' | 'thisFinancialYear' | 'lastFinancialYear'}
   | ({type: 'custom'} & DateRange);
 
-export type ReceiptPeriod = DatePeriod | {type: 'event'; eventId: string};
+/** An event's `range` narrows it to some of its days. */
+export type ReceiptPeriod = DatePeriod | {type: 'event'; eventId: string; range?: DateRange};
 
 /** A receipt matches if it satisfies every field that is set. */
 export interface ReceiptFilter {
@@ -58,7 +59,7 @@ export function resolveFilter({period, ...fields}: ReceiptFilter, todayKey: Date
     return fields;
   }
   return period.type === 'event'
-    ? {...fields, eventId: period.eventId}
+    ? {...fields, eventId: period.eventId, range: period.range}
     : {...fields, range: getPeriodRange(period, todayKey)};
 }
 

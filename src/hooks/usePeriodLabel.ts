@@ -25,8 +25,9 @@ export function usePeriodLabel(period: ReceiptPeriod | undefined): string {
   if (period?.type !== 'event') {
     return t(`history.periods.${period?.type ?? 'allTime'}`);
   }
-  if (period.eventId === currentEventId) {
-    return t('history.periods.thisEvent');
-  }
-  return events?.find(({id}) => id === period.eventId)?.name ?? t('history.periods.earlierEvent');
+  const eventLabel =
+    period.eventId === currentEventId
+      ? t('history.periods.thisEvent')
+      : (events?.find(({id}) => id === period.eventId)?.name ?? t('history.periods.earlierEvent'));
+  return period.range ? `${formatRange(period.range)} · ${eventLabel}` : eventLabel;
 }
