@@ -45,7 +45,7 @@ export function buildReceipt({payload, caller, organization, donor, event}: Rece
     eventId: event.id,
     pendingItemId: payload.pendingItemId ?? null,
     snapshot: buildReceiptSnapshot(organization, event.name),
-    verificationToken: randomBytes(VERIFICATION_TOKEN_BYTES).toString('base64url'),
+    verificationToken: randomBytes(VERIFICATION_TOKEN_BYTES).toString('hex'),
     status: 'issued',
     cancelReason: null,
     cancelledBy: null,
