@@ -1,0 +1,62 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useOrganization} from '../hooks/useOrganization';
+import {Chip, ChipRow, Field, TextField} from './ui';
+
+interface PurposePickerProps {
+  value: string;
+  onChange(purpose: string): void;
+  error?: string;
+}
+
+/** Offers the organization's purposes and free text. */
+export function PurposePicker({value, onChange, error}: PurposePickerProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const {purposes} = useOrganization().organization;
+  // Keeps the text field open while its text passes through a listed purpose, as "Donation box" does.
+  const [hasChosenOther, setHasChosenOther] = useState(false);
+  const isFreeText = hasChosenOther || !purposes.includes(value);
+
+  function selectPurpose(purpose: string): void {
+    setHasChosenOther(false);
+    onChange(purpose);
+  }
+
+  function selectOther(): void {
+    if (!isFreeText) {
+      setHasChosenOther(true);
+      onChange('');
+    }
+  }
+
+  function changeText(text: string): void {
+    setHasChosenOther(true);
+    onChange(text);
+  }
+
+  return (
+    <Field label={t('newReceipt.purpose')}>
+      <ChipRow>
+        {purposes.map(purpose => (
+          <Chip
+            key={purpose}
+            label={purpose}
+            isSelected={!isFreeText && purpose === value}
+            onPress={() => selectPurpose(purpose)}
+          />
+        ))}
+        <Chip label={t('newReceipt.other')} isSelected={isFreeText} onPress={selectOther} />
+      </ChipRow>
+      {isFreeText && (
+        <TextField
+          label={t('newReceipt.otherPurpose')}
+          value={value}
+          error={error}
+          autoFocus={hasChosenOther}
+          returnKeyType="done"
+          onChangeText={changeText}
+        />
+      )}
+    </Field>
+  );
+}
