@@ -15,5 +15,9 @@ export const accountSchema = z.object({
   name: z.string().nullable(),
   language: languageSchema.nullable(),
   createdAt: timestampSchema,
+  /** Absent until the first sign-in, because an invite creates the account that it names. */
+  hasSignedIn: z.boolean().optional(),
+  /** When the owner was given the most recent codes of a collector account, newest first. */
+  signInCodeTimes: z.array(timestampSchema).optional(),
 });
 export type Account = z.infer<typeof accountSchema>;

@@ -9,10 +9,16 @@ export const memberSchema = z.object({
   uid: z.string(),
   /** Printed on the receipts that this member issues. */
   name: z.string(),
-  phone: z.string(),
+  /** Null once the person has deleted their account. */
+  phone: z.string().nullable(),
+  /** The address that the owner typed when inviting a personal account. */
+  email: z.string().nullish(),
   accountKind: accountKindSchema,
   role: z.enum(['owner', 'member']),
   status: z.enum(['invited', 'active', 'removed']),
+  /** The time of the most recent invite. */
   addedAt: timestampSchema,
+  /** The time of the most recent removal. A new invite keeps it. */
+  removedAt: timestampSchema.optional(),
 });
 export type Member = z.infer<typeof memberSchema>;

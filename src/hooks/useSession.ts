@@ -13,3 +13,8 @@ export function useSessionState<Value>(selectValue: (state: SessionState) => Val
 export function useLanguage(): Language {
   return useSessionState(state => state.language);
 }
+
+/** The change shows at once, and reaches the account and the organizations that the user owns when online. */
+export function useChangeLanguage(): (language: Language) => void {
+  return useSession().setLanguage;
+}
