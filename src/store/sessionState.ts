@@ -31,8 +31,8 @@ export type SessionStage =
   | {type: 'accessEnded'; organization: OpenedOrganization}
   | {type: 'active'; member: Member};
 
-export function getActiveMemberships(user: SessionUser | null): Member[] {
-  return user?.memberships?.filter(({status}) => status === 'active') ?? [];
+export function getMemberships(user: SessionUser | null, status: Member['status']): Member[] {
+  return user?.memberships?.filter(member => member.status === status) ?? [];
 }
 
 /** Decides which part of the app the user sees. */
@@ -43,7 +43,7 @@ export function getSessionStage({isRestored, user}: SessionState): SessionStage 
   if (!user) {
     return {type: 'signedOut'};
   }
-  const activeMemberships = user.isRevoked ? [] : getActiveMemberships(user);
+  const activeMemberships = user.isRevoked ? [] : getMemberships(user, 'active');
   const endedOrganization = user.openedOrganizations.find(
     ({orgId}) => !activeMemberships.some(member => member.orgId === orgId),
   );

@@ -20,7 +20,7 @@ export async function createMemberSignInCode(
       `The account kind of uid ${uid} must be collector; found ${accountKind}`,
     );
   }
-  if (status === 'removed') {
+  if (status === 'removed' || phone === null) {
     throw createCallableError('not-found', 'MEMBER_NOT_FOUND', `The member with uid ${uid} has status removed`);
   }
 
