@@ -16,6 +16,9 @@ export const eventSchema = z.object({
 });
 export type OrganizationEvent = z.infer<typeof eventSchema>;
 
+/** The fields that an owner sets. */
+export type EventDetails = Pick<OrganizationEvent, 'name' | 'targetPaise'>;
+
 export const targetPaiseSchema = z
   .int('validation.amountFormat')
   .min(MIN_AMOUNT_PAISE, 'validation.amountTooSmall')

@@ -1,8 +1,10 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {useState} from 'react';
 import type {CallableInput} from '../../domain/callables';
 import type {CashBalance, Handover} from '../../domain/cashBalance';
 import {callFunction} from '../services/api/callFunction';
 import {watchCashBalance, watchCashBalances, watchHandovers} from '../services/api/cash';
+import {createId} from '../services/createId';
 import {type LiveQuery, useLiveQuery} from './useLiveQuery';
 import {usePlatform} from './usePlatform';
 import {useWorkspace} from './useWorkspace';
@@ -24,10 +26,16 @@ export function useHandoversQuery(collectorUid: string, limit: number): LiveQuer
   return useLiveQuery(`handovers/${collectorUid}`, source);
 }
 
-export function useRecordHandover(): UseMutationResult<unknown, Error, Omit<CallableInput<'recordHandover'>, 'orgId'>> {
+type HandoverDetails = Omit<CallableInput<'recordHandover'>, 'orgId' | 'handoverId'>;
+
+/** Every attempt of one mounted component sends the same id, so that a retry records nothing twice. */
+export function useRecordHandover(): UseMutationResult<unknown, Error, HandoverDetails> {
   const {firebase} = usePlatform();
   const {orgId} = useWorkspace();
-  return useMutation({mutationFn: handover => callFunction(firebase, 'recordHandover', {orgId, ...handover})});
+  const [handoverId] = useState(() => createId());
+  return useMutation({
+    mutationFn: details => callFunction(firebase, 'recordHandover', {orgId, handoverId, ...details}),
+  });
 }
 
 export function useVoidHandover(): UseMutationResult<unknown, Error, string> {

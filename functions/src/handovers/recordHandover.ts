@@ -50,7 +50,6 @@ export async function recordHandover(
         'failed-precondition',
         'HANDOVER_EXCEEDS_BALANCE',
         `amountPaise must be at most the collector's cash in hand, ${cashInHandPaise}; received ${amountPaise}`,
-        {amount: formatRupees(cashInHandPaise)},
       );
     }
 

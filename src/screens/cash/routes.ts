@@ -1,13 +1,16 @@
 import type {ScreenMap} from '../../navigation/types';
 import CashInHandScreen from './CashInHandScreen';
 import CollectorCashScreen from './CollectorCashScreen';
+import RecordHandoverScreen from './RecordHandoverScreen';
 
 export type CashRoutes = {
   CashInHand: undefined;
   CollectorCash: {collectorUid: string};
+  RecordHandover: {collectorUid: string};
 };
 
 export const cashScreens: ScreenMap<keyof CashRoutes> = {
   CashInHand: CashInHandScreen,
   CollectorCash: CollectorCashScreen,
+  RecordHandover: RecordHandoverScreen,
 };

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
 import {Header, IconButton, QueryState, Screen} from '../../components/ui';
-import {useHomeFiguresQuery} from '../../hooks/useHomeFigures';
+import {useHomeFiguresQuery} from '../../hooks/useSummaries';
 import {useOrganization} from '../../hooks/useOrganization';
 import {Dashboard, DashboardSkeleton} from './Dashboard';
 import {EmptyHome} from './EmptyHome';

@@ -24,7 +24,7 @@ export function OwnCashRow(): React.JSX.Element | null {
         icon={Wallet}
         tone="success"
         title={t('cash.title')}
-        subtitle={t('home.ownCashHint')}
+        subtitle={t('cash.notHandedOver')}
         accessibilityLabel={`${t('cash.title')}, ${formatRupees(cashInHandPaise)}`}
         trailing={<Amount amountPaise={cashInHandPaise} />}
         onPress={() => navigation.navigate('CollectorCash', {collectorUid})}

@@ -1,8 +1,9 @@
+import type {ReceiptPeriod} from '../../../domain/receiptFilter';
 import type {ScreenMap} from '../../navigation/types';
 import ReportsScreen from './ReportsScreen';
 
 export type ReportsRoutes = {
-  Reports: undefined;
+  Reports: {period: ReceiptPeriod} | undefined;
 };
 
 export const reportsScreens: ScreenMap<keyof ReportsRoutes> = {

@@ -1,0 +1,39 @@
+import {useMemo} from 'react';
+import {buildHomeFigures, getRecentRange, type HomeFigures} from '../../domain/homeFigures';
+import type {Summary} from '../../domain/summary';
+import {type SummaryScope, watchDaySummaries, watchEventSummary} from '../services/api/summaries';
+import {useTodayKey} from './useClock';
+import {type LiveQuery, useLiveQuery} from './useLiveQuery';
+import {useOrganization} from './useOrganization';
+import {usePlatform} from './usePlatform';
+
+/** An owner reads the organization's summaries, and a member their own. */
+function useSummaryScope(): SummaryScope {
+  const {member, isOwner} = useOrganization();
+  return {orgId: member.orgId, collectorUid: isOwner ? null : member.uid};
+}
+
+export function useEventSummaryQuery(eventId: string): LiveQuery<Summary | null> {
+  return useLiveQuery(`summaries/${eventId}`, watchEventSummary(usePlatform().firebase, useSummaryScope(), eventId));
+}
+
+export function useHomeFiguresQuery(): LiveQuery<HomeFigures> {
+  const todayKey = useTodayKey();
+  const eventQuery = useEventSummaryQuery(useOrganization().organization.currentEventId);
+  const daysSource = watchDaySummaries(usePlatform().firebase, useSummaryScope(), getRecentRange(todayKey));
+  const daysQuery = useLiveQuery('summaries/recentDays', daysSource);
+  const data = useMemo(
+    () =>
+      eventQuery.data === undefined || daysQuery.data === undefined
+        ? undefined
+        : buildHomeFigures(eventQuery.data, daysQuery.data, todayKey),
+    [eventQuery.data, daysQuery.data, todayKey],
+  );
+
+  function refetch(): void {
+    eventQuery.refetch();
+    daysQuery.refetch();
+  }
+
+  return {data, updatedAtMs: daysQuery.updatedAtMs, error: eventQuery.error ?? daysQuery.error, refetch};
+}
