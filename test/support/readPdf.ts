@@ -2,8 +2,8 @@ import jsQR from 'jsqr';
 
 // unpdf is ESM only. Node's own require can load it; Jest's cannot.
 const requireWithNode = process.getBuiltinModule('module').createRequire(__filename);
-const {createCanvas, DOMMatrix, ImageData, Path2D} = requireWithNode('@napi-rs/canvas');
-const {getDocumentProxy, createIsomorphicCanvasFactory} = requireWithNode('unpdf');
+const canvasLibrary = requireWithNode('@napi-rs/canvas');
+const {getDocumentProxy, renderPageAsImage} = requireWithNode('unpdf');
 
 const RENDER_SCALE = 2;
 
@@ -41,11 +41,13 @@ export async function readPdf(bytes) {
 
 /** Renders the first page at 144 dpi and returns the text of its QR code, if one decodes. */
 export async function decodePdfQrCode(bytes) {
-  const CanvasFactory = await createIsomorphicCanvasFactory(async () => ({createCanvas, DOMMatrix, ImageData, Path2D}));
-  const page = await (await getDocumentProxy(new Uint8Array(bytes), {CanvasFactory})).getPage(1);
-  const viewport = page.getViewport({scale: RENDER_SCALE});
-  const canvas = createCanvas(viewport.width, viewport.height);
-  await page.render({canvas, viewport}).promise;
-  const {data, width, height} = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
-  return jsQR(data, width, height)?.data;
+  const png = await renderPageAsImage(new Uint8Array(bytes), 1, {
+    scale: RENDER_SCALE,
+    canvasImport: async () => canvasLibrary,
+  });
+  const image = await canvasLibrary.loadImage(png);
+  const {width, height} = image;
+  const context = canvasLibrary.createCanvas(width, height).getContext('2d');
+  context.drawImage(image, 0, 0);
+  return jsQR(context.getImageData(0, 0, width, height).data, width, height)?.data;
 }

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import type {Language} from '../../../domain/language';
+import {useMediaUri} from '../../hooks/useMedia';
 import {usePlatform} from '../../hooks/usePlatform';
 import {buildReceiptViewModel, type PrintableReceipt} from '../../services/documents/receiptViewModel';
 import {colors, radii, shadows, spacing} from '../../theme';
@@ -17,6 +18,8 @@ interface ReceiptCardProps {
 /** A receipt in the layout of a paper receipt book. */
 export function ReceiptCard({receipt, language}: ReceiptCardProps): React.JSX.Element {
   const viewModel = buildReceiptViewModel(receipt, language, usePlatform().firebase.functionsUrl);
+  const logoUri = useMediaUri(receipt.snapshot.logoPath);
+  const signatureUri = useMediaUri(receipt.snapshot.design.signaturePath);
   const {foreground: color, background} = viewModel.palette;
   return (
     <View style={[styles.card, {backgroundColor: background}]}>
@@ -27,7 +30,7 @@ export function ReceiptCard({receipt, language}: ReceiptCardProps): React.JSX.El
       </View>
       <View style={[styles.outerBorder, {borderColor: color}]}>
         <View style={[styles.innerBorder, {borderColor: color}]}>
-          <ReceiptHeader viewModel={viewModel} />
+          <ReceiptHeader viewModel={viewModel} logoUri={logoUri} />
           <View style={styles.row}>
             <ReceiptField field={viewModel.number} color={color} valueColor={colors.receiptSerial} />
             <ReceiptField field={viewModel.date} color={color} />
@@ -38,7 +41,7 @@ export function ReceiptCard({receipt, language}: ReceiptCardProps): React.JSX.El
             <ReceiptField field={viewModel.purpose} color={color} />
             <ReceiptField field={viewModel.payment} color={color} />
           </View>
-          <ReceiptFooter viewModel={viewModel} />
+          <ReceiptFooter viewModel={viewModel} signatureUri={signatureUri} />
         </View>
       </View>
       {viewModel.watermark !== null && (

@@ -1,0 +1,34 @@
+import pTimeout from 'p-timeout';
+import type {PlatformServices} from '../../platform/services';
+import {loadMediaUri} from '../media/mediaCache';
+import type {Workspace} from '../storage/workspace';
+
+// A slower download continues and is cached for the next document.
+const IMAGE_TIMEOUT_MS = 8_000;
+
+export type DocumentServices = Pick<PlatformServices, 'files' | 'mediaStore' | 'pdfGenerator'>;
+export type DocumentDirectories = Pick<Workspace, 'cacheDirectory' | 'documentDirectory'>;
+
+interface DocumentImages {
+  logoUri: string | null;
+  signatureUri: string | null;
+  /** False if an image has a path but could not be loaded. */
+  isComplete: boolean;
+}
+
+/** Never rejects, so that a document can be printed offline even if its images are not on the phone. */
+export async function loadDocumentImages(
+  platform: DocumentServices,
+  workspace: DocumentDirectories,
+  {logoPath, signaturePath}: {logoPath: string | null; signaturePath: string | null},
+): Promise<DocumentImages> {
+  const results = await Promise.allSettled(
+    [logoPath, signaturePath].map(
+      path => path && pTimeout(loadMediaUri(platform, workspace, path), {milliseconds: IMAGE_TIMEOUT_MS}),
+    ),
+  );
+  const [logoUri = null, signatureUri = null] = results.map(result =>
+    result.status === 'fulfilled' ? result.value : null,
+  );
+  return {logoUri, signatureUri, isComplete: results.every(({status}) => status === 'fulfilled')};
+}
