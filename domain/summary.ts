@@ -14,6 +14,8 @@ export const summarySchema = subtotalSchema.extend({
   cancelledPaise: z.int(),
   cancelledCount: z.int(),
   byMode: z.partialRecord(paymentModeSchema, subtotalSchema),
+  /** Keyed by IST date key. */
+  byDay: z.record(z.string(), subtotalSchema),
   /** Keyed by uid. */
   byCollector: z.record(z.string(), subtotalSchema.extend({name: z.string()})),
   /** Keyed by a hash of the purpose, because user text is not a safe field name. */

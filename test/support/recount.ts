@@ -32,12 +32,13 @@ function listSubtotal(name, {totalPaise, receiptCount}) {
 
 function listReceiptEntries({amountPaise, collectorUid, donorId, eventId, issuedAt, mode, purpose, status}) {
   const isIssued = status === 'issued';
+  const dateKey = getIstDateKey(issuedAt);
   const summaryIds = [null, collectorUid].flatMap(uid => [
-    getSummaryId({period: 'day', periodKey: getIstDateKey(issuedAt), collectorUid: uid}),
+    getSummaryId({period: 'day', periodKey: dateKey, collectorUid: uid}),
     getSummaryId({period: 'event', periodKey: eventId, collectorUid: uid}),
   ]);
   const groups = isIssued
-    ? ['total', `mode ${mode}`, `collector ${collectorUid}`, `purpose ${purpose}`]
+    ? ['total', `day ${dateKey}`, `mode ${mode}`, `collector ${collectorUid}`, `purpose ${purpose}`]
     : ['cancelled'];
   return [
     ...summaryIds.flatMap(summaryId =>
@@ -52,6 +53,7 @@ function listSummaryEntries(summary) {
   const subtotals = [
     ['total', summary],
     ['cancelled', {totalPaise: summary.cancelledPaise, receiptCount: summary.cancelledCount}],
+    ...Object.entries(summary.byDay).map(([dateKey, subtotal]) => [`day ${dateKey}`, subtotal]),
     ...Object.entries(summary.byMode).map(([mode, subtotal]) => [`mode ${mode}`, subtotal]),
     ...Object.entries(summary.byCollector).map(([uid, subtotal]) => [`collector ${uid}`, subtotal]),
     ...Object.values(summary.byPurpose).map(subtotal => [`purpose ${subtotal.name}`, subtotal]),
@@ -72,7 +74,7 @@ export async function recountTotals(backend, orgId) {
     ...receipts.flatMap(listReceiptEntries),
     ...lastAmounts,
     ...handovers
-      .filter(({status}) => status !== 'voided')
+      .filter(({voidedAt}) => voidedAt === null)
       .map(({collectorUid, amountPaise}) => [`cash handed over ${collectorUid}`, amountPaise]),
   ]);
 }

@@ -4,6 +4,7 @@ import type {Member} from '../../../domain/member';
 import {type Receipt, receiptSchema} from '../../../domain/receipt';
 import {parseDocument} from '../common/documents';
 import {createCallableError} from '../common/errors';
+import {deleteMedia} from '../media/storage';
 import {updateTotals} from './totals';
 import type {TransactionContext} from './transactionQueues';
 import {updateUtrIndex} from './utrIndex';
@@ -48,7 +49,7 @@ export function writeCancellation(
   receipt: Receipt,
   {owner, reason, replacedBy, donorLastReceipt}: Cancellation,
 ): Receipt {
-  const {transaction, getCollection, now} = context;
+  const {transaction, organizationReference, getCollection, now} = context;
   const changes = {
     status: 'cancelled',
     cancelReason: reason,
@@ -66,5 +67,8 @@ export function writeCancellation(
   });
   updateTotals(context, cancelledReceipt);
   updateUtrIndex(context, cancelledReceipt);
+  if (receipt.pdfPath !== null) {
+    deleteMedia(transaction, organizationReference.firestore.doc(receipt.pdfPath));
+  }
   return cancelledReceipt;
 }

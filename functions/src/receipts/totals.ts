@@ -27,6 +27,7 @@ export function updateTotals({transaction, getCollection}: TransactionContext, r
     cancelledPaise: FieldValue.increment(isCancelled ? amountPaise : 0),
     cancelledCount: FieldValue.increment(isCancelled ? 1 : 0),
     byMode: {[mode]: subtotal},
+    byDay: {[getIstDateKey(receipt.issuedAt)]: subtotal},
     // An old receipt can carry a name that its collector has since changed.
     byCollector: {[collectorUid]: isCancelled ? subtotal : {...subtotal, name: receipt.collectorName}},
     byPurpose: {[hashPurpose(purpose)]: {...subtotal, name: purpose}},
