@@ -3,7 +3,9 @@ import type {Member} from '../../domain/member';
 import {QueryProvider} from '../components/QueryProvider';
 import {NoDataState, Screen} from '../components/ui';
 import {DraftsProvider} from '../hooks/DraftsProvider';
+import {ReceiptCacheProvider} from '../hooks/ReceiptCacheProvider';
 import {SyncProvider} from '../hooks/SyncProvider';
+import {useMediaPrefetch} from '../hooks/useMedia';
 import {OrganizationContext, useOrganizationQuery} from '../hooks/useOrganization';
 import {usePdfArchiveUploads} from '../hooks/usePdfArchiveUploads';
 import {useSession} from '../hooks/useSession';
@@ -13,6 +15,7 @@ import {MEMBER_SCREENS, OWNER_SCREENS} from './screenMaps';
 import {StackNavigator} from './StackNavigator';
 
 function BackgroundTasks(): null {
+  useMediaPrefetch();
   usePdfArchiveUploads();
   useUnfinishedPurchases();
   return null;
@@ -42,12 +45,14 @@ export function OrganizationNavigator({member}: {member: Member}): React.JSX.Ele
     <WorkspaceContext value={workspace}>
       <QueryProvider>
         <OrganizationProvider member={member}>
-          <SyncProvider>
-            <DraftsProvider>
-              <BackgroundTasks />
-              <StackNavigator screens={member.role === 'owner' ? OWNER_SCREENS : MEMBER_SCREENS} />
-            </DraftsProvider>
-          </SyncProvider>
+          <ReceiptCacheProvider>
+            <SyncProvider>
+              <DraftsProvider>
+                <BackgroundTasks />
+                <StackNavigator screens={member.role === 'owner' ? OWNER_SCREENS : MEMBER_SCREENS} />
+              </DraftsProvider>
+            </SyncProvider>
+          </ReceiptCacheProvider>
         </OrganizationProvider>
       </QueryProvider>
     </WorkspaceContext>

@@ -10,7 +10,7 @@ import {membersScreens} from '../screens/members/routes';
 import {newReceiptScreens} from '../screens/newReceipt/routes';
 import {onboardingScreens} from '../screens/onboarding/routes';
 import {pendingScreens} from '../screens/pending/routes';
-import {receiptScreens} from '../screens/receipt/routes';
+import {donorStatementScreens, receiptScreens} from '../screens/receipt/routes';
 import {receiptBookScreens} from '../screens/receiptBook/routes';
 import {reportsScreens} from '../screens/reports/routes';
 import {settingsScreens} from '../screens/settings/routes';
@@ -50,4 +50,5 @@ export const OWNER_SCREENS: StageScreens = {
   ...eventsScreens,
   ...reportsScreens,
   ...donorImportScreens,
+  ...donorStatementScreens,
 };

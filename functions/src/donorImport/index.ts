@@ -1,6 +1,7 @@
-import type {CloudFunctions} from '../common/defineCallable';
+import {type CloudFunctions, defineCallable} from '../common/defineCallable';
 import type {FunctionDependencies} from '../dependencies';
+import {importDonors} from './importDonors';
 
-export function createDonorImportFunctions(_dependencies: FunctionDependencies): CloudFunctions {
-  return {};
+export function createDonorImportFunctions(dependencies: FunctionDependencies): CloudFunctions {
+  return defineCallable(dependencies, 'importDonors', importDonors);
 }
