@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {timestampSchema} from './fields';
+import type {DateKey} from './istDate';
 
 export const pendingItemSchema = z.object({
   id: z.string(),
@@ -17,3 +18,14 @@ export const pendingItemSchema = z.object({
   createdAt: timestampSchema,
 });
 export type PendingItem = z.infer<typeof pendingItemSchema>;
+
+export function isOverdue({dueDate}: Pick<PendingItem, 'dueDate'>, todayKey: DateKey): boolean {
+  return dueDate !== null && dueDate < todayKey;
+}
+
+export function summarizePendingItems(items: readonly PendingItem[]): {totalPaise: number; donorCount: number} {
+  return {
+    totalPaise: items.reduce((sum, {amountPaise}) => sum + amountPaise, 0),
+    donorCount: new Set(items.map(({donorId}) => donorId)).size,
+  };
+}

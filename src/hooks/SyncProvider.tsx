@@ -1,5 +1,36 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect, useState} from 'react';
+import {AppState} from 'react-native';
+import {useStore} from 'zustand';
+import {createDonorApi} from '../services/api/donors';
+import {startIndexingDonors} from '../services/search/searchDonors';
+import {createSync} from '../services/sync/createSync';
+import {startAutoSync} from '../services/sync/startAutoSync';
+import {useOrganization} from './useOrganization';
+import {usePlatform} from './usePlatform';
+import {SyncContext} from './useSync';
+import {useWorkspace} from './useWorkspace';
 
-export function SyncProvider({children}: {children: ReactNode}): ReactNode {
-  return children;
+/** Renders `children` at once; `isLoaded` in the state tells when the stored donors have been read. */
+export function SyncProvider({children}: {children: ReactNode}): React.JSX.Element {
+  const platform = usePlatform();
+  const {storage, orgId} = useWorkspace();
+  const {member} = useOrganization();
+  const [sync] = useState(() => createSync(storage, createDonorApi(platform.firebase, orgId), member));
+  const donors = useStore(sync.store, state => state.donors);
+
+  useEffect(() => {
+    const {syncNow, stop} = startAutoSync(sync, platform);
+    const appStateSubscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        syncNow();
+      }
+    });
+    return () => {
+      appStateSubscription.remove();
+      stop();
+    };
+  }, [sync, platform]);
+  useEffect(() => startIndexingDonors(donors), [donors]);
+
+  return <SyncContext value={sync}>{children}</SyncContext>;
 }

@@ -1,0 +1,51 @@
+import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {formatRupees} from '../../domain/money';
+import type {Sync} from '../services/sync/createSync';
+import {isReadable, type OutboxEntry, type UnsentChange} from '../services/sync/outbox';
+import type {SyncState} from '../services/sync/syncStore';
+import {createRequiredContext} from './createRequiredContext';
+
+export const [SyncContext, useSync] = createRequiredContext<Sync>('SyncContext');
+
+export function useSyncState<Value>(selectValue: (state: SyncState) => Value): Value {
+  return useStore(useSync().store, selectValue);
+}
+
+/** Oldest first. Includes rejected and unreadable changes. */
+export function useUnsentChanges(): UnsentChange[] {
+  return useSyncState(state => state.unsentChanges);
+}
+
+export function useOutboxEntry(entryId: string | undefined): OutboxEntry | undefined {
+  return useSyncState(state => state.unsentChanges.filter(isReadable).find(({id}) => id === entryId));
+}
+
+/** Returns a function that describes a change in one line. It needs no SyncProvider. */
+export function useDescribeUnsentChange(): (unsentChange: UnsentChange) => string {
+  const {t} = useTranslation();
+  return unsentChange => {
+    if (!isReadable(unsentChange)) {
+      return t('sync.changes.unreadable');
+    }
+    const {change, donorName: name} = unsentChange;
+    return change.type === 'savePendingItem'
+      ? t('sync.changes.savePendingItem', {name, amount: formatRupees(change.amountPaise)})
+      : t(`sync.changes.${change.type}`, {name});
+  };
+}
+
+/** Sends the outbox, then downloads. */
+export function useSyncNow(): UseMutationResult<void, Error, void> {
+  const {push, pull} = useSync();
+  return useMutation({mutationFn: () => push().then(pull)});
+}
+
+export function useRetryEntry(): UseMutationResult<void, Error, OutboxEntry> {
+  return useMutation({mutationFn: useSync().retryEntry});
+}
+
+export function useDiscardEntry(): UseMutationResult<void, Error, string> {
+  return useMutation({mutationFn: useSync().discardEntry});
+}

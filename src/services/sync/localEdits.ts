@@ -1,0 +1,75 @@
+import type {StoreApi} from 'zustand/vanilla';
+import type {CallableInput} from '../../../domain/callables';
+import {createId} from '../createId';
+import type {Change} from './change';
+import type {OutboxEntry} from './outbox';
+import type {LocalDonor, LocalPendingItem} from './overlay';
+import type {SyncContext} from './syncContext';
+import type {SyncState} from './syncStore';
+
+/** Without `donorId`, it creates a donor. */
+export type DonorInput = Omit<CallableInput<'saveDonor'>, 'orgId' | 'changeId' | 'donorId'> & {donorId?: string};
+
+/** Without `pendingItemId`, it creates an item. */
+export type PendingItemInput = Omit<CallableInput<'savePendingItem'>, 'orgId' | 'changeId' | 'pendingItemId'> & {
+  pendingItemId?: string;
+};
+
+/** Each edit resolves once it is stored in the outbox, and rejects, changing nothing, if that write fails. */
+export interface LocalEdits {
+  /** Follows a merged id. Returns undefined for a deleted or unknown donor. */
+  findDonor(donorId: string): LocalDonor | undefined;
+  findDonorByMobile(mobile: string | null): LocalDonor | undefined;
+  /** Returns the donor's id. A new donor with a known mobile queues nothing and returns the existing donor's id. */
+  saveDonor(input: DonorInput): Promise<string>;
+  deleteDonor(donorId: string): Promise<void>;
+  /** Returns the item's id. */
+  savePendingItem(input: PendingItemInput): Promise<string>;
+  dropPendingItem(item: LocalPendingItem): Promise<void>;
+  retryEntry(entry: OutboxEntry): Promise<void>;
+  discardEntry(entryId: string): Promise<void>;
+}
+
+export function createLocalEdits({cache, outbox, runExclusively}: SyncContext, store: StoreApi<SyncState>): LocalEdits {
+  function findDonor(donorId: string): LocalDonor | undefined {
+    const donor = store.getState().donorsById.get(cache.resolveDonorId(donorId));
+    return donor?.isDeleted ? undefined : donor;
+  }
+
+  function findDonorByMobile(mobile: string | null): LocalDonor | undefined {
+    return mobile === null ? undefined : store.getState().donors.find(donor => donor.mobile === mobile);
+  }
+
+  function appendChange(change: Change, donorId: string): Promise<void> {
+    return outbox.append(change, findDonor(donorId)?.name ?? '');
+  }
+
+  async function saveDonor(input: DonorInput): Promise<string> {
+    const {name, mobile, address = null, notes = null} = input;
+    const duplicate = input.donorId === undefined && findDonorByMobile(mobile);
+    if (duplicate) {
+      return duplicate.id;
+    }
+    const donorId = cache.resolveDonorId(input.donorId ?? createId());
+    const archived = input.archived ?? findDonor(donorId)?.archived ?? false;
+    await outbox.append({type: 'saveDonor', donorId, name, mobile, address, notes, archived}, name);
+    return donorId;
+  }
+
+  async function savePendingItem({pendingItemId = createId(), ...fields}: PendingItemInput): Promise<string> {
+    await appendChange({type: 'savePendingItem', pendingItemId, ...fields}, fields.donorId);
+    return pendingItemId;
+  }
+
+  return {
+    findDonor,
+    findDonorByMobile,
+    saveDonor: input => runExclusively(() => saveDonor(input)),
+    deleteDonor: donorId => runExclusively(() => appendChange({type: 'deleteDonor', donorId}, donorId)),
+    savePendingItem: input => runExclusively(() => savePendingItem(input)),
+    dropPendingItem: ({id, donorId}) =>
+      runExclusively(() => appendChange({type: 'dropPendingItem', pendingItemId: id}, donorId)),
+    retryEntry: entry => runExclusively(() => outbox.setRejectionReason(entry, null)),
+    discardEntry: entryId => runExclusively(() => outbox.remove(entryId)),
+  };
+}

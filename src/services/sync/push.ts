@@ -1,0 +1,91 @@
+import pLimit from 'p-limit';
+import type {Donor} from '../../../domain/donor';
+import type {PendingItem} from '../../../domain/pendingItem';
+import {RejectedError} from '../api/apiError';
+import {getDocumentId} from './change';
+import {isReadable, type OutboxEntry} from './outbox';
+import {selectNextEntry} from './sendOrder';
+import type {SyncContext} from './syncContext';
+
+type EntryPredicate = (entry: OutboxEntry) => boolean;
+
+interface ChangeResponse {
+  donor?: Donor;
+  pendingItem?: PendingItem | null;
+}
+
+/**
+ * Returns a function that sends the requested entries one at a time. It throws on the first failure whose outcome
+ * is unknown and leaves that entry queued. A rejection is recorded on its entry and is not thrown.
+ */
+export function createPush(context: SyncContext): (isRequested: EntryPredicate) => Promise<void> {
+  const {orgId, api, cache, outbox, runExclusively} = context;
+  const limitRequests = pLimit(1);
+
+  function getEntries(): OutboxEntry[] {
+    return outbox.getUnsentChanges().filter(isReadable);
+  }
+
+  /** A save carries every field, so a later entry for the same document replaces one that did not take effect. */
+  function isSuperseded({id, change}: OutboxEntry): boolean {
+    return getEntries().some(other => other.id > id && getDocumentId(other.change) === getDocumentId(change));
+  }
+
+  async function acknowledgeEntry(entry: OutboxEntry, {donor, pendingItem}: ChangeResponse): Promise<void> {
+    const documentId = getDocumentId(entry.change);
+    if (donor) {
+      cache.putDonor(donor);
+      // A later entry may correct the number that matched the other donor.
+      if (donor.id !== documentId && !isSuperseded(entry)) {
+        await cache.recordMergedDonor(documentId, donor.id);
+      }
+    } else if (pendingItem) {
+      cache.pendingItems.put(pendingItem);
+    } else {
+      cache.pendingItems.remove(documentId);
+    }
+    // The entry is removed last, so that after a restart the change is in the cache or still in the outbox.
+    await cache.persist();
+    await outbox.remove(entry.id);
+  }
+
+  async function sendEntry({id: changeId, change}: OutboxEntry): Promise<ChangeResponse> {
+    switch (change.type) {
+      case 'saveDonor': {
+        // A merged donor is still queued only if the removal of its entry failed.
+        const isMerged = cache.resolveDonorId(change.donorId) !== change.donorId;
+        return isMerged ? {} : api.call('saveDonor', {...change, orgId, changeId});
+      }
+      case 'savePendingItem':
+        return api.call('savePendingItem', {...change, orgId, changeId, donorId: cache.resolveDonorId(change.donorId)});
+      case 'deleteDonor':
+      case 'dropPendingItem':
+        return api.call(change.type, {...change, orgId});
+    }
+  }
+
+  async function pushNextEntry(isRequested: EntryPredicate): Promise<void> {
+    const entry = await runExclusively(() => selectNextEntry(getEntries(), cache, isRequested));
+    if (!entry) {
+      return;
+    }
+    try {
+      const response = await sendEntry(entry);
+      await runExclusively(() => acknowledgeEntry(entry, response));
+    } catch (error) {
+      if (!(error instanceof RejectedError)) {
+        throw error;
+      }
+      await runExclusively(() =>
+        isSuperseded(entry) ? outbox.remove(entry.id) : outbox.setRejectionReason(entry, error.reason),
+      );
+    }
+  }
+
+  // The limit is taken per entry, so the entries that a receipt needs do not wait for the whole queue.
+  return async isRequested => {
+    while (await runExclusively(() => selectNextEntry(getEntries(), cache, isRequested))) {
+      await limitRequests(pushNextEntry, isRequested);
+    }
+  };
+}

@@ -1,0 +1,76 @@
+import type {Unsubscribe} from '../../platform/device';
+import type {PlatformServices} from '../../platform/services';
+import {ConnectionError, RejectedError} from '../api/apiError';
+import type {Sync} from './createSync';
+
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+interface AutoSync {
+  /** Sends and downloads now, without waiting for a scheduled retry. */
+  syncNow(): void;
+  stop(): void;
+}
+
+/** Keeps `sync` current: at the start, after each edit, on reconnect, live, and with backoff after a failure. */
+export function startAutoSync(
+  sync: Sync,
+  {connectivity, crashReporter}: Pick<PlatformServices, 'connectivity' | 'crashReporter'>,
+): AutoSync {
+  let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let stopWatching: Unsubscribe | undefined;
+  let isStopped = false;
+
+  function handleFailure(error: unknown): void {
+    if (!(error instanceof ConnectionError || error instanceof RejectedError)) {
+      crashReporter.reportError(error);
+    }
+    if (!isStopped && retryTimeout === undefined) {
+      retryTimeout = setTimeout(syncNow, retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    }
+  }
+
+  // Firestore ends a listener after an error, so the retry starts new ones.
+  function handleWatchFailure(error: unknown): void {
+    stopWatching?.();
+    stopWatching = undefined;
+    handleFailure(error);
+  }
+
+  async function exchangeChanges(): Promise<void> {
+    await sync.load();
+    if (connectivity.isOnline()) {
+      await Promise.all([sync.push(), sync.pull()]);
+      retryDelayMs = MIN_RETRY_DELAY_MS;
+    }
+  }
+
+  function syncNow(): void {
+    clearTimeout(retryTimeout);
+    retryTimeout = undefined;
+    stopWatching ??= sync.watchServer(handleWatchFailure);
+    exchangeChanges().catch(handleFailure);
+  }
+
+  const stopWatchingConnectivity = connectivity.subscribe(syncNow);
+  const stopWatchingOutbox = sync.store.subscribe((state, previousState) => {
+    if (state.unsentChanges !== previousState.unsentChanges && connectivity.isOnline()) {
+      sync.push().catch(handleFailure);
+    }
+  });
+  sync.setSuspended(false);
+  syncNow();
+
+  function stop(): void {
+    isStopped = true;
+    sync.setSuspended(true);
+    clearTimeout(retryTimeout);
+    stopWatching?.();
+    stopWatchingConnectivity();
+    stopWatchingOutbox();
+  }
+
+  return {syncNow, stop};
+}
