@@ -1,4 +1,4 @@
-import {type QueryClient, skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {type QueryClient, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import type {ReceiptCriteria} from '../../domain/receiptFilter';
 import {fetchReceiptTotals, type ReceiptTotals} from '../services/api/receiptTotals';
 import {usePlatform} from './usePlatform';
@@ -6,13 +6,16 @@ import {useWorkspace} from './useWorkspace';
 
 const TOTALS_KEY = 'receiptTotals';
 
-/** A null `criteria` fetches nothing. */
-export function useReceiptTotalsQuery(criteria: ReceiptCriteria | null): UseQueryResult<ReceiptTotals> {
+export function useReceiptTotalsQuery(
+  criteria: ReceiptCriteria,
+  {isEnabled = true} = {},
+): UseQueryResult<ReceiptTotals> {
   const {firebase} = usePlatform();
   const {orgId} = useWorkspace();
   return useQuery({
     queryKey: [TOTALS_KEY, criteria],
-    queryFn: criteria ? () => fetchReceiptTotals(firebase, orgId, criteria) : skipToken,
+    queryFn: () => fetchReceiptTotals(firebase, orgId, criteria),
+    enabled: isEnabled,
   });
 }
 
