@@ -1,7 +1,9 @@
 import type {TFunction} from 'i18next';
 import type {Browser, Locator, Page, ViewportSize} from 'playwright-core';
 import type {Language} from '../../domain/language';
+import {getAccountPath} from '../../domain/paths';
 import {getTranslator} from '../../src/i18n';
+import {createDevDependencies} from '../functions/dependencies';
 
 const ANIMATION_TIMEOUT_MS = 400;
 const ACTION_TIMEOUT_MS = 40_000;
@@ -65,7 +67,11 @@ export async function createDriver(
     page,
     language,
     t: getTranslator(language),
-    signIn: uid => page.evaluate(signedInUid => window.preview.signInAsUser(signedInUid), uid),
+    async signIn(uid) {
+      // The app adopts the account's language at sign-in.
+      await createDevDependencies().firestore.doc(getAccountPath(uid)).update({language});
+      await page.evaluate(signedInUid => window.preview.signInAsUser(signedInUid), uid);
+    },
     press: label => findControl(label).click(),
     async fill(label, text) {
       // Unlike fill, click waits until a sheet has stopped moving.

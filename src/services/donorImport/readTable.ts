@@ -79,14 +79,14 @@ function selectDelimiter(text: string): string | undefined {
   );
 }
 
-/** The header is the row with the most known headings above the first mobile number. */
+/** The header is the row with the most known headings. Below a mobile number, one heading could be a donor's text. */
 function findHeader(rows: TableRow[]): TableRow | undefined {
   const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const firstDonorIndex = topRows.findIndex(({cells}) => hasMobileCell(cells));
-  const candidates = topRows
-    .slice(0, firstDonorIndex === -1 ? undefined : firstDonorIndex)
-    .filter(row => countHeadings(row) > 0);
-  return selectBest(candidates.reverse(), countHeadings);
+  const firstMobileRowNumber = topRows.find(({cells}) => hasMobileCell(cells))?.rowNumber ?? Infinity;
+  const candidates = topRows.filter(
+    row => !hasMobileCell(row.cells) && countHeadings(row) >= (row.rowNumber < firstMobileRowNumber ? 1 : 2),
+  );
+  return selectBest(candidates, countHeadings);
 }
 
 export function parseTable(fileText: string): DonorTable {
