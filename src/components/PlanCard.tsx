@@ -11,7 +11,7 @@ export function PlanCard({hasUpgradeButton = true}: {hasUpgradeButton?: boolean}
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {receiptsIssued} = useOrganization().organization;
-  const {isActive, isExpiring, expiryDate} = usePlan();
+  const {isActive, isExpiring, isLimitReached, expiryDate} = usePlan();
   const usage = t('upgrade.usage', {used: Math.min(receiptsIssued, FREE_RECEIPT_LIMIT), limit: FREE_RECEIPT_LIMIT});
 
   return (
@@ -38,6 +38,11 @@ export function PlanCard({hasUpgradeButton = true}: {hasUpgradeButton?: boolean}
         )}
       </View>
       {!isActive && <ProgressBar fraction={receiptsIssued / FREE_RECEIPT_LIMIT} label={usage} />}
+      {isLimitReached && (
+        <Text variant="small" color={colors.label}>
+          {t('upgrade.limitReached')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,9 +1,7 @@
-import {Header, ListSkeleton, Screen} from '../../components/ui';
+import {useOrganization} from '../../hooks/useOrganization';
+import {MemberUpgradeView} from './MemberUpgradeView';
+import {OwnerUpgradeView} from './OwnerUpgradeView';
 
 export default function UpgradeScreen(): React.JSX.Element {
-  return (
-    <Screen header={<Header title="Upgrade" leading="back" />}>
-      <ListSkeleton />
-    </Screen>
-  );
+  return useOrganization().isOwner ? <OwnerUpgradeView /> : <MemberUpgradeView />;
 }
