@@ -1,12 +1,11 @@
 import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
-import {defineSecret} from 'firebase-functions/params';
 import {createFunctions} from './createFunctions';
 import {createPurchaseDependencies} from './purchases/production';
+import {readSetting, SECRETS} from './settings';
 import {createSignInDependencies} from './signIn/production';
 
-const signingSecret = defineSecret('SIGNING_SECRET');
 const app = initializeApp();
 
 // The Firebase CLI reads the function names from the keys of the CommonJS exports.
@@ -15,9 +14,9 @@ module.exports = createFunctions(
     firestore: getFirestore(app),
     auth: getAuth(app),
     clock: {now: () => new Date()},
-    getSigningSecret: () => signingSecret.value(),
+    getSigningSecret: () => readSetting('SIGNING_SECRET'),
     ...createSignInDependencies(),
     ...createPurchaseDependencies(),
   },
-  {secrets: [signingSecret]},
+  {secrets: SECRETS},
 );
