@@ -1,5 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {type ReactNode, useEffect, useState} from 'react';
+import {useStore} from 'zustand';
+import type {Receipt} from '../../domain/receipt';
 import {createReceiptCache, type ReceiptCache} from '../services/history/receiptCache';
 import {createRequiredContext} from './createRequiredContext';
 import {usePlatform} from './usePlatform';
@@ -9,6 +11,10 @@ import {useWorkspace} from './useWorkspace';
 
 const [ReceiptCacheContext, useReceiptCache] = createRequiredContext<ReceiptCache>('ReceiptCacheContext');
 export {useReceiptCache};
+
+export function useCachedReceipts(): Receipt[] {
+  return useStore(useReceiptCache().store);
+}
 
 /** Keeps the recent receipts on the phone, and every list and total current, whichever screen is open. */
 export function ReceiptCacheProvider({children}: {children: ReactNode}): React.JSX.Element {

@@ -10,8 +10,8 @@ import {
   type ReceiptCursor,
   type ReceiptPage,
 } from '../services/api/receipts';
-import {listReceipts} from '../services/history/listReceipts';
-import {useReceiptCache} from './ReceiptCacheProvider';
+import {listKnownReceipts, listPagedReceipts} from '../services/history/listReceipts';
+import {useCachedReceipts, useReceiptCache} from './ReceiptCacheProvider';
 import {useIsOnline, usePlatform} from './usePlatform';
 import {useReceiptCriteria} from './useReceiptCriteria';
 import {refreshReceiptTotals} from './useReceiptTotals';
@@ -80,7 +80,7 @@ export function useReceiptList(filter: ReceiptFilter): ReceiptList {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const criteria = useReceiptCriteria(filter);
-  const cachedReceipts = useStore(useReceiptCache().store);
+  const cachedReceipts = useCachedReceipts();
   const queryKey = [LIST_KEY, criteria];
   const query = useInfiniteQuery({
     queryKey,
@@ -92,10 +92,15 @@ export function useReceiptList(filter: ReceiptFilter): ReceiptList {
     gcTime: 0,
   });
   const pages = query.data?.pages;
-  const receipts = useMemo(
-    () => listReceipts(pages ?? [], cachedReceipts, criteria),
-    [pages, cachedReceipts, criteria],
-  );
+  const canDownload = isOnline && !query.isError;
+  const receipts = useMemo(() => {
+    if (canDownload && pages) {
+      return listPagedReceipts(pages, cachedReceipts, criteria);
+    }
+    const knownReceipts = listKnownReceipts(pages ?? [], cachedReceipts, criteria);
+    // A longer list would shrink under the user's thumb when the first page arrives.
+    return canDownload ? knownReceipts.slice(0, LIST_PAGING.pageSize) : knownReceipts;
+  }, [canDownload, pages, cachedReceipts, criteria]);
 
   async function refetch(): Promise<void> {
     queryClient.setQueryData<InfiniteData<ReceiptPage>>(
@@ -108,7 +113,7 @@ export function useReceiptList(filter: ReceiptFilter): ReceiptList {
   return {
     data: pages || receipts.length > 0 ? receipts : undefined,
     error: query.error,
-    isConfirmed: isOnline && pages !== undefined,
+    isConfirmed: canDownload && pages !== undefined,
     hasNextPage: query.hasNextPage,
     isFetching: query.isFetching,
     fetchNextPage() {

@@ -1,9 +1,6 @@
-import {Header, ListSkeleton, Screen} from '../../components/ui';
+import type {StackScreenProps} from '../../navigation/types';
+import {History} from './History';
 
-export default function FilteredHistoryScreen(): React.JSX.Element {
-  return (
-    <Screen header={<Header title="FilteredHistory" leading="back" />}>
-      <ListSkeleton />
-    </Screen>
-  );
+export default function FilteredHistoryScreen({route}: StackScreenProps<'FilteredHistory'>): React.JSX.Element {
+  return <History leading="back" initialFilter={route.params.filter} />;
 }

@@ -1,9 +1,7 @@
-import {Header, ListSkeleton, Screen} from '../../components/ui';
+import {useOrganization} from '../../hooks/useOrganization';
+import {History} from './History';
 
 export default function HistoryScreen(): React.JSX.Element {
-  return (
-    <Screen header={<Header title="History" leading="none" />}>
-      <ListSkeleton />
-    </Screen>
-  );
+  const {currentEventId} = useOrganization().organization;
+  return <History leading="none" defaultPeriod={{type: 'event', eventId: currentEventId}} />;
 }

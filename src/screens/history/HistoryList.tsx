@@ -1,0 +1,94 @@
+import {type ReactNode, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Divider} from 'react-native-paper';
+import type {Receipt} from '../../../domain/receipt';
+import type {ReceiptFilter} from '../../../domain/receiptFilter';
+import {ReceiptRow} from '../../components/ReceiptRow';
+import {ReceiptTotalsCard} from '../../components/ReceiptTotalsCard';
+import {List, ListSkeleton, NoDataState} from '../../components/ui';
+import {useIsOnline} from '../../hooks/usePlatform';
+import {useReceiptCriteria} from '../../hooks/useReceiptCriteria';
+import {useReceiptList} from '../../hooks/useReceipts';
+import {useReceiptTotalsQuery} from '../../hooks/useReceiptTotals';
+import {groupByDay, type ReceiptDay} from '../../services/history/groupByDay';
+import {spacing} from '../../theme';
+import {DayHeader} from './DayHeader';
+import {EmptyHistory} from './EmptyHistory';
+import {PartialListBanner} from './PartialListBanner';
+
+const PREFETCH_SCREEN_COUNT = 1.5;
+
+interface HistoryListProps {
+  filter: ReceiptFilter;
+  onClearFilters(): void;
+  /** Scrolls with the list, above its totals. */
+  children: ReactNode;
+}
+
+export function HistoryList({filter, onClearFilters, children}: HistoryListProps): React.JSX.Element {
+  const isOnline = useIsOnline();
+  const criteria = useReceiptCriteria(filter);
+  const totalsQuery = useReceiptTotalsQuery(criteria);
+  const {data: receipts, error, isConfirmed, hasNextPage, isFetching, fetchNextPage, refetch} = useReceiptList(filter);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const items = useMemo(() => groupByDay(receipts ?? [], hasNextPage), [receipts, hasNextPage]);
+  const hasChipFilter = Object.values({...filter, donorId: undefined}).some(Boolean);
+
+  async function handleRefresh(): Promise<void> {
+    setIsRefreshing(true);
+    await refetch();
+    setIsRefreshing(false);
+  }
+
+  function renderItem({item}: {item: ReceiptDay | Receipt}): React.JSX.Element {
+    return 'dateKey' in item ? (
+      <DayHeader day={item} criteria={criteria} hasTotal={isConfirmed} />
+    ) : (
+      <>
+        <ReceiptRow receipt={item} isUnderDayHeader />
+        <Divider />
+      </>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {children}
+      {items.length > 0 && <PartialListBanner error={error} onRetry={handleRefresh} />}
+      {isOnline && !error && receipts?.length !== 0 && <ReceiptTotalsCard query={totalsQuery} />}
+    </View>
+  );
+  const isLoadingMore = isOnline && (isConfirmed ? hasNextPage : isFetching);
+  const footer = (
+    <View style={styles.footer}>
+      {isLoadingMore ? (
+        <ListSkeleton rowCount={2} />
+      ) : (
+        hasNextPage && <PartialListBanner error={error} onRetry={fetchNextPage} />
+      )}
+    </View>
+  );
+  const emptyState = isConfirmed ? (
+    <EmptyHistory onClearFilters={hasChipFilter ? onClearFilters : undefined} />
+  ) : (
+    <NoDataState error={error} onRetry={refetch} />
+  );
+
+  return (
+    <List
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={item => ('dateKey' in item ? item.dateKey : item.id)}
+      getItemType={item => ('dateKey' in item ? 'day' : 'receipt')}
+      ListHeaderComponent={header}
+      ListFooterComponent={items.length > 0 ? footer : null}
+      ListEmptyComponent={<View style={styles.footer}>{emptyState}</View>}
+      onEndReached={isConfirmed ? fetchNextPage : undefined}
+      onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+    />
+  );
+}
+
+const styles = StyleSheet.create({header: {gap: spacing.sm}, footer: {paddingTop: spacing.md}});

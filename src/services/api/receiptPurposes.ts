@@ -1,0 +1,26 @@
+import {summarySchema} from '../../../domain/summary';
+import type {FirebaseClients} from '../../platform/firebase';
+import {fetchDocuments} from './documents';
+import type {QueryDescriptor} from './queryDescriptor';
+import type {SummaryScope} from './summaries';
+
+export function describeEventSummaries({orgId, collectorUid}: SummaryScope): QueryDescriptor {
+  return {
+    orgId,
+    collection: 'summaries',
+    filters: [
+      {field: 'period', operator: '==', value: 'event'},
+      {field: 'collectorUid', operator: '==', value: collectorUid},
+    ],
+  };
+}
+
+/** Returns the purposes on the receipts of `scope`, typed and retired ones included. It reads one summary per event. */
+export async function fetchReceiptPurposes(firebase: FirebaseClients, scope: SummaryScope): Promise<string[]> {
+  const summaries = await fetchDocuments(
+    firebase,
+    describeEventSummaries(scope),
+    summarySchema.pick({byPurpose: true}),
+  );
+  return [...new Set(summaries.flatMap(({byPurpose}) => Object.values(byPurpose).map(({name}) => name)))].sort();
+}
