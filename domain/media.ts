@@ -11,7 +11,7 @@ const MAGIC_BYTES_BY_MIME = {
 };
 
 /** The longest side of a picked image. Every PDF embeds the logo and the signature, so they are small. */
-export const IMAGE_SIZE_PIXELS = {logo: 200, signature: 320, upiQr: 1280};
+export const IMAGE_SIZE_PIXELS = {logo: 192, signature: 240, upiQr: 1280};
 export type ImageKind = keyof typeof IMAGE_SIZE_PIXELS;
 
 export const mediaPathSchema = z
