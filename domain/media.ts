@@ -35,12 +35,12 @@ export function getReceiptPdfPath(orgId: string, receiptId: string): string {
   return getDocumentPath(orgId, 'media', RECEIPT_PDF_PREFIX + receiptId);
 }
 
-/** Returns null unless `bytes` start like a PNG, a JPEG or a PDF. */
-export function detectMime(bytes: Uint8Array): string | null {
+/** Recognizes a PNG, a JPEG or a PDF by its magic bytes. */
+export function detectMime(bytes: Uint8Array): string {
   const match = Object.entries(MAGIC_BYTES_BY_MIME).find(([, magicBytes]) =>
     magicBytes.every((byte, index) => bytes[index] === byte),
   );
-  return match?.[0] ?? null;
+  return match?.[0] ?? 'application/octet-stream';
 }
 
 /** Returns why `bytes` cannot be stored as an image or a PDF, or null if they can. */
@@ -55,5 +55,5 @@ export function findMediaViolation(
   if (expectedType === 'pdf') {
     return mime === 'application/pdf' ? null : 'MEDIA_NOT_A_PDF';
   }
-  return mime?.startsWith('image/') ? null : 'MEDIA_NOT_AN_IMAGE';
+  return mime.startsWith('image/') ? null : 'MEDIA_NOT_AN_IMAGE';
 }

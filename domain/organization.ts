@@ -1,7 +1,8 @@
 import {z} from 'zod';
-import {nameSchema, optionalNameSchema, shortTextSchema, timestampSchema} from './fields';
+import {nameSchema, optionalNameSchema, optionalNoteSchema, shortTextSchema, timestampSchema} from './fields';
 import {languageSchema} from './language';
-import {MAX_ADDRESS_LINE_COUNT} from './limits';
+import {MAX_ADDRESS_LINE_COUNT, MAX_PREFIX_LENGTH} from './limits';
+import {normalizeDigits, normalizeText} from './text';
 
 export const ORGANIZATION_TYPES = [
   'festival',
@@ -54,6 +55,11 @@ export const organizationSchema = z.object({
 });
 export type Organization = z.infer<typeof organizationSchema>;
 
+/** Returns the paths of the current logo, signature and UPI QR. */
+export function getImagePaths({logoPath, receiptDesign, upiQrPath}: Organization): string[] {
+  return [logoPath, receiptDesign.signaturePath, upiQrPath].filter(path => path !== null);
+}
+
 /** The details that an owner types, on creation and in Settings. */
 export const organizationDetailsSchema = z.object({
   name: nameSchema,
@@ -64,3 +70,37 @@ export const organizationDetailsSchema = z.object({
     .transform(lines => lines.filter(line => line !== '')),
   regNo: optionalNameSchema,
 });
+
+// The owner writes the fields below directly, so each rule here must be at least as strict as firestore.rules.
+
+export const receiptDesignInputSchema = receiptDesignSchema.extend({
+  title: optionalNameSchema,
+  invocation: optionalNameSchema,
+  footerNote: optionalNoteSchema,
+});
+
+export const receiptPrefixSchema = z
+  .string()
+  .overwrite(normalizeDigits)
+  .toUpperCase()
+  .regex(new RegExp(`^[A-Z0-9]{1,${MAX_PREFIX_LENGTH}}$`), 'receiptBook.design.prefixError');
+
+/** A typed UPI ID, or null if the text is empty. UPI IDs are case-insensitive and never contain a space. */
+export const upiIdSchema = z
+  .string()
+  .overwrite(text => normalizeDigits(text).replaceAll(' ', ''))
+  .toLowerCase()
+  .regex(/^$|^[\w.-]{2,60}@[a-z][a-z0-9.]{1,30}$/, 'receiptBook.upi.idError')
+  .transform(text => text || null);
+
+function foldName(name: string): string {
+  // Keyboards differ in whether they put a joiner inside a conjunct.
+  return normalizeText(name)
+    .replace(/\u200C|\u200D/g, '')
+    .toLowerCase();
+}
+
+/** Compares two typed names, ignoring case, extra spaces and invisible characters. */
+export function isSameName(name: string, otherName: string): boolean {
+  return foldName(name) === foldName(otherName);
+}

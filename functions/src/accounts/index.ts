@@ -1,6 +1,17 @@
-import type {CloudFunctions} from '../common/defineCallable';
+import {onSchedule} from 'firebase-functions/scheduler';
+import {type CloudFunctions, defineCallable} from '../common/defineCallable';
 import type {FunctionDependencies} from '../dependencies';
+import {completeDueDeletions} from './completeDeletions';
+import {requestDeletion} from './requestDeletion';
+import {withdrawDeletion} from './withdrawDeletion';
 
-export function createAccountFunctions(_dependencies: FunctionDependencies): CloudFunctions {
-  return {};
+export function createAccountFunctions(dependencies: FunctionDependencies): CloudFunctions {
+  return {
+    ...defineCallable(dependencies, 'requestDeletion', requestDeletion),
+    ...defineCallable(dependencies, 'withdrawDeletion', withdrawDeletion),
+    completeDueDeletions: onSchedule(
+      {schedule: 'every day 03:00', timeZone: 'Asia/Kolkata', timeoutSeconds: 1800, retryCount: 3},
+      () => completeDueDeletions(dependencies),
+    ),
+  };
 }

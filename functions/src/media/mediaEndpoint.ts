@@ -14,11 +14,10 @@ export function createMediaEndpoint(dependencies: FunctionDependencies): HttpsFu
       return;
     }
     const bytes = await readMedia(dependencies.firestore.doc(path));
-    const mime = detectMime(bytes);
-    if (mime === null) {
+    if (bytes.length === 0) {
       response.sendStatus(404);
       return;
     }
-    response.type(mime).send(bytes);
+    response.type(detectMime(bytes)).send(bytes);
   });
 }

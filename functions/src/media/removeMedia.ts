@@ -1,7 +1,7 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import type {CallableRequest} from '../../../domain/callables';
 import {parseMediaPath} from '../../../domain/media';
-import {organizationSchema} from '../../../domain/organization';
+import {getImagePaths, organizationSchema} from '../../../domain/organization';
 import {getCollectionPath, getOrganizationPath} from '../../../domain/paths';
 import {createCallableError} from '../common/errors';
 import {getMemberSnapshot, requireOwner} from '../common/membership';
@@ -13,8 +13,7 @@ const PRINTED_IMAGE_FIELDS = ['snapshot.logoPath', 'snapshot.design.signaturePat
 // The organization is read first: once it has dropped an image, no new receipt can print it.
 async function isImageInUse(firestore: Firestore, orgId: string, path: string): Promise<boolean> {
   const organizationSnapshot = await firestore.doc(getOrganizationPath(orgId)).get();
-  const {logoPath, receiptDesign, upiQrPath} = organizationSchema.parse(organizationSnapshot.data());
-  if ([logoPath, receiptDesign.signaturePath, upiQrPath].includes(path)) {
+  if (getImagePaths(organizationSchema.parse(organizationSnapshot.data())).includes(path)) {
     return true;
   }
   const receipts = firestore.collection(getCollectionPath(orgId, 'receipts'));

@@ -1,0 +1,28 @@
+import type {Firestore, QueryDocumentSnapshot, Transaction} from 'firebase-admin/firestore';
+import {type Organization, organizationSchema} from '../../../domain/organization';
+import {getDocumentPath, getOrganizationPath} from '../../../domain/paths';
+import {requireOwner} from '../common/membership';
+
+/** Returns the member documents of `uid` in every organization, whatever their status. */
+export async function listMemberships(firestore: Firestore, uid: string): Promise<QueryDocumentSnapshot[]> {
+  return (await firestore.collectionGroup('members').where('uid', '==', uid).get()).docs;
+}
+
+export async function hasOwnedOrganization(firestore: Firestore, uid: string): Promise<boolean> {
+  return (await listMemberships(firestore, uid)).some(membership => membership.get('role') === 'owner');
+}
+
+/** Throws unless `uid` is the owner of `orgId`. */
+export async function readOwnedOrganization(
+  firestore: Firestore,
+  transaction: Transaction,
+  orgId: string,
+  uid: string,
+): Promise<Organization> {
+  const [memberSnapshot, organizationSnapshot] = await transaction.getAll(
+    firestore.doc(getDocumentPath(orgId, 'members', uid)),
+    firestore.doc(getOrganizationPath(orgId)),
+  );
+  requireOwner(memberSnapshot);
+  return organizationSchema.parse(organizationSnapshot?.data());
+}
