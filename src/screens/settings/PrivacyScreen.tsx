@@ -1,9 +1,40 @@
-import {Header, ListSkeleton, Screen} from '../../components/ui';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import {useTranslation} from 'react-i18next';
+import {PRIVACY_POLICIES} from '../../../domain/privacyPolicy';
+import {Button, Card, Header, Screen, SectionHeader, Text, useToast} from '../../components/ui';
+import {usePlatform} from '../../hooks/usePlatform';
+import {useLanguage} from '../../hooks/useSession';
+import {colors} from '../../theme';
 
 export default function PrivacyScreen(): React.JSX.Element {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const language = useLanguage();
+  const {device, firebase} = usePlatform();
+  const {summary, sections} = PRIVACY_POLICIES[language];
+
+  function openContactPage(): void {
+    device
+      .openUrl(`${firebase.functionsUrl}/privacy?language=${language}#contact`)
+      .catch(() => showToast(t('common.unexpectedError'), 'error'));
+  }
+
   return (
-    <Screen header={<Header title="Privacy" leading="back" />}>
-      <ListSkeleton />
+    <Screen header={<Header title={t('settings.privacy')} />}>
+      <Card variant="soft">
+        <Text variant="strong">{summary}</Text>
+      </Card>
+      {sections.map(({heading, paragraphs}) => (
+        <Card key={heading}>
+          <SectionHeader title={heading} />
+          {paragraphs.map(paragraph => (
+            <Text key={paragraph} color={colors.label}>
+              {paragraph}
+            </Text>
+          ))}
+        </Card>
+      ))}
+      <Button variant="secondary" icon={ExternalLink} label={t('settings.contact')} onPress={openContactPage} />
     </Screen>
   );
 }

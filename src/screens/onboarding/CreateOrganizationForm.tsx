@@ -1,0 +1,74 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {FormProvider, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {Account} from '../../../domain/account';
+import {nameSchema} from '../../../domain/fields';
+import {organizationDetailsSchema} from '../../../domain/organization';
+import {ImageField} from '../../components/ImageField';
+import {LanguageChips} from '../../components/LanguageChips';
+import {OrganizationFields, padAddressLines} from '../../components/OrganizationFields';
+import {Button, ErrorBanner, Field, FormTextField, Screen} from '../../components/ui';
+import {useCreateOrganization} from '../../hooks/useCreateOrganization';
+import {useChangeLanguage, useLanguage} from '../../hooks/useSession';
+import {buildDataUri} from '../../services/media/dataUri';
+import {JoinHelp} from './JoinHelp';
+import {OnboardingHeader} from './OnboardingHeader';
+
+const formSchema = organizationDetailsSchema.extend({ownerName: nameSchema});
+
+interface CreateOrganizationFormProps {
+  account: Account;
+  hasOrganization: boolean;
+}
+
+export function CreateOrganizationForm({account, hasOrganization}: CreateOrganizationFormProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const changeLanguage = useChangeLanguage();
+  const createOrganization = useCreateOrganization();
+  const [logoBase64, setLogoBase64] = useState<string | null>(null);
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {ownerName: account.name ?? '', name: '', addressLines: padAddressLines([]), regNo: ''},
+  });
+
+  return (
+    <Screen
+      header={<OnboardingHeader hasOrganization={hasOrganization} />}
+      footer={
+        <>
+          <ErrorBanner error={createOrganization.error} />
+          <Button
+            label={t('onboarding.title')}
+            // Home opens when the new membership arrives, which can be after the response.
+            isLoading={createOrganization.isPending || createOrganization.isSuccess}
+            onPress={form.handleSubmit(values => createOrganization.mutate({...values, language, logoBase64}))}
+          />
+        </>
+      }>
+      {!hasOrganization && <JoinHelp account={account} />}
+      <Field label={t('settings.language')}>
+        <LanguageChips value={language} onChange={changeLanguage} />
+      </Field>
+      <FormTextField
+        form={form}
+        name="ownerName"
+        nextName="name"
+        label={t('onboarding.ownerName')}
+        hint={t('onboarding.ownerNameHint')}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <FormProvider {...form}>
+        <OrganizationFields />
+      </FormProvider>
+      <ImageField
+        kind="logo"
+        uri={logoBase64 && buildDataUri(logoBase64)}
+        onPick={setLogoBase64}
+        onRemove={() => setLogoBase64(null)}
+      />
+    </Screen>
+  );
+}
