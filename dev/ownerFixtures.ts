@@ -1,0 +1,26 @@
+import type {CallableInput} from '../domain/callables';
+import {createId} from '../src/services/createId';
+import type {Backend} from './backend';
+import type {FixtureMember} from './fixtures';
+
+/** Starts the next event and returns its id. */
+export async function addEvent(
+  backend: Backend,
+  {orgId, uid}: FixtureMember,
+  fields: Partial<CallableInput<'startEvent'>> = {},
+): Promise<string> {
+  const input = {orgId, eventId: createId(), name: 'Navratri', ...fields};
+  await backend.call(uid, 'startEvent', input);
+  return input.eventId;
+}
+
+/** Returns the handover's id. */
+export async function addHandover(
+  backend: Backend,
+  {orgId, uid}: FixtureMember,
+  fields: Partial<CallableInput<'recordHandover'>> & {collectorUid: string; amountPaise: number},
+): Promise<string> {
+  const input = {orgId, handoverId: createId(), ...fields};
+  await backend.call(uid, 'recordHandover', input);
+  return input.handoverId;
+}

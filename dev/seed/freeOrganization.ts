@@ -1,0 +1,25 @@
+import {addEmail, joinOrganization, signUpOwner} from './accounts';
+import {createReceiptIssuer} from './dailyReceipts';
+import {addHouseholds} from './donors';
+import {createSeedBackend} from './seedBackend';
+import type {TestLogins} from './testLogins';
+
+const HOUSEHOLD_COUNT = 20;
+
+/** Builds a housing society with 24 receipts, so that its next receipt is the last free one. */
+export async function seedFreeOrganization(logins: TestLogins): Promise<void> {
+  const backend = createSeedBackend();
+  backend.setClock(6);
+  const owner = await signUpOwner(backend, logins.freeOwner, {
+    name: 'Shanti Kunj Housing Society',
+    type: 'housingSociety',
+    addressLines: ['Kothrud', 'Pune 411038'],
+  });
+  const collectors = [owner, await joinOrganization(backend, owner, addEmail(logins.sharedMember))];
+  const issueDailyReceipts = createReceiptIssuer(backend, {
+    collectors,
+    donorIds: await addHouseholds(backend, collectors, HOUSEHOLD_COUNT),
+    purposes: ['Maintenance', 'Repair fund', 'Festival fund'],
+  });
+  await issueDailyReceipts(5, [3, 6, 4, 5, 4, 2]);
+}
