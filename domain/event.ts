@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {timestampSchema} from './fields';
 import {MIN_AMOUNT_PAISE} from './limits';
+import {formatRupees} from './money';
 
 /** ₹100 crore. firestore.rules has the same limit. */
 const MAX_TARGET_PAISE = 100_000_000_000;
@@ -24,7 +25,7 @@ export const targetPaiseSchema = z
   .min(MIN_AMOUNT_PAISE, 'validation.amountTooSmall')
   .max(MAX_TARGET_PAISE, 'events.targetTooLarge');
 
-/** Rounds down, so that 100% shows only once the target is reached. */
-export function calculateTargetPercent(totalPaise: number, targetPaise: number): number {
-  return Math.floor((totalPaise * 100) / targetPaise);
+/** `percent` is rounded down, so that it is 100 only once the target is reached. */
+export function describeTargetProgress(totalPaise: number, targetPaise: number): {percent: number; target: string} {
+  return {percent: Math.floor((totalPaise * 100) / targetPaise), target: formatRupees(targetPaise)};
 }

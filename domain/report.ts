@@ -1,4 +1,8 @@
+import type {DateKey, DateRange} from './istDate';
+import {getMonthStartKey} from './istMonth';
+import type {Member} from './member';
 import {PAYMENT_MODES, type PaymentMode} from './receipt';
+import {getPeriodRange, type ReceiptPeriod} from './receiptFilter';
 import type {Subtotal, Summary} from './summary';
 
 export interface ReportRow<Key extends string = string> extends Subtotal {
@@ -13,6 +17,10 @@ export interface NamedReportRow extends ReportRow {
 export interface Report {
   issued: Subtotal;
   cancelled: Subtotal;
+  /** Keyed by date key, newest first. */
+  byDay: ReportRow[];
+  /** Keyed by the date key of the month's first day, newest first. */
+  byMonth: ReportRow[];
   /** Every mode, in the order of PAYMENT_MODES. */
   byMode: ReportRow<PaymentMode>[];
   /** Keyed by uid, largest total first. */
@@ -42,12 +50,21 @@ function compareByTotalDescending(first: Subtotal, second: Subtotal): number {
   return second.totalPaise - first.totalPaise;
 }
 
+function compareByKeyDescending(first: ReportRow, second: ReportRow): number {
+  return first.key < second.key ? 1 : -1;
+}
+
 export function buildReport(summaries: Summary[]): Report {
+  const byDay = groupSubtotals(summaries.flatMap(summary => Object.entries(summary.byDay))).sort(
+    compareByKeyDescending,
+  );
   return {
     issued: sumSubtotals(summaries),
     cancelled: sumSubtotals(
       summaries.map(summary => ({totalPaise: summary.cancelledPaise, receiptCount: summary.cancelledCount})),
     ),
+    byDay,
+    byMonth: groupSubtotals(byDay.map(day => [getMonthStartKey(day.key), day])),
     byMode: PAYMENT_MODES.map(mode => ({key: mode, ...sumSubtotals(summaries.map(({byMode}) => byMode[mode]))})),
     byCollector: groupSubtotals(summaries.flatMap(({byCollector}) => Object.entries(byCollector))).sort(
       compareByTotalDescending,
@@ -55,5 +72,37 @@ export function buildReport(summaries: Summary[]): Report {
     byPurpose: groupSubtotals(summaries.flatMap(({byPurpose}) => Object.entries(byPurpose))).sort(
       compareByTotalDescending,
     ),
+  };
+}
+
+/** Formats the share of `partPaise` in `totalPaise` as a whole percentage. */
+export function formatShare(partPaise: number, totalPaise: number): string {
+  const percent = totalPaise === 0 ? 0 : (partPaise * 100) / totalPaise;
+  return percent > 0 && percent < 1 ? '<1%' : `${Math.round(percent)}%`;
+}
+
+/** A summary holds the name that a collector had at their last receipt. This replaces it with the current one. */
+export function applyCurrentNames(
+  collectors: NamedReportRow[],
+  membersByUid: Map<string, Pick<Member, 'name'>>,
+): NamedReportRow[] {
+  return collectors.map(row => ({...row, name: membersByUid.get(row.key)?.name ?? row.name}));
+}
+
+/** Cancelled receipts count. */
+export function hasReceipts({issued, cancelled}: Report): boolean {
+  return issued.receiptCount + cancelled.receiptCount > 0;
+}
+
+/** Returns the part of `period` that lies in `range`. The two must overlap. */
+export function narrowPeriod(period: ReceiptPeriod, range: DateRange, todayKey: DateKey): ReceiptPeriod {
+  if (period.type === 'event') {
+    return {...period, range};
+  }
+  const {startKey, endKey} = getPeriodRange(period, todayKey);
+  return {
+    type: 'custom',
+    startKey: range.startKey > startKey ? range.startKey : startKey,
+    endKey: range.endKey < endKey ? range.endKey : endKey,
   };
 }

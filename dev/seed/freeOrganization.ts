@@ -1,14 +1,13 @@
 import {addEmail, joinOrganization, signUpOwner} from './accounts';
 import {createReceiptIssuer} from './dailyReceipts';
 import {addHouseholds} from './donors';
-import {createSeedBackend} from './seedBackend';
+import type {SeedBackend} from './seedBackend';
 import type {TestLogins} from './testLogins';
 
 const HOUSEHOLD_COUNT = 20;
 
 /** Builds a housing society with 24 receipts, so that its next receipt is the last free one. */
-export async function seedFreeOrganization(logins: TestLogins): Promise<void> {
-  const backend = createSeedBackend();
+export async function seedFreeOrganization(backend: SeedBackend, logins: TestLogins): Promise<void> {
   backend.setClock(6);
   const owner = await signUpOwner(backend, logins.freeOwner, {
     name: 'Shanti Kunj Housing Society',

@@ -15,7 +15,7 @@ import {
   handOverAllCash,
 } from './featureExamples';
 import {configureReceiptBook} from './receiptBook';
-import {createSeedBackend} from './seedBackend';
+import type {SeedBackend} from './seedBackend';
 import type {TestLogins} from './testLogins';
 
 const HOUSEHOLD_COUNT = 220;
@@ -27,8 +27,10 @@ async function updateCurrentEvent({firestore}: Backend, orgId: string, details: 
 }
 
 /** Builds a festival group that uses every feature, with last year's event and 30 days of the current one. */
-export async function seedPaidOrganization(logins: TestLogins): Promise<Record<'owner' | 'collector', FixtureMember>> {
-  const backend = createSeedBackend();
+export async function seedPaidOrganization(
+  backend: SeedBackend,
+  logins: TestLogins,
+): Promise<Record<'owner' | 'collector', FixtureMember>> {
   const {year} = getIstDateParts(Date.now());
 
   backend.setClock(370);

@@ -1,8 +1,8 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {convertToE164} from '../../domain/mobileNumber';
-import {createBackend} from '../backend';
 import {seedFreeOrganization} from './freeOrganization';
 import {seedPaidOrganization} from './paidOrganization';
+import {createSeedBackend} from './seedBackend';
 import {TEST_LOGINS, type TestLogins} from './testLogins';
 
 /** Deletes the accounts of `logins` and the organizations that they own, which an interrupted run leaves. */
@@ -19,13 +19,13 @@ async function deletePartialSeed(firestore: Firestore, logins: TestLogins): Prom
 
 /** Does nothing if an earlier run completed. */
 export async function seedDevelopmentData(logins = TEST_LOGINS): Promise<void> {
-  const {firestore} = createBackend();
-  const completionMarker = firestore.collection('completedSeeds').doc(logins.owner.mobile);
+  const backend = createSeedBackend();
+  const completionMarker = backend.firestore.collection('completedSeeds').doc(logins.owner.mobile);
   if ((await completionMarker.get()).exists) {
     return;
   }
-  await deletePartialSeed(firestore, logins);
-  await seedPaidOrganization(logins);
-  await seedFreeOrganization(logins);
+  await deletePartialSeed(backend.firestore, logins);
+  await seedPaidOrganization(backend, logins);
+  await seedFreeOrganization(backend, logins);
   await completionMarker.create({completedAt: new Date()});
 }

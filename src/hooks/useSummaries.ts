@@ -1,9 +1,14 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {buildHomeFigures, getRecentRange, type HomeFigures} from '../../domain/homeFigures';
+import type {ReceiptPeriod} from '../../domain/receiptFilter';
+import {applyCurrentNames, buildReport, type Report} from '../../domain/report';
 import type {Summary} from '../../domain/summary';
-import {type SummaryScope, watchDaySummaries, watchEventSummary} from '../services/api/summaries';
+import {fetchPeriodSummaries, type SummaryScope, watchDaySummaries, watchEventSummary} from '../services/api/summaries';
 import {useTodayKey} from './useClock';
 import {type LiveQuery, useLiveQuery} from './useLiveQuery';
+import {useMembersByUid} from './useMembersByUid';
 import {useOrganization} from './useOrganization';
 import {usePlatform} from './usePlatform';
 
@@ -36,4 +41,19 @@ export function useHomeFiguresQuery(): LiveQuery<HomeFigures> {
   }
 
   return {data, updatedAtMs: daysQuery.updatedAtMs, error: eventQuery.error ?? daysQuery.error, refetch};
+}
+
+/** Owner only. It refetches when its screen regains focus, because a receipt can be cancelled from a later screen. */
+export function useReportQuery(period: ReceiptPeriod): UseQueryResult<Report> {
+  const {firebase} = usePlatform();
+  const scope = useSummaryScope();
+  const todayKey = useTodayKey();
+  const membersByUid = useMembersByUid();
+  return useQuery({
+    queryKey: ['report', period, todayKey],
+    queryFn: async () => buildReport(await fetchPeriodSummaries(firebase, scope, period, todayKey)),
+    select: report => ({...report, byCollector: applyCurrentNames(report.byCollector, membersByUid)}),
+    staleTime: 0,
+    subscribed: useIsFocused(),
+  });
 }

@@ -2,9 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {calculateTargetPercent, type OrganizationEvent} from '../../../domain/event';
+import {describeTargetProgress, type OrganizationEvent} from '../../../domain/event';
 import {getIstDateKey} from '../../../domain/istDate';
-import {formatRupees} from '../../../domain/money';
 import {Amount, Badge, Button, Card, ProgressBar, QueryState, Skeleton, SkeletonBlock, Text} from '../../components/ui';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import {useEventSummaryQuery} from '../../hooks/useSummaries';
@@ -19,10 +18,7 @@ function EventProgress({totalPaise, targetPaise}: {totalPaise: number; targetPai
         <>
           <ProgressBar fraction={totalPaise / targetPaise} label={t('events.progress')} />
           <Text variant="small" color={colors.secondaryText}>
-            {t('events.targetProgress', {
-              percent: calculateTargetPercent(totalPaise, targetPaise),
-              target: formatRupees(targetPaise),
-            })}
+            {t('events.targetProgress', describeTargetProgress(totalPaise, targetPaise))}
           </Text>
         </>
       )}

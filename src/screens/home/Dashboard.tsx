@@ -6,9 +6,11 @@ import {useOpenHistory} from '../../hooks/useOpenHistory';
 import {useOrganization} from '../../hooks/useOrganization';
 import {radii, spacing} from '../../theme';
 import {EventTotalCard} from './EventTotalCard';
-import {FigureTile} from './FigureTile';
+import {FigureTile, TILE_HEIGHT} from './FigureTile';
 import {OwnCashRow} from './OwnCashRow';
 import {OwnerLinks} from './OwnerLinks';
+import {PendingTile} from './PendingTile';
+import {RecentDaysCard} from './RecentDaysCard';
 import {TopCollectors} from './TopCollectors';
 
 export function Dashboard({figures}: {figures: HomeFigures}): React.JSX.Element {
@@ -25,8 +27,10 @@ export function Dashboard({figures}: {figures: HomeFigures}): React.JSX.Element 
           amountPaise={totalPaise}
           onPress={() => openHistory({period: {type: 'today'}})}
         />
+        <PendingTile />
       </View>
       {!isOwner && <OwnCashRow />}
+      <RecentDaysCard figures={figures} />
       {isOwner && <TopCollectors collectors={figures.event.byCollector} />}
       {isOwner && <OwnerLinks />}
     </>
@@ -39,8 +43,8 @@ export function DashboardSkeleton(): React.JSX.Element {
       <Skeleton>
         <SkeletonBlock height={148} borderRadius={radii.hero} />
         <View style={styles.tiles}>
-          <SkeletonBlock height={76} width="48%" />
-          <SkeletonBlock height={76} width="48%" />
+          <SkeletonBlock height={TILE_HEIGHT} width="48%" />
+          <SkeletonBlock height={TILE_HEIGHT} width="48%" />
         </View>
         <SkeletonBlock height={200} />
       </Skeleton>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {calculateTargetPercent} from '../../../domain/event';
+import {describeTargetProgress} from '../../../domain/event';
 import {formatRupees} from '../../../domain/money';
 import type {Subtotal} from '../../../domain/summary';
 import {Amount, ProgressBar, Text, Touchable} from '../../components/ui';
@@ -16,10 +16,7 @@ const TARGET_HIT_SLOP = {top: spacing.lg, bottom: spacing.lg};
 function TargetCaption({totalPaise, targetPaise}: {totalPaise: number; targetPaise: number | null}): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const progress = targetPaise && {
-    percent: calculateTargetPercent(totalPaise, targetPaise),
-    target: formatRupees(targetPaise),
-  };
+  const progress = targetPaise && describeTargetProgress(totalPaise, targetPaise);
 
   if (!useOrganization().isOwner) {
     return (

@@ -3,6 +3,8 @@ import {formatRupees} from '../../../domain/money';
 import {Amount, Card, Text, Touchable} from '../../components/ui';
 import {colors, spacing} from '../../theme';
 
+export const TILE_HEIGHT = 76;
+
 interface FigureTileProps {
   caption: string;
   amountPaise: number;
@@ -31,6 +33,6 @@ export function FigureTile({caption, amountPaise, amountColor, onPress}: FigureT
 }
 
 const styles = StyleSheet.create({
-  tile: {flex: 1},
+  tile: {flex: 1, minHeight: TILE_HEIGHT},
   card: {flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs, padding: spacing.md},
 });

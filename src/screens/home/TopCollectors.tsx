@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {formatRupees} from '../../../domain/money';
-import type {NamedReportRow} from '../../../domain/report';
+import {applyCurrentNames, type NamedReportRow} from '../../../domain/report';
 import {Amount, Avatar, ListRow, SectionHeader, Text} from '../../components/ui';
 import {useMembersByUid} from '../../hooks/useMembersByUid';
 import {useOpenHistory} from '../../hooks/useOpenHistory';
@@ -17,7 +17,7 @@ export function TopCollectors({collectors}: {collectors: NamedReportRow[]}): Rea
   const {t} = useTranslation();
   const navigation = useNavigation();
   const eventId = useOrganization().organization.currentEventId;
-  const membersByUid = useMembersByUid();
+  const topCollectors = applyCurrentNames(collectors.slice(0, TOP_COLLECTOR_COUNT), useMembersByUid());
   const openHistory = useOpenHistory();
 
   return (
@@ -27,22 +27,19 @@ export function TopCollectors({collectors}: {collectors: NamedReportRow[]}): Rea
         action={{label: t('home.members'), onPress: () => navigation.navigate('Members')}}
       />
       {collectors.length === 0 && <Text color={colors.secondaryText}>{t('home.noCollectors')}</Text>}
-      {collectors.slice(0, TOP_COLLECTOR_COUNT).map((collector, index) => {
-        const name = membersByUid.get(collector.key)?.name ?? collector.name;
-        return (
-          <Fragment key={collector.key}>
-            {index > 0 && <Divider />}
-            <ListRow
-              leading={<Avatar name={name} />}
-              title={name}
-              subtitle={t('home.inThisEvent', {receipts: t('common.receiptCount', {count: collector.receiptCount})})}
-              accessibilityLabel={`${name}, ${formatRupees(collector.totalPaise)}`}
-              trailing={<Amount amountPaise={collector.totalPaise} variant="strong" isTabular />}
-              onPress={() => openHistory({period: {type: 'event', eventId}, collectorUid: collector.key})}
-            />
-          </Fragment>
-        );
-      })}
+      {topCollectors.map(({key, name, totalPaise, receiptCount}, index) => (
+        <Fragment key={key}>
+          {index > 0 && <Divider />}
+          <ListRow
+            leading={<Avatar name={name} />}
+            title={name}
+            subtitle={t('home.inThisEvent', {receipts: t('common.receiptCount', {count: receiptCount})})}
+            accessibilityLabel={`${name}, ${formatRupees(totalPaise)}`}
+            trailing={<Amount amountPaise={totalPaise} variant="strong" isTabular />}
+            onPress={() => openHistory({period: {type: 'event', eventId}, collectorUid: key})}
+          />
+        </Fragment>
+      ))}
     </View>
   );
 }

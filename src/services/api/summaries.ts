@@ -1,7 +1,9 @@
-import type {DateRange} from '../../../domain/istDate';
+import type {DateKey, DateRange} from '../../../domain/istDate';
 import {getDocumentPath} from '../../../domain/paths';
+import {getPeriodRange, type ReceiptPeriod} from '../../../domain/receiptFilter';
 import {getSummaryId, type Summary, summarySchema} from '../../../domain/summary';
 import type {FirebaseClients} from '../../platform/firebase';
+import {fetchDocument, fetchDocuments} from './documents';
 import {type LiveSource, watchDocument, watchDocuments} from './liveSource';
 import type {QueryDescriptor} from './queryDescriptor';
 
@@ -45,4 +47,18 @@ export function watchEventSummary(
   eventId: string,
 ): LiveSource<Summary | null> {
   return watchDocument(firebase, getEventSummaryPath(scope, eventId), summarySchema);
+}
+
+/** Downloads one summary for an event, and at most one per day for any other period. */
+export async function fetchPeriodSummaries(
+  firebase: FirebaseClients,
+  scope: SummaryScope,
+  period: ReceiptPeriod,
+  todayKey: DateKey,
+): Promise<Summary[]> {
+  if (period.type !== 'event') {
+    return fetchDocuments(firebase, describeDaySummaries(scope, getPeriodRange(period, todayKey)), summarySchema);
+  }
+  const summary = await fetchDocument(firebase, getEventSummaryPath(scope, period.eventId), summarySchema);
+  return summary ? [summary] : [];
 }

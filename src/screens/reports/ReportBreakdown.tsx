@@ -1,0 +1,40 @@
+import {useState} from 'react';
+import type {ReceiptPeriod} from '../../../domain/receiptFilter';
+import type {Report} from '../../../domain/report';
+import {List} from '../../components/ui';
+import {BreakdownBar} from './BreakdownBar';
+import {ReportTotals} from './ReportTotals';
+import {type Grouping, useBreakdownRows} from './useBreakdownRows';
+
+interface ReportBreakdownProps {
+  report: Report;
+  period: ReceiptPeriod;
+  grouping: Grouping;
+  onRefresh(): Promise<unknown>;
+}
+
+export function ReportBreakdown({report, period, grouping, onRefresh}: ReportBreakdownProps): React.JSX.Element {
+  const rows = useBreakdownRows(report, period, grouping);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const maxRowPaise = Math.max(...rows.map(({totalPaise}) => totalPaise));
+
+  async function refreshReport(): Promise<void> {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <List
+      key={grouping}
+      data={rows}
+      keyExtractor={({key}) => key}
+      renderItem={({item}) => (
+        <BreakdownBar row={item} reportTotalPaise={report.issued.totalPaise} maxRowPaise={maxRowPaise} />
+      )}
+      ListHeaderComponent={<ReportTotals report={report} period={period} />}
+      refreshing={isRefreshing}
+      onRefresh={refreshReport}
+    />
+  );
+}
