@@ -50,3 +50,8 @@ export const draftSchema = z.object({
   rejection: z.object({reason: z.enum(ERROR_REASONS), values: z.record(z.string(), z.unknown())}).nullable(),
 });
 export type Draft = z.infer<typeof draftSchema>;
+
+/** Whether `draft` can be issued without a further decision by the user. */
+export function isDraftReady({status, rejection}: Draft): boolean {
+  return status !== 'editing' && rejection === null;
+}

@@ -1,0 +1,1 @@
+export {DonorPicker} from './DonorPicker';
