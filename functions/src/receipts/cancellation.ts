@@ -49,7 +49,8 @@ export function writeCancellation(
   receipt: Receipt,
   {owner, reason, replacedBy, donorLastReceipt}: Cancellation,
 ): Receipt {
-  const {transaction, organizationReference, getCollection, now} = context;
+  const {transaction, organizationReference, getCollection, clock} = context;
+  const now = clock.now();
   const changes = {
     status: 'cancelled',
     cancelReason: reason,

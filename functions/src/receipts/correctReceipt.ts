@@ -32,7 +32,8 @@ export async function correctReceipt(
       {number: original.number},
     );
   }
-  const organization = requireOrganizationWithinLimit(documents, context.now);
+  const now = context.clock.now();
+  const organization = requireOrganizationWithinLimit(documents, now);
   const donor = requireDonor(documents, payload);
   checkUpiPayment(documents, payload, original.number);
   const [event, donorLastReceipt, coveredItem] = await Promise.all([
@@ -42,7 +43,7 @@ export async function correctReceipt(
   ]);
 
   const receipt: Receipt = {
-    ...buildReceipt({payload, caller: owner, organization, donor, event}, context.now),
+    ...buildReceipt({payload, caller: owner, organization, donor, event}, now),
     collectorUid: original.collectorUid,
     collectorName: original.collectorName,
     pendingItemId: original.pendingItemId,

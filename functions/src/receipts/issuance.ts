@@ -59,9 +59,9 @@ export function buildReceipt({payload, caller, organization, donor, event}: Rece
 
 /** Stores `receipt`, consumes its number and adds it to every total. */
 export function writeIssuance(context: TransactionContext, receipt: Receipt): void {
-  const {transaction, organizationReference, getCollection, now} = context;
+  const {transaction, organizationReference, getCollection} = context;
   const {amountPaise, eventId} = receipt;
-  const storedReceipt: Stored<Receipt> = {...receipt, issuedAt: now, cancelledAt: null};
+  const storedReceipt: Stored<Receipt> = {...receipt, issuedAt: new Date(receipt.issuedAt), cancelledAt: null};
   transaction.create(getCollection('receipts').doc(receipt.id), storedReceipt);
   transaction.update(organizationReference, {nextReceiptNo: receipt.seq + 1, receiptsIssued: FieldValue.increment(1)});
   transaction.update(getCollection('donors').doc(receipt.donorId), {

@@ -25,13 +25,14 @@ export async function issueReceipt(
     return {receipt: replayedReceipt};
   }
 
-  const organization = requireOrganizationWithinLimit(documents, context.now);
+  const now = context.clock.now();
+  const organization = requireOrganizationWithinLimit(documents, now);
   const donor = requireDonor(documents, payload);
   const pendingItem = payload.pendingItemId ? requireOpenItem(documents.pendingItem, payload) : null;
   checkUpiPayment(documents, payload);
   const event = await readEvent(context, documents, organization.currentEventId);
 
-  const receipt = buildReceipt({payload, caller, organization, donor, event}, context.now);
+  const receipt = buildReceipt({payload, caller, organization, donor, event}, now);
   writeIssuance(context, receipt);
   if (pendingItem) {
     closeItem(context, pendingItem, payload);

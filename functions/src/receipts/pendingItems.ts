@@ -29,7 +29,7 @@ export function requireOpenItem(
 }
 
 export function closeItem(
-  {transaction, getCollection, now}: TransactionContext,
+  {transaction, getCollection, clock}: TransactionContext,
   item: PendingItem,
   {receiptId, amountPaise, shouldKeepRemainder}: ReceiptPayload,
 ): void {
@@ -43,7 +43,7 @@ export function closeItem(
       amountPaise: item.amountPaise - amountPaise,
       status: 'open',
       receiptId: null,
-      createdAt: now,
+      createdAt: clock.now(),
     };
     transaction.create(remainderReference, remainder);
   }

@@ -1,7 +1,7 @@
 import type {CollectionReference, DocumentReference, Transaction} from 'firebase-admin/firestore';
 import pLimit, {type LimitFunction} from 'p-limit';
 import {getOrganizationPath, type OrganizationCollection} from '../../../domain/paths';
-import type {StoreDependencies} from '../dependencies';
+import type {Clock, StoreDependencies} from '../dependencies';
 
 const MAX_TRANSACTION_ATTEMPTS = 10;
 
@@ -13,7 +13,8 @@ interface OrganizationCache {
 /** One attempt of a transaction on one organization. */
 export interface TransactionContext {
   transaction: Transaction;
-  now: Date;
+  /** Read it after the organization is locked, so that `issuedAt` never decreases as `seq` grows. */
+  clock: Clock;
   cache: OrganizationCache;
   organizationReference: DocumentReference;
   getCollection(name: OrganizationCollection): CollectionReference;
@@ -38,7 +39,7 @@ export function createTransactionQueues(): QueueHandler {
       function createContext(transaction: Transaction): TransactionContext {
         return {
           transaction,
-          now: clock.now(),
+          clock,
           cache: queue.cache,
           organizationReference,
           getCollection: name => organizationReference.collection(name),

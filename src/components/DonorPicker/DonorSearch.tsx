@@ -81,7 +81,7 @@ export function DonorSearch({entry, error, autoFocus, onEntryChange, onSelect}: 
       <DonorMatches searchText={hasNoMobile ? name : searchText} onSelect={onSelect} />
       {searchedName !== '' && (
         <Button
-          label={t('newReceipt.donor.add')}
+          label={t('donors.add')}
           icon={UserPlus}
           variant="secondary"
           onPress={() => restartSearch(false, {name: searchedName})}

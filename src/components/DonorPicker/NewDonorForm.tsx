@@ -52,7 +52,7 @@ export function NewDonorForm({
       />
       <ErrorBanner error={saving.error} />
       <Button
-        label={t('newReceipt.donor.add')}
+        label={t('donors.add')}
         icon={UserPlus}
         variant="secondary"
         isLoading={saving.isPending}

@@ -1,9 +1,86 @@
-import {Header, ListSkeleton, Screen} from '../../components/ui';
+import type {NavigationAction} from '@react-navigation/native';
+import {useState} from 'react';
+import {useConfirmDraft} from '../../hooks/useDrafts';
+import {useIssueDraft} from '../../hooks/useIssueDraft';
+import {useIsOnline} from '../../hooks/usePlatform';
+import type {StackScreenProps} from '../../navigation/types';
+import {ConnectionError} from '../../services/api/apiError';
+import type {Draft} from '../../services/drafts/draft';
+import {ConfirmReceiptSheet} from './ConfirmReceiptSheet';
+import {KeepDraftSheet} from './KeepDraftSheet';
+import {QrPanel} from './QrPanel';
+import {ReceiptForm} from './ReceiptForm';
+import {useDraftForm} from './useDraftForm';
+import {useInitialDraft} from './useInitialDraft';
+import {useIssueErrorHandler} from './useIssueErrorHandler';
+import {usePreventBack} from './usePreventBack';
 
-export default function NewReceiptScreen(): React.JSX.Element {
+export default function NewReceiptScreen({navigation, route}: StackScreenProps<'NewReceipt'>): React.JSX.Element {
+  const draftForm = useDraftForm(useInitialDraft(route.params));
+  const {form, draft} = draftForm;
+  const [step, setStep] = useState<'form' | 'qrPanel' | 'preview'>('form');
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const confirmation = useConfirmDraft();
+  const issuing = useIssueDraft();
+  const handleIssueError = useIssueErrorHandler();
+  const isOnline = useIsOnline();
+  const hasInput = draftForm.isEdited || route.params?.correction !== undefined;
+
+  usePreventBack(hasInput || step !== 'form', action => {
+    if (step === 'qrPanel') {
+      setStep('form');
+    } else if (step === 'form') {
+      setBlockedAction(action);
+    }
+  });
+
+  function leaveScreen(): void {
+    setBlockedAction(null);
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
+
+  // The QR panel leads straight to the preview, so the fields that it hides must be valid.
+  async function openQrPanel(): Promise<void> {
+    if (await form.trigger(['donorId', 'amount', 'purpose'])) {
+      setStep('qrPanel');
+    }
+  }
+
+  function issueConfirmedDraft(confirmedDraft: Draft): void {
+    issuing.mutate(confirmedDraft, {
+      onSuccess: ({id}) => navigation.replace('Receipt', {receiptId: id, isNew: true}),
+      onError(error) {
+        const hasConnectionFailed = isOnline && error instanceof ConnectionError;
+        navigation.replace('Draft', {draftId: draft.receiptId, hasConnectionFailed});
+        handleIssueError(error);
+      },
+    });
+  }
+
   return (
-    <Screen header={<Header title="NewReceipt" leading="back" />}>
-      <ListSkeleton />
-    </Screen>
+    <>
+      {step === 'qrPanel' ? (
+        <QrPanel draftForm={draftForm} onVerified={() => setStep('preview')} onClose={() => setStep('form')} />
+      ) : (
+        <ReceiptForm draftForm={draftForm} onShowQr={openQrPanel} onConfirm={() => setStep('preview')} />
+      )}
+      <ConfirmReceiptSheet
+        draft={draft}
+        isOpen={step === 'preview'}
+        isIssuing={confirmation.isPending || confirmation.isSuccess}
+        hasSaveFailed={confirmation.isError}
+        onShowQr={openQrPanel}
+        onIssue={() => confirmation.mutate(draft, {onSuccess: issueConfirmedDraft})}
+        onClose={() => setStep('form')}
+      />
+      <KeepDraftSheet
+        draft={draft}
+        isOpen={blockedAction !== null}
+        onDone={leaveScreen}
+        onClose={() => setBlockedAction(null)}
+      />
+    </>
   );
 }

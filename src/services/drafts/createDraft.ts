@@ -1,7 +1,7 @@
-import {formatAmount} from '../../../domain/money';
 import type {PendingItem} from '../../../domain/pendingItem';
 import {createId} from '../createId';
 import {type Correction, type Draft, type DraftValues, EMPTY_DONOR_ENTRY} from './draft';
+import {formatAmountInput} from './editDraft';
 
 export function createDraft(values: Partial<DraftValues>): Draft {
   return {
@@ -32,11 +32,11 @@ export function createCollectionDraft({
   amountPaise,
   purpose,
 }: Pick<PendingItem, 'id' | 'donorId' | 'amountPaise' | 'purpose'>): Draft {
-  return createDraft({donorId, amount: formatAmount(amountPaise), purpose, pendingItemId: id});
+  return createDraft({donorId, amount: formatAmountInput(amountPaise), purpose, pendingItemId: id});
 }
 
 export function createCorrectionDraft(correction: Correction): Draft {
   const {donorId, amountPaise, purpose, mode, reference} = correction.original;
-  const values = {donorId, amount: formatAmount(amountPaise), purpose, mode, reference: reference ?? ''};
+  const values = {donorId, amount: formatAmountInput(amountPaise), purpose, mode, reference: reference ?? ''};
   return {...createDraft(values), correction};
 }

@@ -1,0 +1,34 @@
+import {formatRupees, parseAmountPaise} from '../../../domain/money';
+import {Chip, ChipRow} from '../../components/ui';
+import {useDonor} from '../../hooks/useDonors';
+import {formatAmountInput} from '../../services/drafts/editDraft';
+
+const USUAL_AMOUNTS_PAISE = [10_100, 25_100, 50_100, 100_100, 210_000];
+
+interface AmountChipsProps {
+  donorId: string | null;
+  value: string;
+  onChange(text: string): void;
+}
+
+/** Offers the usual amounts, after the donor's last amount if that is not one of them. */
+export function AmountChips({donorId, value, onChange}: AmountChipsProps): React.JSX.Element {
+  const lastAmountPaise = useDonor(donorId)?.lastReceipt?.amountPaise;
+  const amountsPaise =
+    lastAmountPaise === undefined || USUAL_AMOUNTS_PAISE.includes(lastAmountPaise)
+      ? USUAL_AMOUNTS_PAISE
+      : [lastAmountPaise, ...USUAL_AMOUNTS_PAISE];
+  const selectedPaise = parseAmountPaise(value);
+  return (
+    <ChipRow>
+      {amountsPaise.map(amountPaise => (
+        <Chip
+          key={amountPaise}
+          label={formatRupees(amountPaise)}
+          isSelected={amountPaise === selectedPaise}
+          onPress={() => onChange(formatAmountInput(amountPaise))}
+        />
+      ))}
+    </ChipRow>
+  );
+}

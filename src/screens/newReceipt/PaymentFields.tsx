@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {PAYMENT_MODES, type PaymentMode} from '../../../domain/receipt';
+import {Field, FormTextField} from '../../components/ui';
+import {useOrganization} from '../../hooks/useOrganization';
+import {spacing} from '../../theme';
+import {ModeTile} from './ModeTile';
+import {UpiSetupBanner, UpiVerificationBanner} from './UpiBanners';
+import type {DraftForm} from './useDraftForm';
+
+interface PaymentFieldsProps {
+  draftForm: DraftForm;
+  onShowQr(): void;
+}
+
+export function PaymentFields({draftForm, onShowQr}: PaymentFieldsProps): React.JSX.Element {
+  const {t} = useTranslation();
+  const {form, draft, changeValues} = draftForm;
+  const {mode, reference, isPaymentVerified} = draft.values;
+  // A draft or a correction can already be a UPI payment when the QR is removed.
+  const isUpiDisabled = useOrganization().organization.upiQrPath === null && mode !== 'upi';
+
+  function selectMode(selectedMode: PaymentMode): void {
+    changeValues({mode: selectedMode});
+    if (selectedMode === 'upi') {
+      onShowQr();
+    }
+  }
+
+  return (
+    <>
+      <Field label={t('newReceipt.paidBy')}>
+        <View role="radiogroup" style={styles.tiles}>
+          {PAYMENT_MODES.map(tileMode => (
+            <ModeTile
+              key={tileMode}
+              mode={tileMode}
+              isSelected={tileMode === mode}
+              isDisabled={tileMode === 'upi' && isUpiDisabled}
+              onPress={() => selectMode(tileMode)}
+            />
+          ))}
+        </View>
+      </Field>
+      {mode === 'cheque' && (
+        <FormTextField
+          form={form}
+          name="reference"
+          label={t('newReceipt.chequeNumber')}
+          placeholder={t('newReceipt.chequePlaceholder')}
+          keyboardType="number-pad"
+          autoFocus={reference === ''}
+          onChangeText={text => changeValues({reference: text})}
+        />
+      )}
+      {mode === 'upi' && <UpiVerificationBanner isVerified={isPaymentVerified} onShowQr={onShowQr} />}
+      {isUpiDisabled && <UpiSetupBanner />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({tiles: {flexDirection: 'row', gap: spacing.sm}});

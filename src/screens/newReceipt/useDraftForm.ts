@@ -1,0 +1,41 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm, type UseFormReturn, useWatch} from 'react-hook-form';
+import {useDraft, useSaveDraft} from '../../hooks/useDrafts';
+import {type Draft, type DraftValues, type ReceiptFormOutput, receiptFormSchema} from '../../services/drafts/draft';
+import {applyValueChanges, editDraft, hasTypedValues} from '../../services/drafts/editDraft';
+
+export interface DraftForm {
+  form: UseFormReturn<DraftValues, unknown, ReceiptFormOutput>;
+  draft: Draft;
+  /** Whether a change was worth storing since the form opened. */
+  isEdited: boolean;
+  hasSaveFailed: boolean;
+  /** The only way to change the form. It also stores the draft, so that typed values survive a restart. */
+  changeValues(changes: Partial<DraftValues>): void;
+}
+
+export function useDraftForm(initialDraft: Draft): DraftForm {
+  const form = useForm({resolver: zodResolver(receiptFormSchema), defaultValues: initialDraft.values});
+  const values = useWatch({control: form.control, compute: (formValues: DraftValues) => ({...formValues})});
+  const isStored = useDraft(initialDraft.receiptId) !== undefined;
+  const saving = useSaveDraft();
+  const {errors} = form.formState;
+
+  function changeValues(changes: Partial<DraftValues>): void {
+    const changedValues = applyValueChanges(form.getValues(), changes);
+    for (const name of Object.keys(changedValues) as (keyof DraftValues)[]) {
+      form.setValue(name, changedValues[name], {shouldValidate: name in errors});
+    }
+    if (isStored || hasTypedValues(changedValues)) {
+      saving.mutate(editDraft(initialDraft, changedValues));
+    }
+  }
+
+  return {
+    form,
+    draft: editDraft(initialDraft, values),
+    isEdited: !saving.isIdle,
+    hasSaveFailed: saving.isError,
+    changeValues,
+  };
+}
