@@ -11,7 +11,7 @@ const TOOLING = {regex: '^[./]+/(dev|test|bench)/', message: 'Code that ships mu
 const FIREBASE = {regex: '^firebase/', allowTypeImports: true, message: 'Only src/services/api imports firebase.'};
 const NATIVE_ONLY = {
   regex:
-    '^(@dr.pogodin/|@react-native-async-storage/|@react-native-community/netinfo|@sentry/|react-native-(blob-util|html-to-pdf|image-picker|keychain|localize|pdf|share)$)|/platform/native/',
+    '^(@dr.pogodin/|@react-native-(async-storage|documents)/|@react-native-community/netinfo|@sentry/|react-native-(blob-util|html-to-pdf|image-picker|keychain|localize|pdf|share)$)|/platform/native/',
   message: 'Only src/platform/native imports native-only libraries; use PlatformServices.',
 };
 const BARRELS = {

@@ -25,12 +25,11 @@ export type StageScreens = Partial<ScreenMap<keyof StackRoutes>>;
 
 export const SIGNED_OUT_SCREENS: StageScreens = {...signInScreens, Privacy: PrivacyScreen};
 export const ONBOARDING_SCREENS: StageScreens = {...onboardingScreens, Privacy: PrivacyScreen};
-export const INVITED_SCREENS: StageScreens = {JoinOrganization: JoinOrganizationScreen};
+export const INVITED_SCREENS: StageScreens = {JoinOrganization: JoinOrganizationScreen, ...ONBOARDING_SCREENS};
 export const ACCESS_ENDED_SCREENS: StageScreens = {AccessEnded: AccessEndedScreen};
 
 export const MEMBER_SCREENS: StageScreens = {
   Tabs: TabNavigator,
-  ...ONBOARDING_SCREENS,
   ...INVITED_SCREENS,
   ...newReceiptScreens,
   ...receiptScreens,

@@ -43,7 +43,7 @@ export type StackRoutes = AccountRoutes &
   UpgradeRoutes & {
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
     AccessEnded: undefined;
-    JoinOrganization: undefined;
+    JoinOrganization: {orgId: string} | undefined;
     Privacy: undefined;
   };
 

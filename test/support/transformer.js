@@ -2,7 +2,7 @@ const {createTransformer} = require('babel-jest');
 const {createHash} = require('node:crypto');
 const {existsSync, mkdirSync, readFileSync, renameSync, writeFileSync} = require('node:fs');
 const {join} = require('node:path');
-const babelConfig = require('../../babel.config');
+const {presets, plugins} = require('../../babel.config');
 
 const CACHE_DIRECTORY = join(__dirname, '../../node_modules/.cache/babel-jest');
 const babelTransformer = createTransformer();
@@ -13,7 +13,7 @@ function processWithSharedCache(source, filePath, options) {
     return babelTransformer.process(source, filePath, options);
   }
   const cacheKey = createHash('sha1')
-    .update(JSON.stringify([babelConfig, filePath, source]))
+    .update(JSON.stringify([{presets, plugins}, filePath, source]))
     .digest('hex');
   const cachePath = join(CACHE_DIRECTORY, cacheKey);
   if (!existsSync(cachePath)) {

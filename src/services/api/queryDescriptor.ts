@@ -1,6 +1,7 @@
 import {
   collection,
   collectionGroup,
+  endBefore,
   type Firestore,
   limit,
   orderBy,
@@ -24,8 +25,9 @@ export interface QueryDescriptor {
   collection: OrganizationCollection;
   filters: QueryFilter[];
   orderBy?: {field: string; direction: 'asc' | 'desc'}[];
-  /** One value for each `orderBy` field. */
+  /** A cursor holds the values of the leading `orderBy` fields. */
   startAfter?: unknown[];
+  endBefore?: unknown[];
   limit?: number;
 }
 
@@ -39,6 +41,7 @@ export function buildQuery(firestore: Firestore, descriptor: QueryDescriptor): Q
     ...descriptor.filters.map(({field, operator, value}) => where(field, operator, value)),
     ...(descriptor.orderBy ?? []).map(({field, direction}) => orderBy(field, direction)),
     ...(descriptor.startAfter ? [startAfter(...descriptor.startAfter)] : []),
+    ...(descriptor.endBefore ? [endBefore(...descriptor.endBefore)] : []),
     ...(descriptor.limit ? [limit(descriptor.limit)] : []),
   );
 }
