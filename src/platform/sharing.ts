@@ -4,12 +4,14 @@ export interface SharedFile {
   mime: string;
 }
 
-/** No method can confirm delivery, and dismissing the share sheet is not an error. */
+/** `dismissed` if the user closed the share sheet without choosing an app. Nothing can confirm delivery. */
+export type ShareResult = 'dismissed' | void;
+
 export interface Sharing {
-  shareFile(file: SharedFile): Promise<void>;
+  shareFile(file: SharedFile): Promise<ShareResult>;
   shareText(text: string): Promise<void>;
   /** Tries WhatsApp, then WhatsApp Business, then the share sheet. A null `mobile` opens the share sheet. */
-  shareToWhatsApp(file: SharedFile, message: string, mobile: string | null): Promise<void>;
+  shareToWhatsApp(file: SharedFile, message: string, mobile: string | null): Promise<ShareResult>;
   /** Copies the file to Downloads where the system allows it, and otherwise opens the share sheet. */
-  saveFile(file: SharedFile): Promise<'downloads' | 'shareSheet'>;
+  saveFile(file: SharedFile): Promise<'downloads' | ShareResult>;
 }

@@ -2,7 +2,7 @@ import {Platform} from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import Share, {Social} from 'react-native-share';
 import {getWhatsAppNumber} from '../../../domain/whatsApp';
-import type {SharedFile, Sharing} from '../sharing';
+import type {SharedFile, ShareResult, Sharing} from '../sharing';
 import {buildFileUrl} from './fileUrl';
 
 const ANDROID_10_API_LEVEL = 29;
@@ -26,8 +26,14 @@ async function findWhatsAppApp(): Promise<(typeof WHATSAPP_APPS)[number] | null>
   return null;
 }
 
-async function openShareSheet({path, mime}: SharedFile, message?: string): Promise<void> {
-  await Share.open({url: buildFileUrl(path), type: mime, ...(message && {message}), failOnCancel: false});
+async function openShareSheet({path, mime}: SharedFile, message?: string): Promise<ShareResult> {
+  const {dismissedAction} = await Share.open({
+    url: buildFileUrl(path),
+    type: mime,
+    ...(message && {message}),
+    failOnCancel: false,
+  });
+  return dismissedAction ? 'dismissed' : undefined;
 }
 
 export const nativeSharing: Sharing = {
@@ -41,8 +47,7 @@ export const nativeSharing: Sharing = {
     const app = mobile && (await findWhatsAppApp());
     if (!app) {
       // Given a file and text, WhatsApp on iOS keeps only one of them.
-      await openShareSheet(file, Platform.OS === 'android' ? message : undefined);
-      return;
+      return openShareSheet(file, Platform.OS === 'android' ? message : undefined);
     }
     // The library reads whatsAppNumber, but its type omits it and so rejects an inline object.
     const options = {
@@ -57,8 +62,7 @@ export const nativeSharing: Sharing = {
 
   async saveFile(file) {
     if (Platform.OS !== 'android' || Platform.Version < ANDROID_10_API_LEVEL) {
-      await openShareSheet(file);
-      return 'shareSheet';
+      return openShareSheet(file);
     }
     await ReactNativeBlobUtil.MediaCollection.copyToMediaStore(
       {name: file.path.slice(file.path.lastIndexOf('/') + 1), parentFolder: '', mimeType: file.mime},

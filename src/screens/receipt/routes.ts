@@ -2,10 +2,11 @@ import type {ScreenMap} from '../../navigation/types';
 import DonorStatementScreen from './DonorStatementScreen';
 import PdfPreviewScreen from './PdfPreviewScreen';
 import ReceiptScreen from './ReceiptScreen';
+import type {ShareablePdf} from './usePdfSharing';
 
 export type ReceiptRoutes = {
   Receipt: {receiptId: string; isNew?: boolean};
-  PdfPreview: {filePath: string; title: string};
+  PdfPreview: ShareablePdf & {title: string};
   DonorStatement: {donorId: string};
 };
 

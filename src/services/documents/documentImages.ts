@@ -9,19 +9,18 @@ const IMAGE_TIMEOUT_MS = 8_000;
 export type DocumentServices = Pick<PlatformServices, 'files' | 'mediaStore' | 'pdfGenerator'>;
 export type DocumentDirectories = Pick<Workspace, 'cacheDirectory' | 'documentDirectory'>;
 
-interface DocumentImages {
+/** `data:` URIs. */
+export interface DocumentImages {
   logoUri: string | null;
   signatureUri: string | null;
-  /** False if an image has a path but could not be loaded. */
-  isComplete: boolean;
 }
 
-/** Never rejects, so that a document can be printed offline even if its images are not on the phone. */
+/** Never rejects, so that a document also prints offline. An image that fails to load is null and clears `isComplete`. */
 export async function loadDocumentImages(
   platform: DocumentServices,
   workspace: DocumentDirectories,
   {logoPath, signaturePath}: {logoPath: string | null; signaturePath: string | null},
-): Promise<DocumentImages> {
+): Promise<DocumentImages & {isComplete: boolean}> {
   const results = await Promise.allSettled(
     [logoPath, signaturePath].map(
       path => path && pTimeout(loadMediaUri(platform, workspace, path), {milliseconds: IMAGE_TIMEOUT_MS}),

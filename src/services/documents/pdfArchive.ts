@@ -11,6 +11,11 @@ const KEY_PREFIX = 'pdfArchive/';
 
 type ArchiveServices = Pick<PlatformServices, 'files' | 'mediaStore'>;
 
+export interface PdfUpload {
+  receiptId: string;
+  filePath: string;
+}
+
 function getCopyPath({documentDirectory}: Workspace, receiptId: string): string {
   return `${documentDirectory}/${KEY_PREFIX}${receiptId}.pdf`;
 }
@@ -19,8 +24,7 @@ function getCopyPath({documentDirectory}: Workspace, receiptId: string): string 
 export async function enqueuePdfUpload(
   {files}: ArchiveServices,
   workspace: Workspace,
-  receiptId: string,
-  filePath: string,
+  {receiptId, filePath}: PdfUpload,
 ): Promise<void> {
   if ((await workspace.storage.getItem(KEY_PREFIX + receiptId)) === null) {
     await files.writeFile(getCopyPath(workspace, receiptId), await files.readFile(filePath, 'base64'), 'base64');

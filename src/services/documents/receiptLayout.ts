@@ -2,7 +2,6 @@ import type {LabelledValue, ReceiptViewModel} from './receiptViewModel';
 import {estimateLineCount, estimateWidthEm} from './textMetrics';
 
 export const A5_LANDSCAPE = {widthPoints: 595, heightPoints: 420};
-export const LINE_HEIGHT = 1.5;
 
 /** The lengths, in points, that the style sheet and the height estimate share. */
 export const LAYOUT = {
@@ -20,11 +19,18 @@ export const LAYOUT = {
 
 // Android's WebView draws no text smaller than this.
 const MIN_FONT_SIZE_POINTS = 6;
+const LINE_HEIGHT = 1.5;
+const MIN_LINE_HEIGHT = 1.2;
 const MIN_SCALE = 0.4;
 const SCALE_STEP = 0.04;
 
 /** In points. */
-export type FontSizes = Record<'orgName' | 'value' | 'label' | 'detail' | 'note', number>;
+type FontSizes = Record<'orgName' | 'value' | 'label' | 'detail' | 'note', number>;
+
+export interface Typography {
+  sizes: FontSizes;
+  lineHeight: number;
+}
 
 function scaleFontSizes({orgName}: ReceiptViewModel, scale: number): FontSizes {
   const scaleSize = (size: number): number => Math.max(MIN_FONT_SIZE_POINTS, Math.floor(size * scale * 4) / 4);
@@ -73,12 +79,12 @@ function estimateContentHeight(viewModel: ReceiptViewModel, sizes: FontSizes): n
 }
 
 /** Returns the largest font sizes at which all of the receipt's text fits on one page. */
-export function selectFontSizes(viewModel: ReceiptViewModel): FontSizes {
+export function selectTypography(viewModel: ReceiptViewModel): Typography {
   for (let scale = 1; scale > MIN_SCALE; scale -= SCALE_STEP) {
     const sizes = scaleFontSizes(viewModel, scale);
     if (estimateContentHeight(viewModel, sizes) <= LAYOUT.contentHeight) {
-      return sizes;
+      return {sizes, lineHeight: LINE_HEIGHT};
     }
   }
-  return scaleFontSizes(viewModel, MIN_SCALE);
+  return {sizes: scaleFontSizes(viewModel, MIN_SCALE), lineHeight: MIN_LINE_HEIGHT};
 }

@@ -1,16 +1,11 @@
 import Mustache from 'mustache';
 import QRCode from 'qrcode';
+import type {DocumentImages} from './documentImages';
 import {EMBLEM} from './emblem';
 import type {HtmlDocument} from './printDocument';
 import {buildReceiptCss} from './receiptCss';
-import {A5_LANDSCAPE, selectFontSizes} from './receiptLayout';
+import {A5_LANDSCAPE, selectTypography} from './receiptLayout';
 import type {ReceiptViewModel} from './receiptViewModel';
-
-/** `data:` URIs. */
-interface ReceiptImages {
-  logoUri: string | null;
-  signatureUri: string | null;
-}
 
 const FIELD_TEMPLATE = `{{#prefix}}<p class="label">{{.}}</p>{{/prefix}}
 <p class="value">{{value}}</p>
@@ -64,7 +59,7 @@ const RECEIPT_TEMPLATE = `<div class="perforation"></div>
 {{#watermark}}<div class="watermark">{{.}}</div>{{/watermark}}`;
 
 /** Lays out a receipt on one A5 landscape page. */
-export async function renderReceiptPage(viewModel: ReceiptViewModel, images: ReceiptImages): Promise<HtmlDocument> {
+export async function renderReceiptPage(viewModel: ReceiptViewModel, images: DocumentImages): Promise<HtmlDocument> {
   const {language, title, number, orgName, palette, verification} = viewModel;
   const qrCodeSvg =
     verification &&
@@ -74,7 +69,7 @@ export async function renderReceiptPage(viewModel: ReceiptViewModel, images: Rec
     language,
     title: `${title} ${number.value}`,
     heading: orgName,
-    css: buildReceiptCss(palette, selectFontSizes(viewModel)),
+    css: buildReceiptCss(palette, selectTypography(viewModel)),
     bodyHtml: Mustache.render(
       RECEIPT_TEMPLATE,
       {...viewModel, ...images, qrCodeSvg, emblem: EMBLEM},

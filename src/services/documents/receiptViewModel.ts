@@ -60,6 +60,10 @@ function joinPresentParts(parts: (string | null)[], separator: string): string {
   return parts.filter(Boolean).join(separator);
 }
 
+export function formatPayment({mode, reference}: ReceiptFields, t: TFunction): string {
+  return joinPresentParts([t(`common.modes.${mode}`), reference], ' · ');
+}
+
 function formatStatusNote({cancelReason, replaces, replacedBy}: PrintableReceipt, t: TFunction): string {
   return joinPresentParts(
     [
@@ -109,7 +113,7 @@ export function buildReceiptViewModel(
     },
     payment: {
       prefix: t('receipt.print.modePrefix'),
-      value: joinPresentParts([t(`common.modes.${receipt.mode}`), receipt.reference], ' · '),
+      value: formatPayment(receipt, t),
     },
     // "/-" stands for zero paise.
     amount: amount.includes('.') ? amount : `${amount}/-`,
