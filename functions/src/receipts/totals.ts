@@ -5,11 +5,11 @@ import {getIstDateKey} from '../../../domain/istDate';
 import {getSummaryId, type SummaryKey} from '../../../domain/summary';
 import type {TransactionContext} from './transactionQueues';
 
-function hashPurpose(purpose: string): string {
+export function hashPurpose(purpose: string): string {
   return createHash('sha256').update(purpose).digest('hex').slice(0, 16);
 }
 
-function listSummaryKeys({issuedAt, eventId, collectorUid}: Receipt): SummaryKey[] {
+export function listSummaryKeys({issuedAt, eventId, collectorUid}: Receipt): SummaryKey[] {
   return [null, collectorUid].flatMap((uid): SummaryKey[] => [
     {period: 'day', periodKey: getIstDateKey(issuedAt), collectorUid: uid},
     {period: 'event', periodKey: eventId, collectorUid: uid},
