@@ -15,7 +15,6 @@ function mergeReasons(locale: Locale): Translation {
     reasons: {
       ...locale.cash.reasons,
       ...locale.common.reasons,
-      ...locale.donorImport.reasons,
       ...locale.donors.reasons,
       ...locale.events.reasons,
       ...locale.members.reasons,

@@ -1,4 +1,4 @@
-import {planImport} from './planImport';
+import {groupRows, parseDonorRows} from './planImport';
 import {parseTable, readTable} from './readTable';
 
 const CLEAN_FILE = 'Name,Mobile,Address\nAnjali Deshpande,9876543210,"12, Sadashiv Peth"\nसुरेश पाटील,9123456789,\n';
@@ -7,9 +7,9 @@ const EXPECTED_DONORS = [
   {name: 'सुरेश पाटील', mobile: '9123456789', address: null, notes: null},
 ];
 
-function planFile(text, {knownDonors = [], allowsMissingMobile = false} = {}) {
+function planFile(text, {knownDonors = [], isMobileOptional = false} = {}) {
   const {rows, mapping} = parseTable(text);
-  return planImport(rows, {mapping, allowsMissingMobile}, knownDonors);
+  return groupRows(parseDonorRows(rows, {mapping, isMobileOptional}), knownDonors);
 }
 
 function replaceHeader(header) {
@@ -78,8 +78,8 @@ test('a row whose mobile is known counts as existing', () => {
   expect(plan).toMatchObject({existing: [{rowNumber: 2}], new: [{rowNumber: 3}]});
 });
 
-test('allowsMissingMobile adds a row that has no number', () => {
-  expect(planFile('Name,Mobile\nMeera,', {allowsMissingMobile: true}).new).toMatchObject([
+test('isMobileOptional adds a row that has no number', () => {
+  expect(planFile('Name,Mobile\nMeera,', {isMobileOptional: true}).new).toMatchObject([
     {donor: {name: 'Meera', mobile: null}},
   ]);
 });

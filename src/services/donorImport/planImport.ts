@@ -14,12 +14,12 @@ type RowProblem =
   | 'mobileRounded'
   | 'repeated';
 
-export interface ReadableRow {
+interface ReadableRow {
   rowNumber: number;
   donor: ImportedDonor;
 }
 
-export interface UnreadableRow {
+interface UnreadableRow {
   rowNumber: number;
   name: string;
   problem: RowProblem;
@@ -27,22 +27,21 @@ export interface UnreadableRow {
   value?: string;
 }
 
+export type DonorRow = ReadableRow | UnreadableRow;
+
 export interface ImportPlan {
   new: ReadableRow[];
   existing: ReadableRow[];
   unreadable: UnreadableRow[];
 }
 
-export interface ImportOptions {
+interface ImportOptions {
   mapping: ColumnMapping;
   /** The owner's explicit choice to add rows that have no number as donors with no mobile. */
-  allowsMissingMobile: boolean;
+  isMobileOptional: boolean;
 }
 
-function parseRow(
-  {rowNumber, cells}: TableRow,
-  {mapping, allowsMissingMobile}: ImportOptions,
-): ReadableRow | UnreadableRow {
+function parseRow({rowNumber, cells}: TableRow, {mapping, isMobileOptional}: ImportOptions): DonorRow {
   const getCell = (field: ImportField): string => cells[mapping[field] ?? -1] ?? '';
   const name = normalizeText(`${getCell('name')} ${getCell('surname')}`);
   const mobileCell = normalizeText(getCell('mobile'));
@@ -63,7 +62,7 @@ function parseRow(
       value: mobileCell,
     };
   }
-  if (mobile === null && !allowsMissingMobile) {
+  if (mobile === null && !isMobileOptional) {
     return {rowNumber, name, problem: 'mobileMissing'};
   }
   const {data: donor, error} = importedDonorSchema.safeParse({
@@ -78,34 +77,32 @@ function parseRow(
   return {rowNumber, donor};
 }
 
-/** Puts every row into exactly one group. */
-export function planImport(
-  rows: TableRow[],
-  options: ImportOptions,
-  knownDonors: readonly Pick<ImportedDonor, 'mobile' | 'name' | 'address'>[],
-): ImportPlan {
-  const knownIdentities = new Set(knownDonors.map(getDonorIdentity));
+/** A donor's second row is reported, so that two names on one number are never merged silently. */
+export function parseDonorRows(rows: TableRow[], options: ImportOptions): DonorRow[] {
   const rowNumbersByIdentity = new Map<string, number>();
-  const plan: ImportPlan = {new: [], existing: [], unreadable: []};
-
-  for (const tableRow of rows) {
+  return rows.map(tableRow => {
     const row = parseRow(tableRow, options);
     if ('problem' in row) {
-      plan.unreadable.push(row);
-      continue;
+      return row;
     }
     const identity = getDonorIdentity(row.donor);
     const firstRowNumber = rowNumbersByIdentity.get(identity);
-    if (firstRowNumber === undefined) {
-      rowNumbersByIdentity.set(identity, row.rowNumber);
-      plan[knownIdentities.has(identity) ? 'existing' : 'new'].push(row);
+    if (firstRowNumber !== undefined) {
+      return {rowNumber: row.rowNumber, name: row.donor.name, problem: 'repeated', value: String(firstRowNumber)};
+    }
+    rowNumbersByIdentity.set(identity, row.rowNumber);
+    return row;
+  });
+}
+
+export function groupRows(rows: DonorRow[], knownDonors: readonly Omit<ImportedDonor, 'notes'>[]): ImportPlan {
+  const knownIdentities = new Set(knownDonors.map(getDonorIdentity));
+  const plan: ImportPlan = {new: [], existing: [], unreadable: []};
+  for (const row of rows) {
+    if ('problem' in row) {
+      plan.unreadable.push(row);
     } else {
-      plan.unreadable.push({
-        rowNumber: row.rowNumber,
-        name: row.donor.name,
-        problem: 'repeated',
-        value: String(firstRowNumber),
-      });
+      plan[knownIdentities.has(getDonorIdentity(row.donor)) ? 'existing' : 'new'].push(row);
     }
   }
   return plan;

@@ -1,0 +1,43 @@
+import type {Backend} from '../../backend';
+import {addDonor, addOrganization} from '../../fixtures';
+import type {Driver} from '../driver';
+
+const DONOR_LIST = `Ganeshotsav 2026
+No.,नाव,मोबाईल,पत्ता
+1,Anjali Deshpande,98765 43210,
+2,सुरेश पाटील,+91 91234 56789,"12, सदाशिव पेठ"
+3,નીતા પટેલ,09000000012,B-702
+4,Farhan Khan,9000000013,
+5,Lata Naik,9.87654E+09,
+6,Omkar Hardware,,
+7,Vikram Pawar,9000000013,`;
+
+export async function captureScreens(driver: Driver, backend: Backend): Promise<void> {
+  const {t, page, press, capture, waitForText} = driver;
+
+  async function chooseFile(buffer: Buffer): Promise<void> {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(t('donorImport.chooseFile'))]);
+    await chooser.setFiles({name: 'donors.csv', mimeType: 'text/csv', buffer});
+  }
+
+  const owner = await addOrganization(backend);
+  await addDonor(backend, owner, {mobile: '9876543210'});
+  await driver.signIn(owner.uid);
+  await press(t('common.tabs.Donors'));
+  await press(t('donorImport.title'));
+  await capture('start');
+  await chooseFile(Buffer.from(DONOR_LIST, 'utf16le'));
+  await waitForText(t('donorImport.fileProblems.notUtf8'));
+  await capture('wrong-format');
+  await chooseFile(Buffer.from(DONOR_LIST));
+  await waitForText('Farhan Khan');
+  await capture('preview');
+  await press(t('donorImport.fields.notes'));
+  await capture('column');
+  await press(t('donorImport.noColumn'));
+  await press(`${t('donorImport.groups.unreadable')}: 3`);
+  await capture('unreadable');
+  await press(t('donorImport.import', {count: 3}));
+  await waitForText(t('donorImport.imported', {count: 3}));
+  await capture('done');
+}
