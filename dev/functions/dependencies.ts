@@ -14,6 +14,7 @@ export function createDevDependencies(): FunctionDependencies {
     auth: getAuth(app),
     clock: {now: () => new Date()},
     getSigningSecret: () => 'development-signing-secret',
+    getSupportEmail: () => 'support@example.com',
     deliverCode: async deliveries => ({codes: deliveries.map(({code}) => code)}),
     ...createFakePurchaseDependencies(),
   };

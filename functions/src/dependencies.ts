@@ -14,6 +14,8 @@ export interface FunctionDependencies extends SignInDependencies, PurchaseDepend
   clock: Clock;
   /** Returns the key of code hashes and signed URLs. Secrets are readable only during a request. */
   getSigningSecret(): string;
+  /** Returns the contact address on the privacy page. */
+  getSupportEmail(): string;
 }
 
 export type StoreDependencies = Pick<FunctionDependencies, 'firestore' | 'clock'>;

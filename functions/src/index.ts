@@ -15,6 +15,7 @@ module.exports = createFunctions(
     auth: getAuth(app),
     clock: {now: () => new Date()},
     getSigningSecret: () => readSetting('SIGNING_SECRET'),
+    getSupportEmail: () => readSetting('SUPPORT_EMAIL'),
     ...createSignInDependencies(),
     ...createPurchaseDependencies(),
   },

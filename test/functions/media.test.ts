@@ -4,6 +4,7 @@ import {addOrganization, addReceipt} from '../../dev/fixtures';
 import {connectAsUser, disconnectClients} from '../../dev/nodeClients';
 import {getReceiptPdfPath} from '../../domain/media';
 import {getDocumentPath, getOrganizationPath} from '../../domain/paths';
+import {createSignedQuery} from '../../functions/src/media/signedQuery';
 import {createFunctionMediaStore} from '../../src/services/api/mediaStore';
 import {addImage, buildFileBase64, buildFileBytes, createImagePath} from '../support/media';
 
@@ -66,8 +67,8 @@ describe('putMedia', () => {
 
 describe('a signed URL', () => {
   async function fetchStatus(ageMs, changes = {}) {
-    const signingBackend = createBackend({clock: {now: () => new Date(Date.now() - ageMs)}});
-    const {query} = await signingBackend.call(owner.uid, 'signMediaUrl', {path: await addImage(backend, owner)});
+    const clock = {now: () => new Date(Date.now() - ageMs)};
+    const query = createSignedQuery({...backend, clock}, await addImage(backend, owner));
     const parameters = new URLSearchParams({...Object.fromEntries(new URLSearchParams(query)), ...changes});
     return (await fetch(`${FUNCTIONS_URL}/media?${parameters}`)).status;
   }

@@ -1,6 +1,7 @@
 import {onSchedule} from 'firebase-functions/scheduler';
 import {type CloudFunctions, defineCallable} from '../common/defineCallable';
 import type {FunctionDependencies} from '../dependencies';
+import {createPrivacyEndpoint} from '../privacy/privacyEndpoint';
 import {completeDueDeletions} from './completeDeletions';
 import {requestDeletion} from './requestDeletion';
 import {withdrawDeletion} from './withdrawDeletion';
@@ -13,5 +14,6 @@ export function createAccountFunctions(dependencies: FunctionDependencies): Clou
       {schedule: 'every day 03:00', timeZone: 'Asia/Kolkata', timeoutSeconds: 1800, retryCount: 3},
       () => completeDueDeletions(dependencies),
     ),
+    privacy: createPrivacyEndpoint(dependencies),
   };
 }
