@@ -16,6 +16,11 @@ export function useDonor(donorId: string | null | undefined): LocalDonor | undef
   return useSyncState(() => (donorId ? findDonor(donorId) : undefined));
 }
 
+export function useDonorByMobile(mobile: string | null): LocalDonor | undefined {
+  const {findDonorByMobile} = useSync();
+  return useSyncState(() => findDonorByMobile(mobile));
+}
+
 /** Resolves to the donor's id once the change is stored on the phone. */
 export function useSaveDonor(): UseMutationResult<string, Error, DonorInput> {
   return useMutation({mutationFn: useSync().saveDonor});

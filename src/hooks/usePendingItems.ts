@@ -16,8 +16,8 @@ export function usePendingItems(): LocalPendingItem[] {
   return useSyncState(state => state.pendingItems);
 }
 
-/** Resolves to the item's id once the change is stored on the phone. */
-export function useSavePendingItem(): UseMutationResult<string, Error, PendingItemInput> {
+/** Resolves once the change is stored on the phone. */
+export function useSavePendingItem(): UseMutationResult<void, Error, PendingItemInput> {
   return useMutation({mutationFn: useSync().savePendingItem});
 }
 

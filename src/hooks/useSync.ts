@@ -7,6 +7,12 @@ import {isReadable, type OutboxEntry, type UnsentChange} from '../services/sync/
 import type {SyncState} from '../services/sync/syncStore';
 import {createRequiredContext} from './createRequiredContext';
 
+interface DownloadState {
+  isComplete: boolean;
+  error: unknown;
+  retry(): void;
+}
+
 export const [SyncContext, useSync] = createRequiredContext<Sync>('SyncContext');
 
 export function useSyncState<Value>(selectValue: (state: SyncState) => Value): Value {
@@ -36,10 +42,18 @@ export function useDescribeUnsentChange(): (unsentChange: UnsentChange) => strin
   };
 }
 
-/** Sends the outbox, then downloads. */
-export function useSyncNow(): UseMutationResult<void, Error, void> {
+/** Sends the outbox and downloads changes. */
+export function useSyncNow(): UseMutationResult<unknown, Error, void> {
   const {push, pull} = useSync();
-  return useMutation({mutationFn: () => push().then(pull)});
+  return useMutation({mutationFn: () => Promise.all([push(), pull()])});
+}
+
+/** Tells a list that is empty from one whose first download has not finished. */
+export function useDownloadState(flag: 'hasDownloadedDonors' | 'hasDownloadedPendingItems'): DownloadState {
+  const syncNow = useSyncNow();
+  const isComplete = useSyncState(state => state[flag]);
+  const error = useSyncState(state => state.pullError);
+  return {isComplete, error, retry: () => syncNow.mutate()};
 }
 
 export function useRetryEntry(): UseMutationResult<void, Error, OutboxEntry> {

@@ -1,9 +1,72 @@
-import {Header, ListSkeleton, Screen} from '../../components/ui';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {OfflineBanner} from '../../components/OfflineBanner';
+import {Button, EmptyState, Header, IconButton, NoDataState, Screen} from '../../components/ui';
+import {useDonor} from '../../hooks/useDonors';
+import {useDownloadState} from '../../hooks/useSync';
+import type {StackScreenProps} from '../../navigation/types';
+import {spacing} from '../../theme';
+import {ArchivedBanner} from './ArchivedBanner';
+import {DonorMenuSheet} from './DonorMenuSheet';
+import {DonorPendingItems} from './DonorPendingItems';
+import {DonorProfile} from './DonorProfile';
+import {DonorReceipts} from './DonorReceipts';
 
-export default function DonorDetailScreen(): React.JSX.Element {
+export default function DonorDetailScreen({route, navigation}: StackScreenProps<'DonorDetail'>): React.JSX.Element {
+  const {t} = useTranslation();
+  const donor = useDonor(route.params.donorId);
+  const download = useDownloadState('hasDownloadedDonors');
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  if (!donor) {
+    return (
+      <Screen header={<Header title={t('donors.donor')} />}>
+        {download.isComplete ? (
+          <EmptyState
+            icon={UserRoundX}
+            title={t('reasons.DONOR_DELETED')}
+            action={{label: t('common.back'), onPress: navigation.goBack}}
+          />
+        ) : (
+          <NoDataState error={download.error} onRetry={download.retry} />
+        )}
+      </Screen>
+    );
+  }
+
   return (
-    <Screen header={<Header title="DonorDetail" leading="back" />}>
-      <ListSkeleton />
+    <Screen
+      header={
+        <Header title={t('donors.donor')}>
+          <IconButton icon={EllipsisVertical} label={t('common.more')} onPress={() => setIsMenuOpen(true)} />
+        </Header>
+      }
+      footer={
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            label={t('pending.add')}
+            style={styles.action}
+            onPress={() => navigation.navigate('PendingForm', {donorId: donor.id})}
+          />
+          <Button
+            label={t('common.tabs.NewReceipt')}
+            style={styles.action}
+            onPress={() => navigation.navigate('NewReceipt', {donorId: donor.id})}
+          />
+        </View>
+      }>
+      <OfflineBanner />
+      <ArchivedBanner donor={donor} />
+      <DonorProfile donor={donor} />
+      <DonorPendingItems donorId={donor.id} />
+      <DonorReceipts donor={donor} />
+      <DonorMenuSheet donor={donor} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({actions: {flexDirection: 'row', gap: spacing.sm}, action: {flex: 1}});

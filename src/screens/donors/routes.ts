@@ -5,7 +5,8 @@ import UnsentChangesScreen from './UnsentChangesScreen';
 
 export type DonorsRoutes = {
   DonorDetail: {donorId: string};
-  DonorForm: {donorId?: string; searchText?: string} | undefined;
+  /** `rejectedEntryId` names an outbox entry that fills the form and is discarded on saving. */
+  DonorForm: {donorId?: string; searchText?: string; rejectedEntryId?: string} | undefined;
   UnsentChanges: undefined;
 };
 

@@ -1,9 +1,100 @@
-import {Header, ListSkeleton, Screen} from '../../components/ui';
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {amountTextSchema, dateKeySchema, nameSchema} from '../../../domain/fields';
+import {formatAmount} from '../../../domain/money';
+import {DonorPicker} from '../../components/DonorPicker';
+import {PurposePicker} from '../../components/PurposePicker';
+import {StorageErrorBanner} from '../../components/StorageErrorBanner';
+import {Banner, Button, DiscardGuard, FormTextField, Header, Screen, useToast} from '../../components/ui';
+import {useDonor} from '../../hooks/useDonors';
+import {useOrganization} from '../../hooks/useOrganization';
+import {usePendingItems, useSavePendingItem} from '../../hooks/usePendingItems';
+import {useOutboxEntry} from '../../hooks/useSync';
+import {useValidationMessage} from '../../hooks/useValidationMessage';
+import type {StackScreenProps} from '../../navigation/types';
+import {createId} from '../../services/createId';
+import {DueDateField} from './DueDateField';
 
-export default function PendingFormScreen(): React.JSX.Element {
+const formSchema = z.object({
+  donorId: z.string().nullable().pipe(z.string('pending.donorRequired')),
+  amountPaise: amountTextSchema,
+  purpose: nameSchema,
+  dueDate: dateKeySchema.nullable(),
+});
+
+export default function PendingFormScreen({route}: StackScreenProps<'PendingForm'>): React.JSX.Element {
+  const {pendingItemId, donorId, rejectedEntryId} = route.params ?? {};
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const {purposes} = useOrganization().organization;
+  const saveItem = useSavePendingItem();
+  // The id is fixed before the first submit, so a double tap saves one item.
+  const [itemId] = useState(() => pendingItemId ?? createId());
+  const item = usePendingItems().find(({id}) => id === pendingItemId);
+  const rejectedChange = useOutboxEntry(rejectedEntryId)?.change;
+  const initialFields = rejectedChange?.type === 'savePendingItem' ? rejectedChange : item;
+  const initialDonor = useDonor(initialFields?.donorId ?? donorId);
+  const isClosed = pendingItemId !== undefined && !initialFields;
+
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      donorId: initialDonor?.id ?? null,
+      amountPaise: initialFields ? formatAmount(initialFields.amountPaise) : '',
+      purpose: initialFields?.purpose ?? purposes[0] ?? '',
+      dueDate: initialFields?.dueDate ?? null,
+    },
+  });
+  const {control, formState} = form;
+  const {field: donorField} = useController({control, name: 'donorId'});
+  const {field: purposeField} = useController({control, name: 'purpose'});
+  const {field: dueDateField} = useController({control, name: 'dueDate'});
+  const donorError = useValidationMessage(formState.errors.donorId?.message);
+  const purposeError = useValidationMessage(formState.errors.purpose?.message);
+
+  const submitForm = form.handleSubmit(fields =>
+    saveItem.mutate(
+      {...fields, pendingItemId: itemId, rejectedEntryId},
+      {onSuccess: () => showToast(t('common.saved'))},
+    ),
+  );
+
   return (
-    <Screen header={<Header title="PendingForm" leading="back" />}>
-      <ListSkeleton />
+    <Screen
+      header={<Header title={t(pendingItemId ? 'pending.edit' : 'pending.add')} leading="close" />}
+      footer={
+        <>
+          {isClosed && <Banner message={t('reasons.PENDING_ITEM_NOT_EDITABLE')} />}
+          <StorageErrorBanner error={saveItem.error} />
+          <Button
+            label={t('common.save')}
+            isLoading={saveItem.isPending || saveItem.isSuccess}
+            isDisabled={isClosed}
+            onPress={submitForm}
+          />
+        </>
+      }>
+      <DonorPicker
+        donorId={donorField.value}
+        error={donorError}
+        autoFocus={!initialDonor}
+        onChange={donorField.onChange}
+      />
+      <FormTextField
+        form={form}
+        name="amountPaise"
+        label={t('pending.amount')}
+        prefix="₹"
+        keyboardType="decimal-pad"
+        returnKeyType="done"
+        autoFocus={Boolean(initialDonor) && !initialFields}
+      />
+      <PurposePicker value={purposeField.value} error={purposeError} onChange={purposeField.onChange} />
+      <DueDateField value={dueDateField.value} onChange={dueDateField.onChange} />
+      <DiscardGuard hasChanges={formState.isDirty} isSaved={saveItem.isSuccess} />
     </Screen>
   );
 }

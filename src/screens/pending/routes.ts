@@ -2,7 +2,8 @@ import type {ScreenMap} from '../../navigation/types';
 import PendingFormScreen from './PendingFormScreen';
 
 export type PendingRoutes = {
-  PendingForm: {pendingItemId?: string; donorId?: string} | undefined;
+  /** `rejectedEntryId` names an outbox entry that fills the form and is discarded on saving. */
+  PendingForm: {pendingItemId?: string; donorId?: string; rejectedEntryId?: string} | undefined;
 };
 
 export const pendingScreens: ScreenMap<keyof PendingRoutes> = {

@@ -7,13 +7,16 @@ import type {LocalDonor, LocalPendingItem} from './overlay';
 import type {SyncContext} from './syncContext';
 import type {SyncState} from './syncStore';
 
-/** Without `donorId`, it creates a donor. */
-export type DonorInput = Omit<CallableInput<'saveDonor'>, 'orgId' | 'changeId' | 'donorId'> & {donorId?: string};
+interface SaveOptions {
+  /** A rejected entry that this save corrects. It is discarded once the save is stored. */
+  rejectedEntryId?: string;
+}
 
-/** Without `pendingItemId`, it creates an item. */
-export type PendingItemInput = Omit<CallableInput<'savePendingItem'>, 'orgId' | 'changeId' | 'pendingItemId'> & {
-  pendingItemId?: string;
-};
+/** Without `donorId`, it creates a donor. */
+export type DonorInput = Omit<CallableInput<'saveDonor'>, 'orgId' | 'changeId' | 'donorId'> &
+  SaveOptions & {donorId?: string};
+
+export type PendingItemInput = Omit<CallableInput<'savePendingItem'>, 'orgId' | 'changeId'> & SaveOptions;
 
 /** Each edit resolves once it is stored in the outbox, and rejects, changing nothing, if that write fails. */
 export interface LocalEdits {
@@ -23,8 +26,7 @@ export interface LocalEdits {
   /** Returns the donor's id. A new donor with a known mobile queues nothing and returns the existing donor's id. */
   saveDonor(input: DonorInput): Promise<string>;
   deleteDonor(donorId: string): Promise<void>;
-  /** Returns the item's id. */
-  savePendingItem(input: PendingItemInput): Promise<string>;
+  savePendingItem(input: PendingItemInput): Promise<void>;
   dropPendingItem(item: LocalPendingItem): Promise<void>;
   retryEntry(entry: OutboxEntry): Promise<void>;
   discardEntry(entryId: string): Promise<void>;
@@ -44,21 +46,27 @@ export function createLocalEdits({cache, outbox, runExclusively}: SyncContext, s
     return outbox.append(change, findDonor(donorId)?.name ?? '');
   }
 
+  async function discardCorrectedEntry({rejectedEntryId}: SaveOptions): Promise<void> {
+    if (rejectedEntryId) {
+      await outbox.remove(rejectedEntryId);
+    }
+  }
+
   async function saveDonor(input: DonorInput): Promise<string> {
     const {name, mobile, address = null, notes = null} = input;
-    const duplicate = input.donorId === undefined && findDonorByMobile(mobile);
-    if (duplicate) {
-      return duplicate.id;
+    const duplicate = input.donorId === undefined ? findDonorByMobile(mobile) : undefined;
+    const donorId = duplicate?.id ?? cache.resolveDonorId(input.donorId ?? createId());
+    if (!duplicate) {
+      const archived = input.archived ?? findDonor(donorId)?.archived ?? false;
+      await outbox.append({type: 'saveDonor', donorId, name, mobile, address, notes, archived}, name);
     }
-    const donorId = cache.resolveDonorId(input.donorId ?? createId());
-    const archived = input.archived ?? findDonor(donorId)?.archived ?? false;
-    await outbox.append({type: 'saveDonor', donorId, name, mobile, address, notes, archived}, name);
+    await discardCorrectedEntry(input);
     return donorId;
   }
 
-  async function savePendingItem({pendingItemId = createId(), ...fields}: PendingItemInput): Promise<string> {
-    await appendChange({type: 'savePendingItem', pendingItemId, ...fields}, fields.donorId);
-    return pendingItemId;
+  async function savePendingItem(input: PendingItemInput): Promise<void> {
+    await appendChange({...input, type: 'savePendingItem'}, input.donorId);
+    await discardCorrectedEntry(input);
   }
 
   return {

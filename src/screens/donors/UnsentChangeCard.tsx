@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {StorageErrorBanner} from '../../components/StorageErrorBanner';
+import {SyncBadge} from '../../components/SyncBadge';
+import {Button, Card, ConfirmSheet, Text} from '../../components/ui';
+import {useDateFormat} from '../../hooks/useDateFormat';
+import {useDescribeUnsentChange, useDiscardEntry} from '../../hooks/useSync';
+import {hasFailed, isReadable, type UnsentChange} from '../../services/sync/outbox';
+import {colors, spacing} from '../../theme';
+import {FixButton} from './FixButton';
+
+/** Only a failed change can be discarded: a queued one may already have reached the server. */
+export function UnsentChangeCard({unsentChange}: {unsentChange: UnsentChange}): React.JSX.Element {
+  const {t} = useTranslation();
+  const {formatDateTime} = useDateFormat();
+  const description = useDescribeUnsentChange()(unsentChange);
+  const discardEntry = useDiscardEntry();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const entry = isReadable(unsentChange) ? unsentChange : null;
+
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <View style={styles.description}>
+          <Text variant="strong">{description}</Text>
+          {entry && (
+            <Text variant="small" color={colors.secondaryText}>
+              {formatDateTime(entry.queuedAt)}
+            </Text>
+          )}
+        </View>
+        <SyncBadge status={hasFailed(unsentChange) ? 'rejected' : 'queued'} />
+      </View>
+      {hasFailed(unsentChange) && (
+        <>
+          <Text color={colors.error}>
+            {entry?.rejectionReason ? t(`reasons.${entry.rejectionReason}`) : t('sync.unreadableHint')}
+          </Text>
+          <View style={styles.actions}>
+            <Button isCompact variant="secondary" label={t('common.discard')} onPress={() => setIsConfirming(true)} />
+            {entry && <FixButton entry={entry} />}
+          </View>
+        </>
+      )}
+      <ConfirmSheet
+        isDestructive
+        isOpen={isConfirming}
+        isLoading={discardEntry.isPending}
+        title={t('sync.discardTitle')}
+        message={description}
+        confirmLabel={t('common.discard')}
+        onConfirm={() => discardEntry.mutate(unsentChange.id)}
+        onClose={() => setIsConfirming(false)}>
+        <StorageErrorBanner error={discardEntry.error} />
+      </ConfirmSheet>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
+  description: {flex: 1},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm},
+});
