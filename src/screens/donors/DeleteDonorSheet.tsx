@@ -17,7 +17,7 @@ interface DeleteDonorSheetProps {
 function useRefusalMessage({id, receiptCount}: LocalDonor): string | null {
   const {t} = useTranslation();
   const hasPendingItems = usePendingItems().some(({donorId}) => donorId === id);
-  const hasDrafts = useDrafts().some(({payload}) => payload.donorId === id);
+  const hasDrafts = useDrafts().some(({values}) => values.donorId === id);
   if (receiptCount > 0 || hasDrafts) {
     return t('reasons.DONOR_HAS_RECEIPTS');
   }

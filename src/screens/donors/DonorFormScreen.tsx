@@ -9,7 +9,7 @@ import {Banner, Button, DiscardGuard, FormTextField, Header, Screen, useToast} f
 import {useDonor, useDonorByMobile, useSaveDonor} from '../../hooks/useDonors';
 import {useOutboxEntry} from '../../hooks/useSync';
 import type {StackScreenProps} from '../../navigation/types';
-import {donorFormSchema, getInitialValues} from './donorForm';
+import {donorFormSchema, getInitialValues, getRejectedDetails} from './donorForm';
 import {MobileField} from './MobileField';
 
 export default function DonorFormScreen({route, navigation}: StackScreenProps<'DonorForm'>): React.JSX.Element {
@@ -20,7 +20,8 @@ export default function DonorFormScreen({route, navigation}: StackScreenProps<'D
   const saveDonor = useSaveDonor();
   const donor = useDonor(donorId);
   const rejectedChange = useOutboxEntry(rejectedEntryId)?.change;
-  const defaultValues = getInitialValues(rejectedChange?.type === 'saveDonor' ? rejectedChange : donor, searchText);
+  const initialDetails = rejectedChange?.type === 'saveDonor' ? getRejectedDetails(rejectedChange, donor) : donor;
+  const defaultValues = getInitialValues(initialDetails, searchText);
   const form = useForm({resolver: zodResolver(donorFormSchema), defaultValues});
 
   const donorWithMobile = useDonorByMobile(parseMobileNumber(useWatch({control: form.control, name: 'mobile'}) ?? ''));

@@ -1,8 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {canChangeDocument} from '../../../domain/ownership';
 import {Button, type ButtonProps, useToast} from '../../components/ui';
 import {useDonor} from '../../hooks/useDonors';
+import {useOrganization} from '../../hooks/useOrganization';
 import {useRetryEntry} from '../../hooks/useSync';
+import {isDonorChange} from '../../services/sync/change';
 import type {OutboxEntry} from '../../services/sync/outbox';
 import {useSetArchived} from './useSetArchived';
 
@@ -14,7 +17,8 @@ export function FixButton({entry}: {entry: OutboxEntry}): React.JSX.Element | nu
   const showToast = useToast();
   const retryEntry = useRetryEntry();
   const setArchived = useSetArchived();
-  const donor = useDonor(change.type === 'deleteDonor' ? change.donorId : null);
+  const donor = useDonor(isDonorChange(change) ? change.donorId : null);
+  const {member} = useOrganization();
 
   function openForm(): void {
     if (change.type === 'savePendingItem') {
@@ -27,10 +31,13 @@ export function FixButton({entry}: {entry: OutboxEntry}): React.JSX.Element | nu
   }
 
   function selectAction(): ButtonProps | undefined {
+    const fixAction = {label: t('sync.fix'), onPress: openForm};
     switch (rejectionReason) {
       case 'DONOR_DELETED':
       case 'MOBILE_IN_USE':
-        return {label: t('sync.fix'), onPress: openForm};
+        return fixAction;
+      case 'DONOR_MERGED':
+        return donor && canChangeDocument(member, donor.createdBy) ? fixAction : undefined;
       case 'DONOR_HAS_PENDING_ITEMS':
       case 'DONOR_HAS_RECEIPTS':
         return donor && {label: t('donors.archive'), onPress: () => setArchived(donor, true, rejectedEntryId)};

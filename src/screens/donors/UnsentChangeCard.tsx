@@ -1,14 +1,24 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {formatMobileNumber} from '../../../domain/mobileNumber';
 import {StorageErrorBanner} from '../../components/StorageErrorBanner';
 import {SyncBadge} from '../../components/SyncBadge';
 import {Button, Card, ConfirmSheet, Text} from '../../components/ui';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import {useDescribeUnsentChange, useDiscardEntry} from '../../hooks/useSync';
+import type {Change} from '../../services/sync/change';
 import {hasFailed, isReadable, type UnsentChange} from '../../services/sync/outbox';
 import {colors, spacing} from '../../theme';
 import {FixButton} from './FixButton';
+
+function listDetails(change: Change): string[] {
+  if (change.type === 'saveDonor') {
+    const {mobile, address, notes} = change;
+    return [mobile && formatMobileNumber(mobile), address, notes].filter(detail => detail !== null);
+  }
+  return change.type === 'savePendingItem' ? [change.purpose] : [];
+}
 
 /** Only a failed change can be discarded: a queued one may already have reached the server. */
 export function UnsentChangeCard({unsentChange}: {unsentChange: UnsentChange}): React.JSX.Element {
@@ -19,6 +29,13 @@ export function UnsentChangeCard({unsentChange}: {unsentChange: UnsentChange}): 
   const [isConfirming, setIsConfirming] = useState(false);
   const entry = isReadable(unsentChange) ? unsentChange : null;
 
+  function describeFailure(): string {
+    if (!entry?.rejectionReason) {
+      return t('sync.unreadableHint');
+    }
+    return entry.rejectionReason === 'DONOR_MERGED' ? t('sync.donorMerged') : t(`reasons.${entry.rejectionReason}`);
+  }
+
   return (
     <Card>
       <View style={styles.heading}>
@@ -26,7 +43,7 @@ export function UnsentChangeCard({unsentChange}: {unsentChange: UnsentChange}): 
           <Text variant="strong">{description}</Text>
           {entry && (
             <Text variant="small" color={colors.secondaryText}>
-              {formatDateTime(entry.queuedAt)}
+              {[...listDetails(entry.change), formatDateTime(entry.queuedAt)].join(' · ')}
             </Text>
           )}
         </View>
@@ -34,9 +51,7 @@ export function UnsentChangeCard({unsentChange}: {unsentChange: UnsentChange}): 
       </View>
       {hasFailed(unsentChange) && (
         <>
-          <Text color={colors.error}>
-            {entry?.rejectionReason ? t(`reasons.${entry.rejectionReason}`) : t('sync.unreadableHint')}
-          </Text>
+          <Text color={colors.error}>{describeFailure()}</Text>
           <View style={styles.actions}>
             <Button isCompact variant="secondary" label={t('common.discard')} onPress={() => setIsConfirming(true)} />
             {entry && <FixButton entry={entry} />}

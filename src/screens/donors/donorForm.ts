@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import type {DonorDetails} from '../../../domain/donor';
+import type {Donor, DonorDetails} from '../../../domain/donor';
 import {mobileTextSchema, nameSchema, optionalNoteSchema} from '../../../domain/fields';
 import {parseMobilePrefix} from '../../../domain/mobileNumber';
 
@@ -11,6 +11,17 @@ export const donorFormSchema = z.object({
   notes: optionalNoteSchema,
 });
 export type DonorFormValues = z.input<typeof donorFormSchema>;
+
+function joinTexts(...texts: (string | null)[]): string {
+  return [...new Set(texts)].filter(text => text !== null).join(' / ');
+}
+
+/** Returns the details of a rejected save or, if it was merged into `donor`, those of both for the user to edit. */
+export function getRejectedDetails(change: DonorDetails & {donorId: string}, donor: Donor | undefined): DonorDetails {
+  return donor && donor.id !== change.donorId
+    ? {...donor, address: joinTexts(donor.address, change.address), notes: joinTexts(donor.notes, change.notes)}
+    : change;
+}
 
 /** Without `donor`, `searchText` fills the mobile number if it is numeric, and otherwise the name. */
 export function getInitialValues(donor: DonorDetails | undefined, searchText = ''): DonorFormValues {

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {ERROR_REASONS, type ErrorReason} from '../../../domain/callables';
+import {ERROR_REASONS} from '../../../domain/callables';
 import type {KeyValueStorage} from '../../platform/storage';
 import {createId} from '../createId';
 import {readStoredValue, writeStoredValue} from '../storage/storedValue';
@@ -16,7 +16,8 @@ const entrySchema = z.object({
   /** Describes the entry when the donor cache is not available. */
   donorName: z.string(),
   queuedAt: z.number(),
-  rejectionReason: z.enum(ERROR_REASONS).nullable(),
+  /** DONOR_MERGED keeps the address and notes of a new donor that the server resolved to an existing one. */
+  rejectionReason: z.enum([...ERROR_REASONS, 'DONOR_MERGED']).nullable(),
 });
 export type OutboxEntry = z.infer<typeof entrySchema>;
 
@@ -29,7 +30,7 @@ export interface Outbox {
   /** Oldest first. The array is replaced on every change. */
   getUnsentChanges(): UnsentChange[];
   append(change: Change, donorName: string): Promise<void>;
-  setRejectionReason(entry: OutboxEntry, rejectionReason: ErrorReason | null): Promise<void>;
+  setRejectionReason(entry: OutboxEntry, rejectionReason: OutboxEntry['rejectionReason']): Promise<void>;
   remove(entryId: string): Promise<void>;
 }
 

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import type {Donor} from '../../../domain/donor';
 import type {PendingItem} from '../../../domain/pendingItem';
 import {RejectedError} from '../api/apiError';
-import {getDocumentId} from './change';
+import {type Change, getDocumentId} from './change';
 import {isReadable, type OutboxEntry} from './outbox';
 import {selectNextEntry} from './sendOrder';
 import type {SyncContext} from './syncContext';
@@ -12,6 +12,13 @@ type EntryPredicate = (entry: OutboxEntry) => boolean;
 interface ChangeResponse {
   donor?: Donor;
   pendingItem?: PendingItem | null;
+}
+
+function hasUnsavedDetails(change: Change, donor: Donor): boolean {
+  return (
+    change.type === 'saveDonor' &&
+    (['address', 'notes'] as const).some(field => change[field] !== null && change[field] !== donor[field])
+  );
 }
 
 /**
@@ -35,10 +42,6 @@ export function createPush(context: SyncContext): (isRequested: EntryPredicate) 
     const documentId = getDocumentId(entry.change);
     if (donor) {
       cache.putDonor(donor);
-      // A later entry may correct the number that matched the other donor.
-      if (donor.id !== documentId && !isSuperseded(entry)) {
-        await cache.recordMergedDonor(documentId, donor.id);
-      }
     } else if (pendingItem) {
       cache.pendingItems.put(pendingItem);
     } else {
@@ -46,15 +49,27 @@ export function createPush(context: SyncContext): (isRequested: EntryPredicate) 
     }
     // The entry is removed last, so that after a restart the change is in the cache or still in the outbox.
     await cache.persist();
-    await outbox.remove(entry.id);
+
+    // A later entry may correct the number that matched the other donor.
+    const isMerged = donor && donor.id !== documentId && !isSuperseded(entry);
+    if (isMerged) {
+      await cache.recordMergedDonor(documentId, donor.id);
+    }
+    if (isMerged && hasUnsavedDetails(entry.change, donor)) {
+      await outbox.setRejectionReason(entry, 'DONOR_MERGED');
+    } else {
+      await outbox.remove(entry.id);
+    }
   }
 
   async function sendEntry({id: changeId, change}: OutboxEntry): Promise<ChangeResponse> {
     switch (change.type) {
       case 'saveDonor': {
-        // A merged donor is still queued only if the removal of its entry failed.
-        const isMerged = cache.resolveDonorId(change.donorId) !== change.donorId;
-        return isMerged ? {} : api.call('saveDonor', {...change, orgId, changeId});
+        // A merged donor is still queued only if the last write of its acknowledgement failed.
+        const serverId = cache.resolveDonorId(change.donorId);
+        return serverId === change.donorId
+          ? api.call('saveDonor', {...change, orgId, changeId})
+          : {donor: cache.donors.items.get(serverId)};
       }
       case 'savePendingItem':
         return api.call('savePendingItem', {...change, orgId, changeId, donorId: cache.resolveDonorId(change.donorId)});

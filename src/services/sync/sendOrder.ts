@@ -19,11 +19,11 @@ function findDependency(entry: OutboxEntry, entries: OutboxEntry[], cache: Cache
   if (change.type === 'saveDonor' && change.mobile !== null) {
     // Another donor must release the number first, or the server would merge the two.
     return earlierEntries.find(
-      ({change: other}) =>
+      ({change: other, rejectionReason}) =>
         isDonorChange(other) &&
         other.donorId !== change.donorId &&
         (cachedDonors.get(other.donorId)?.mobile === change.mobile ||
-          (other.type === 'saveDonor' && other.mobile === change.mobile)),
+          (other.type === 'saveDonor' && other.mobile === change.mobile && rejectionReason === null)),
     );
   }
   return undefined;

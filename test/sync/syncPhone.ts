@@ -1,0 +1,75 @@
+import {connectAsUser, disconnectClients} from '../../dev/nodeClients';
+import {createMemoryStorage} from '../../dev/standIns/memoryStorage';
+import {ConnectionError, RejectedError} from '../../src/services/api/apiError';
+import {createDonorApi} from '../../src/services/api/donors';
+import {createSync} from '../../src/services/sync/createSync';
+
+const connectedClients = [];
+
+export async function disconnectSyncPhones() {
+  await Promise.all(connectedClients.splice(0).map(disconnectClients));
+}
+
+afterEach(disconnectSyncPhones);
+
+/**
+ * The sync service without screens. It reads the emulator through the client SDK and calls `backend` in-process.
+ * Each storage write consumes one element of `faults.writes` (true fails it), and each call one of `faults.calls`
+ * ('dropRequest' or 'dropResponse').
+ */
+export async function createSyncPhone(backend, {orgId, uid}) {
+  const clients = await connectAsUser(uid);
+  connectedClients.push(clients);
+  const memoryStorage = createMemoryStorage();
+  const faults = {writes: [], calls: []};
+
+  function injectWriteFault(write) {
+    return async (...parameters) => {
+      if (faults.writes.shift()) {
+        throw new Error('The storage is full');
+      }
+      await write(...parameters);
+    };
+  }
+
+  async function call(name, input) {
+    const fault = faults.calls.shift();
+    if (fault === 'dropRequest') {
+      throw new ConnectionError('The request was dropped');
+    }
+    const [result] = await Promise.allSettled([backend.call(uid, name, input)]);
+    if (fault === 'dropResponse') {
+      throw new ConnectionError('The response was dropped');
+    }
+    if (result.status === 'rejected') {
+      throw result.reason.details ? new RejectedError(result.reason.details.reason) : result.reason;
+    }
+    return result.value;
+  }
+
+  const storage = {
+    ...memoryStorage,
+    setItem: jest.fn(injectWriteFault(memoryStorage.setItem)),
+    removeMany: injectWriteFault(memoryStorage.removeMany),
+  };
+  const phone = {
+    uid,
+    storage,
+    faults,
+    api: {...createDonorApi(clients, orgId), call},
+    sync: null,
+    getState: () => phone.sync.store.getState(),
+    getDonorNames: () => phone.getState().donors.map(({name}) => name),
+    async restartApp() {
+      phone.sync?.setSuspended(true);
+      phone.sync = createSync(storage, phone.api, {orgId, uid, name: 'Collector'});
+      await phone.sync.load();
+    },
+    async pushAndPull() {
+      await phone.sync.push();
+      await phone.sync.pull();
+    },
+  };
+  await phone.restartApp();
+  return phone;
+}

@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+import {createBackend} from '../../dev/backend';
+import {addMember, addOrganization} from '../../dev/fixtures';
+import {createId} from '../../src/services/createId';
+import {createSyncPhone, disconnectSyncPhones} from './syncPhone';
+
+const backend = createBackend();
+const INJECTED_FAULT_PATTERN = /^The (storage is full|request was dropped|response was dropped)$/;
+
+function selectElement(elements, selector) {
+  return elements[selector % elements.length];
+}
+
+function selectOwnItem({uid, getState}, selector) {
+  const ownItems = getState().pendingItems.filter(({collectorUid}) => collectorUid === uid);
+  return selectElement(ownItems, selector);
+}
+
+// Each action updates `expected` only after the phone has reported the edit as saved.
+const ACTIONS = {
+  async addDonor({sync}, {mobile, stepIndex}, expected) {
+    const name = `Donor ${stepIndex}`;
+    await sync.saveDonor({name, mobile});
+    expected.donorKeys.add(mobile ?? name);
+  },
+  async editDonor({sync, getState, uid, isOwner}, {selector, stepIndex}, expected) {
+    // A donor with a mobile can be merged into another member's, which ends the right to edit it.
+    const donors = getState().donors.filter(({mobile, createdBy}) => !mobile && (isOwner || createdBy === uid));
+    const donor = selectElement(donors, selector);
+    if (donor) {
+      const notes = `Note ${stepIndex}`;
+      await sync.saveDonor({...donor, donorId: donor.id, notes});
+      expected.lastNotesByUid[donor.id] = {...expected.lastNotesByUid[donor.id], [uid]: notes};
+    }
+  },
+  async addItem({sync, getState}, {selector}, expected) {
+    const donor = selectElement(getState().donors, selector);
+    if (donor) {
+      const pendingItemId = createId();
+      await sync.savePendingItem({pendingItemId, donorId: donor.id, amountPaise: 100, purpose: 'Vargani'});
+      expected.items[pendingItemId] = {donorKey: getDonorKey(donor), amountPaise: 100};
+    }
+  },
+  async editItem(phone, {selector, stepIndex}, expected) {
+    const item = selectOwnItem(phone, selector);
+    if (item) {
+      const amountPaise = 1000 + stepIndex;
+      await phone.sync.savePendingItem({...item, pendingItemId: item.id, amountPaise});
+      expected.items[item.id].amountPaise = amountPaise;
+    }
+  },
+  async dropItem(phone, {selector}, expected) {
+    const item = selectOwnItem(phone, selector);
+    if (item) {
+      await phone.sync.dropPendingItem(item);
+      delete expected.items[item.id];
+    }
+  },
+  push: ({sync}) => sync.push(),
+  pull: ({sync}) => sync.pull(),
+  restart: ({restartApp}) => restartApp(),
+};
+
+const ACTION_WEIGHTS = {addDonor: 3, editDonor: 3, addItem: 3, editItem: 2, dropItem: 1, push: 4, pull: 2, restart: 2};
+
+const stepArbitrary = fc.record({
+  phoneIndex: fc.constantFrom(0, 1),
+  action: fc.oneof(...Object.entries(ACTION_WEIGHTS).map(([name, weight]) => ({arbitrary: fc.constant(name), weight}))),
+  mobile: fc.constantFrom(null, null, '9000000001', '9000000002', '9000000003'),
+  selector: fc.nat(100),
+  writeFaults: fc.array(fc.constantFrom(false, false, true), {maxLength: 6}),
+  callFaults: fc.array(fc.constantFrom(null, null, 'dropRequest', 'dropResponse', 'dropResponse'), {maxLength: 3}),
+});
+
+function getDonorKey({mobile, name}) {
+  return mobile ?? name;
+}
+
+async function runStep(phone, step, expected) {
+  Object.assign(phone.faults, {writes: [...step.writeFaults], calls: [...step.callFaults]});
+  try {
+    await ACTIONS[step.action](phone, step, expected);
+  } catch (error) {
+    expect(error.message).toMatch(INJECTED_FAULT_PATTERN);
+  }
+  Object.assign(phone.faults, {writes: [], calls: []});
+}
+
+async function checkSteps(steps) {
+  const owner = await addOrganization(backend);
+  const ownerPhone = Object.assign(await createSyncPhone(backend, owner), {isOwner: true});
+  const memberPhone = await createSyncPhone(backend, await addMember(backend, owner.orgId));
+  const phones = [ownerPhone, memberPhone];
+  const expected = {donorKeys: new Set(), lastNotesByUid: {}, items: {}};
+
+  for (const [stepIndex, step] of steps.entries()) {
+    await runStep(phones[step.phoneIndex], {...step, stepIndex}, expected);
+  }
+  await ownerPhone.sync.push();
+  await memberPhone.pushAndPull();
+  await ownerPhone.sync.pull();
+
+  const newPhone = await createSyncPhone(backend, owner);
+  await newPhone.sync.pull();
+  const {donors, donorsById, pendingItems} = newPhone.getState();
+  const storedItems = pendingItems.map(({id, donorId, amountPaise}) => [
+    id,
+    {donorKey: getDonorKey(donorsById.get(donorId)), amountPaise},
+  ]);
+  expect(donors.map(getDonorKey).sort()).toEqual([...expected.donorKeys].sort());
+  expect(Object.fromEntries(storedItems)).toEqual(expected.items);
+  for (const [donorId, notesByUid] of Object.entries(expected.lastNotesByUid)) {
+    expect(Object.values(notesByUid)).toContain(donorsById.get(donorId).notes);
+  }
+  for (const phone of phones) {
+    await phone.restartApp();
+    expect(phone.getState()).toMatchObject({donors, pendingItems, unsentChanges: []});
+  }
+}
+
+test('under restarts, dropped messages and failed writes, no saved edit is lost or doubled and both phones converge', async () => {
+  const property = fc.asyncProperty(fc.array(stepArbitrary, {minLength: 50, maxLength: 70}), checkSteps);
+
+  await fc.assert(property.afterEach(disconnectSyncPhones), {seed: 20_270_901, numRuns: 8, endOnFailure: true});
+});
