@@ -34,6 +34,7 @@ function serveDonors(donorCount, fields = {}) {
     },
     cursor: {seconds: index, nanoseconds: 0, donorId: `donor${index}`},
   }));
+  phone.api.fetchOpenItems = async () => [];
   phone.api.fetchDonorPage = jest.fn(async cursor => {
     const startIndex = cursor ? cursor.seconds + 1 : 0;
     return rows.slice(startIndex, startIndex + DONOR_PAGE_SIZE);
