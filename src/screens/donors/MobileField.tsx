@@ -1,12 +1,10 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import {useState} from 'react';
 import {type UseFormReturn, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import type {DonorDetails} from '../../../domain/donor';
-import {FormTextField, Text, Touchable} from '../../components/ui';
-import {colors, sizes, spacing} from '../../theme';
+import {Checkbox} from '../../components/Checkbox';
+import {FormTextField} from '../../components/ui';
 import type {DonorFormValues} from './donorForm';
 
 interface MobileFieldProps {
@@ -20,7 +18,6 @@ export function MobileField({form, autoFocus}: MobileFieldProps): React.JSX.Elem
   const mobile = useWatch({control: form.control, name: 'mobile'});
   const [previousText, setPreviousText] = useState('');
   const hasNoMobile = mobile === null;
-  const CheckboxIcon = hasNoMobile ? SquareCheck : Square;
 
   function toggleNoMobile(): void {
     setPreviousText(mobile ?? '');
@@ -40,19 +37,7 @@ export function MobileField({form, autoFocus}: MobileFieldProps): React.JSX.Elem
         autoComplete="off"
         autoFocus={autoFocus}
       />
-      <Touchable
-        role="checkbox"
-        label={t('donors.noMobile')}
-        aria-checked={hasNoMobile}
-        onPress={toggleNoMobile}
-        style={styles.checkbox}>
-        <CheckboxIcon size={22} color={hasNoMobile ? colors.primary : colors.secondaryText} />
-        <Text>{t('donors.noMobile')}</Text>
-      </Touchable>
+      <Checkbox label={t('donors.noMobile')} isChecked={hasNoMobile} onChange={toggleNoMobile} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  checkbox: {minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-});

@@ -19,7 +19,7 @@ import {createId} from '../../services/createId';
 import {DueDateField} from './DueDateField';
 
 const formSchema = z.object({
-  donorId: z.string().nullable().pipe(z.string('pending.donorRequired')),
+  donorId: z.string().nullable().pipe(z.string('newReceipt.donor.required')),
   amountPaise: amountTextSchema,
   purpose: nameSchema,
   dueDate: dateKeySchema.nullable(),
@@ -31,6 +31,7 @@ export default function PendingFormScreen({route}: StackScreenProps<'PendingForm
   const showToast = useToast();
   const {purposes} = useOrganization().organization;
   const saveItem = useSavePendingItem();
+  const [hasDonorText, setHasDonorText] = useState(false);
   // The id is fixed before the first submit, so a double tap saves one item.
   const [itemId] = useState(() => pendingItemId ?? createId());
   const item = usePendingItems().find(({id}) => id === pendingItemId);
@@ -82,11 +83,12 @@ export default function PendingFormScreen({route}: StackScreenProps<'PendingForm
         error={donorError}
         autoFocus={!initialDonor}
         onChange={donorField.onChange}
+        onEntryChange={({searchText, name}) => setHasDonorText(searchText !== '' || name !== '')}
       />
       <FormTextField
         form={form}
         name="amountPaise"
-        label={t('pending.amount')}
+        label={t('newReceipt.amount')}
         prefix="₹"
         keyboardType="decimal-pad"
         returnKeyType="done"
@@ -94,7 +96,7 @@ export default function PendingFormScreen({route}: StackScreenProps<'PendingForm
       />
       <PurposePicker value={purposeField.value} error={purposeError} onChange={purposeField.onChange} />
       <DueDateField value={dueDateField.value} onChange={dueDateField.onChange} />
-      <DiscardGuard hasChanges={formState.isDirty} isSaved={saveItem.isSuccess} />
+      <DiscardGuard hasChanges={formState.isDirty || hasDonorText} isSaved={saveItem.isSuccess} />
     </Screen>
   );
 }

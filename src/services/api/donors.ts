@@ -30,7 +30,7 @@ export interface DonorApi {
   fetchDonorPage(cursor: DonorCursor | null): Promise<{donor: Donor; cursor: DonorCursor}[]>;
   fetchOpenItems(): Promise<PendingItem[]>;
   /** Fires on every change of a donor, and downloads only that one. */
-  latestDonorSource: LiveSource<unknown>;
+  latestDonorSource: LiveSource<unknown[]>;
   openItemsSource: LiveSource<PendingItem[]>;
 }
 
