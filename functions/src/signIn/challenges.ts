@@ -1,14 +1,13 @@
 import {randomInt} from 'node:crypto';
 import {z} from 'zod';
 import type {Account} from '../../../domain/account';
-import {CODE_LENGTH, CODE_LIFETIME_MINUTES} from '../../../domain/signInCode';
+import {CODE_LENGTH, CODE_LIFETIME_MS} from '../../../domain/signInCode';
 import {parseDocument} from '../common/documents';
 import {createCallableError} from '../common/errors';
 import type {FunctionDependencies} from '../dependencies';
 import {computeKeyedHash} from './keyedHash';
 import {refundRequest} from './throttle';
 
-const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * 60_000;
 const MAX_ATTEMPT_COUNT = 5;
 
 const challengeSchema = z.object({
