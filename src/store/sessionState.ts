@@ -14,51 +14,78 @@ const sessionUserSchema = z.object({
   selectedOrgId: z.string().nullable(),
   /** The organizations that can have a workspace on this phone. */
   openedOrganizations: z.array(openedOrganizationSchema),
-  /** True once Firebase has ended the session without the user signing out. */
+  /** True once the server has revoked the session or deleted the account. */
   isRevoked: z.boolean(),
 });
 export type SessionUser = z.infer<typeof sessionUserSchema>;
 
-export const storedSessionSchema = z.object({language: languageSchema, user: sessionUserSchema.nullable()});
+export const storedSessionSchema = z.object({
+  language: languageSchema,
+  /** True from the moment the user chooses a language on this phone until the account has it. */
+  isLanguageUnsent: z.boolean(),
+  user: sessionUserSchema.nullable(),
+});
 
 export interface SessionState extends z.infer<typeof storedSessionSchema> {
-  isRestored: boolean;
+  /** False while the stored state is being read, or erased on sign-out. */
+  isReady: boolean;
   listenerError: unknown;
 }
 
-export type SessionStage =
-  | {type: 'restoring' | 'signedOut' | 'loadingMemberships' | 'invited' | 'onboarding'}
-  | {type: 'accessEnded'; organization: OpenedOrganization}
+type SessionStage =
+  | {type: 'restoring' | 'signedOut' | 'loadingMemberships' | 'invited' | 'onboarding' | 'accessEnded'}
   | {type: 'active'; member: Member};
+
+export function createSessionUser(uid: string): SessionUser {
+  return {uid, account: null, memberships: null, selectedOrgId: null, openedOrganizations: [], isRevoked: false};
+}
 
 export function getMemberships(user: SessionUser | null, status: Member['status']): Member[] {
   return user?.memberships?.filter(member => member.status === status) ?? [];
 }
 
+export function applyMemberships(user: SessionUser, memberships: Member[]): SessionUser {
+  const newOrganizations = memberships
+    .filter(({status}) => status === 'active')
+    .filter(({orgId}) => !user.openedOrganizations.some(opened => opened.orgId === orgId))
+    .map(({orgId, orgName}) => ({orgId, orgName}));
+  return {
+    ...user,
+    memberships,
+    // Without a selection, an organization joined on another phone could replace the one on screen.
+    selectedOrgId: user.selectedOrgId ?? newOrganizations[0]?.orgId ?? null,
+    openedOrganizations: [...user.openedOrganizations, ...newOrganizations],
+  };
+}
+
+/** Returns an organization to which the user has lost access without having been told. */
+export function findEndedOrganization(user: SessionUser): OpenedOrganization | undefined {
+  const activeMemberships = user.isRevoked ? [] : getMemberships(user, 'active');
+  return (
+    user.openedOrganizations.find(({orgId}) => !activeMemberships.some(member => member.orgId === orgId)) ??
+    // A collector account whose invite was withdrawn has nothing else to open.
+    getMemberships(user, 'removed').find(({accountKind}) => accountKind === 'collector')
+  );
+}
+
 /** Decides which part of the app the user sees. */
-export function getSessionStage({isRestored, user}: SessionState): SessionStage {
-  if (!isRestored) {
+export function getSessionStage({isReady, user}: Pick<SessionState, 'isReady' | 'user'>): SessionStage {
+  if (!isReady) {
     return {type: 'restoring'};
   }
-  if (!user) {
-    return {type: 'signedOut'};
+  if (user && findEndedOrganization(user)) {
+    return {type: 'accessEnded'};
   }
-  const activeMemberships = user.isRevoked ? [] : getMemberships(user, 'active');
-  const endedOrganization = user.openedOrganizations.find(
-    ({orgId}) => !activeMemberships.some(member => member.orgId === orgId),
-  );
-  if (endedOrganization) {
-    return {type: 'accessEnded', organization: endedOrganization};
-  }
-  if (user.isRevoked) {
+  if (!user || user.isRevoked) {
     return {type: 'signedOut'};
   }
   if (!user.memberships) {
     return {type: 'loadingMemberships'};
   }
+  const activeMemberships = getMemberships(user, 'active');
   const member = activeMemberships.find(({orgId}) => orgId === user.selectedOrgId) ?? activeMemberships[0];
   if (member) {
     return {type: 'active', member};
   }
-  return {type: user.memberships.some(({status}) => status === 'invited') ? 'invited' : 'onboarding'};
+  return {type: getMemberships(user, 'invited').length > 0 ? 'invited' : 'onboarding'};
 }

@@ -1,57 +1,34 @@
-import {createStore, type StoreApi} from 'zustand/vanilla';
-import {type Language, languageSchema} from '../../../domain/language';
-import type {Member} from '../../../domain/member';
+import type {Language} from '../../../domain/language';
 import type {Unsubscribe} from '../../platform/device';
 import type {PlatformServices} from '../../platform/services';
-import {type SessionState, type SessionUser, storedSessionSchema} from '../../store/sessionState';
+import {applyMemberships, createSessionUser} from '../../store/sessionState';
 import {watchAccount} from '../api/accounts';
 import {signOutOfFirebase, watchSignedInUid} from '../api/auth';
 import {watchMemberships} from '../api/members';
-import {readCachedValue, writeStoredValue} from '../storage/storedValue';
-import {createWorkspace, type Workspace} from '../storage/workspace';
+import {startLanguageSync} from './languageSync';
+import {createSessionStore, persistState, restoreState, type SessionStore, updateUser} from './sessionStore';
+import {createWorkspaceRegistry, type WorkspaceRegistry} from './workspaceRegistry';
 
-const SESSION_KEY = 'session';
-
-export interface Session {
-  store: StoreApi<SessionState>;
+export interface Session extends WorkspaceRegistry {
+  store: SessionStore;
   /** Restores the stored state, so that the app opens offline, and then follows Firebase. */
   start(): Unsubscribe;
   /** Restarts the account and membership listeners after `listenerError`. */
   restartListeners(): void;
   setLanguage(language: Language): void;
   selectOrganization(orgId: string): void;
-  getWorkspace(uid: string, orgId: string): Workspace;
-  /** Purges the workspace of an organization to which the user has lost access. */
+  /** Purges an organization to which the user has lost access, and signs out if the session can open no other. */
   leaveOrganization(orgId: string): Promise<void>;
-  /** Purges every workspace of the user, unsent work included. */
+  /** Purges every workspace of the user, unsent work included. Never rejects. */
   signOut(): Promise<void>;
 }
 
-function getDeviceLanguage({device}: PlatformServices): Language {
-  return device.getLanguageCodes().flatMap(code => languageSchema.safeParse(code).data ?? [])[0] ?? 'en';
-}
-
-function applyMemberships({openedOrganizations}: SessionUser, memberships: Member[]): Partial<SessionUser> {
-  const newOrganizations = memberships
-    .filter(({orgId, status}) => status === 'active' && !openedOrganizations.some(opened => opened.orgId === orgId))
-    .map(({orgId, orgName}) => ({orgId, orgName}));
-  return {memberships, openedOrganizations: [...openedOrganizations, ...newOrganizations]};
-}
-
 export function createSession(platform: PlatformServices): Session {
-  const {firebase, storage, crashReporter} = platform;
-  const store = createStore<SessionState>(() => ({
-    isRestored: false,
-    language: getDeviceLanguage(platform),
-    user: null,
-    listenerError: null,
-  }));
-  const workspaces = new Map<string, Workspace>();
+  const {firebase, crashReporter} = platform;
+  const store = createSessionStore(platform.device);
+  const workspaces = createWorkspaceRegistry(platform);
   let listenerSubscriptions: Unsubscribe[] = [];
-
-  function updateUser(getChanges: (user: SessionUser) => Partial<SessionUser>): void {
-    store.setState(({user}) => ({user: user && {...user, ...getChanges(user)}}));
-  }
+  let isFirebaseSigningOut = false;
 
   function stopListeners(): void {
     listenerSubscriptions.splice(0).forEach(unsubscribe => unsubscribe());
@@ -60,96 +37,101 @@ export function createSession(platform: PlatformServices): Session {
   function restartListeners(): void {
     stopListeners();
     store.setState({listenerError: null});
-    const {user} = store.getState();
-    if (!user || user.isRevoked) {
+    const uid = store.getState().user?.uid;
+    if (uid === undefined) {
       return;
     }
     const error = (listenerError: unknown): void => store.setState({listenerError});
     listenerSubscriptions = [
-      watchMemberships(firebase, user.uid).subscribe({
-        next: memberships => updateUser(currentUser => applyMemberships(currentUser, memberships)),
+      watchAccount(firebase, uid).subscribe({
+        next: account => (account ? updateUser(store, () => ({account})) : handleRevocation()),
         error,
       }),
-      watchAccount(firebase, user.uid).subscribe({next: account => updateUser(() => ({account})), error}),
+      watchMemberships(firebase, uid).subscribe({
+        next: memberships => updateUser(store, user => applyMemberships(user, memberships)),
+        error,
+      }),
     ];
   }
 
-  function applySignedInUid(uid: string | null): void {
-    if (uid === null || uid === store.getState().user?.uid) {
-      updateUser(() => ({isRevoked: uid === null}));
-    } else {
-      store.setState({
-        user: {uid, account: null, memberships: null, selectedOrgId: null, openedOrganizations: [], isRevoked: false},
-      });
+  /** A user with workspaces is signed out by `leaveOrganization`, after their unsent work has been shown. */
+  function handleRevocation(): void {
+    stopListeners();
+    updateUser(store, () => ({isRevoked: true}));
+    if (store.getState().user?.openedOrganizations.length === 0) {
+      void signOut();
     }
+  }
+
+  function applySignedInUid(uid: string | null): void {
+    // When its start-up ends, the SDK reports the keychain's user before it applies a queued sign-out.
+    if (isFirebaseSigningOut) {
+      return;
+    }
+    if (uid === null) {
+      handleRevocation();
+      return;
+    }
+    store.setState(({user}) => ({user: user?.uid === uid ? {...user, isRevoked: false} : createSessionUser(uid)}));
     restartListeners();
   }
 
-  async function restoreState(): Promise<void> {
-    const isFirstLaunch = (await storage.getAllKeys()).length === 0;
-    store.setState({...(await readCachedValue(storage, SESSION_KEY, storedSessionSchema)), isRestored: true});
-    // The iOS keychain outlives a reinstall, which must start signed out.
-    if (isFirstLaunch) {
-      await signOutOfFirebase(firebase);
-    }
+  /** Not awaited: it waits for the SDK's start-up, which can take a minute on a stalled network. */
+  function startFirebaseSignOut(): void {
+    isFirebaseSigningOut = true;
+    signOutOfFirebase(firebase)
+      .finally(() => (isFirebaseSigningOut = false))
+      .catch(crashReporter.reportError);
   }
 
   function start(): Unsubscribe {
-    const stopPersisting = store.subscribe(({language, user}) => {
-      writeStoredValue(storage, SESSION_KEY, {language, user}).catch(crashReporter.reportError);
+    const subscriptions = [persistState(platform, store), startLanguageSync(platform, store), stopListeners];
+    let isStopped = false;
+    void restoreState(platform, store).then(() => {
+      if (isStopped) {
+        return;
+      }
+      // The keychain can outlive the stored state: after an interrupted sign-out, and after a reinstall on iOS.
+      if (!store.getState().user) {
+        startFirebaseSignOut();
+      }
+      subscriptions.push(watchSignedInUid(firebase, applySignedInUid));
     });
-    const authSubscription = restoreState()
-      .catch((error: unknown) => {
-        crashReporter.reportError(error);
-        store.setState({isRestored: true});
-      })
-      .then(() => watchSignedInUid(firebase, applySignedInUid));
     return () => {
-      stopPersisting();
-      stopListeners();
-      void authSubscription.then(unsubscribe => unsubscribe());
+      isStopped = true;
+      subscriptions.forEach(unsubscribe => unsubscribe());
     };
-  }
-
-  function getWorkspace(uid: string, orgId: string): Workspace {
-    const key = `${uid}/${orgId}`;
-    const workspace = workspaces.get(key) ?? createWorkspace(platform, uid, orgId);
-    workspaces.set(key, workspace);
-    return workspace;
-  }
-
-  async function purgeWorkspace(uid: string, orgId: string): Promise<void> {
-    await getWorkspace(uid, orgId).purge();
-    workspaces.delete(`${uid}/${orgId}`);
-  }
-
-  async function leaveOrganization(orgId: string): Promise<void> {
-    const {user} = store.getState();
-    if (user) {
-      await purgeWorkspace(user.uid, orgId);
-      updateUser(({openedOrganizations}) => ({
-        openedOrganizations: openedOrganizations.filter(opened => opened.orgId !== orgId),
-      }));
-    }
   }
 
   async function signOut(): Promise<void> {
     const {user} = store.getState();
     stopListeners();
-    store.setState({user: null});
-    await Promise.all([
-      signOutOfFirebase(firebase),
-      ...(user?.openedOrganizations.map(({orgId}) => purgeWorkspace(user.uid, orgId)) ?? []),
-    ]);
+    startFirebaseSignOut();
+    // The user stays in the stored state until the purge ends, so that the next launch resumes an interrupted one.
+    store.setState({isReady: false});
+    const purges = user?.openedOrganizations.map(({orgId}) => workspaces.purgeWorkspace(user.uid, orgId));
+    await Promise.all(purges ?? []).catch(crashReporter.reportError);
+    store.setState({isReady: true, isLanguageUnsent: false, user: null});
+  }
+
+  async function leaveOrganization(orgId: string): Promise<void> {
+    const {user} = store.getState();
+    if (!user || user.account?.kind === 'collector' || (user.isRevoked && user.openedOrganizations.length <= 1)) {
+      return signOut();
+    }
+    await workspaces.purgeWorkspace(user.uid, orgId);
+    updateUser(store, ({openedOrganizations}) => ({
+      openedOrganizations: openedOrganizations.filter(opened => opened.orgId !== orgId),
+    }));
   }
 
   return {
+    ...workspaces,
     store,
     start,
     restartListeners,
-    setLanguage: language => store.setState({language}),
-    selectOrganization: selectedOrgId => updateUser(() => ({selectedOrgId})),
-    getWorkspace,
+    setLanguage: language => store.setState({language, isLanguageUnsent: true}),
+    selectOrganization: selectedOrgId => updateUser(store, () => ({selectedOrgId})),
     leaveOrganization,
     signOut,
   };
