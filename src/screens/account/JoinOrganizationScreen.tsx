@@ -1,9 +1,45 @@
-import {Header, ListSkeleton, Screen} from '../../components/ui';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import {useTranslation} from 'react-i18next';
+import {EmptyState, ListCard, ListRow, Screen, SectionHeader} from '../../components/ui';
+import {useMemberships} from '../../hooks/useSession';
+import type {StackScreenProps} from '../../navigation/types';
+import {Invitation} from './Invitation';
+import {JoinHeader} from './JoinHeader';
 
-export default function JoinOrganizationScreen(): React.JSX.Element {
+export default function JoinOrganizationScreen({
+  navigation,
+  route,
+}: StackScreenProps<'JoinOrganization'>): React.JSX.Element {
+  const {t} = useTranslation();
+  const invites = useMemberships('invited');
+  const activeMemberships = useMemberships('active');
+  // An accepted invite stays on screen until its organization opens.
+  const invite = [...invites, ...activeMemberships].find(({orgId}) => orgId === route.params?.orgId) ?? invites[0];
+  const otherInvites = invites.filter(other => other !== invite);
+
+  if (!invite) {
+    return (
+      <Screen header={<JoinHeader />}>
+        <EmptyState
+          icon={MailOpen}
+          title={t('members.join.none')}
+          action={{label: t('common.done'), onPress: navigation.goBack}}
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen header={<Header title="JoinOrganization" leading="none" />}>
-      <ListSkeleton />
-    </Screen>
+    <Invitation key={invite.orgId} invite={invite}>
+      {otherInvites.length > 0 && (
+        <>
+          <SectionHeader title={t('members.join.others')} />
+          <ListCard>
+            {otherInvites.map(({orgId, orgName}) => (
+              <ListRow key={orgId} icon={MailOpen} title={orgName} onPress={() => navigation.setParams({orgId})} />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </Invitation>
   );
 }

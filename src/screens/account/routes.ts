@@ -1,13 +1,16 @@
 import type {ScreenMap} from '../../navigation/types';
-import JoinOrganizationScreen from './JoinOrganizationScreen';
+import ChangeEmailCodeScreen from './ChangeEmailCodeScreen';
+import ChangeEmailScreen from './ChangeEmailScreen';
 import ProfileScreen from './ProfileScreen';
 
 export type AccountRoutes = {
   Profile: undefined;
-  Invite: {orgId: string};
+  ChangeEmail: undefined;
+  ChangeEmailCode: {email: string; sentAtMs: number};
 };
 
 export const accountScreens: ScreenMap<keyof AccountRoutes> = {
   Profile: ProfileScreen,
-  Invite: JoinOrganizationScreen,
+  ChangeEmail: ChangeEmailScreen,
+  ChangeEmailCode: ChangeEmailCodeScreen,
 };

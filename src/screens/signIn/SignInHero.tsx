@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {LanguageChips} from '../../components/LanguageChips';
+import {Illustration, Text} from '../../components/ui';
+import {useChangeLanguage, useLanguage} from '../../hooks/useSession';
+import {colors, spacing} from '../../theme';
+
+const TALL_WINDOW_HEIGHT = 740;
+
+export function SignInHero({hasIllustration}: {hasIllustration: boolean}): React.JSX.Element {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const changeLanguage = useChangeLanguage();
+  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const variant = isTall ? 'display' : 'headline';
+
+  return (
+    <View style={[styles.hero, isTall && styles.tall]}>
+      {hasIllustration && <Illustration width={isTall ? 200 : 150} />}
+      <View accessible role="heading">
+        <Text variant={variant} align="center">
+          {t('signIn.headline')}
+        </Text>
+        <Text variant={variant} align="center" color={colors.primary}>
+          {t('signIn.headlineAccent')}
+        </Text>
+      </View>
+      <LanguageChips isCentered value={language} backgroundColor={colors.background} onChange={changeLanguage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {flexGrow: 1, justifyContent: 'center', gap: spacing.sm},
+  tall: {gap: spacing.xl},
+});
