@@ -3,31 +3,16 @@ import Check from 'lucide-react-native/icons/check';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import type {Member} from '../../domain/member';
 import {useOrganization} from '../hooks/useOrganization';
-import {useOrganizationName} from '../hooks/useOrganizationName';
 import {useMemberships, useSession} from '../hooks/useSession';
 import {colors} from '../theme';
 import {OrganizationLogo} from './OrganizationLogo';
 import {Avatar, ListCard, ListRow, Sheet, type SheetProps} from './ui';
 
-function OtherOrganizationRow({membership}: {membership: Member}): React.JSX.Element {
-  const {t} = useTranslation();
-  const {selectOrganization} = useSession();
-  const name = useOrganizationName(membership);
-  return (
-    <ListRow
-      title={name}
-      subtitle={t(`common.roles.${membership.role}`)}
-      leading={<Avatar name={name} size={40} />}
-      onPress={() => selectOrganization(membership.orgId)}
-    />
-  );
-}
-
 export function OrganizationsSheet({isOpen, onClose}: Pick<SheetProps, 'isOpen' | 'onClose'>): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const session = useSession();
   const {organization, member} = useOrganization();
   const otherMemberships = useMemberships('active').filter(({orgId}) => orgId !== organization.id);
   const invites = useMemberships('invited');
@@ -52,8 +37,14 @@ export function OrganizationsSheet({isOpen, onClose}: Pick<SheetProps, 'isOpen' 
           trailing={<Check size={22} color={colors.primary} />}
           onPress={onClose}
         />
-        {otherMemberships.map(membership => (
-          <OtherOrganizationRow key={membership.orgId} membership={membership} />
+        {otherMemberships.map(({orgId, orgName, role}) => (
+          <ListRow
+            key={orgId}
+            title={orgName}
+            subtitle={t(`common.roles.${role}`)}
+            leading={<Avatar name={orgName} size={40} />}
+            onPress={() => session.selectOrganization(orgId)}
+          />
         ))}
         {invites.map(({orgId, orgName}) => (
           <ListRow

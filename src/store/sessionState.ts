@@ -44,17 +44,24 @@ export function getMemberships(user: SessionUser | null, status: Member['status'
   return user?.memberships?.filter(member => member.status === status) ?? [];
 }
 
+function excludeOrganizations(
+  organizations: OpenedOrganization[],
+  excluded: OpenedOrganization[],
+): OpenedOrganization[] {
+  return organizations.filter(({orgId}) => !excluded.some(other => other.orgId === orgId));
+}
+
 export function applyMemberships(user: SessionUser, memberships: Member[]): SessionUser {
-  const newOrganizations = memberships
+  const activeOrganizations = memberships
     .filter(({status}) => status === 'active')
-    .filter(({orgId}) => !user.openedOrganizations.some(opened => opened.orgId === orgId))
     .map(({orgId, orgName}) => ({orgId, orgName}));
+  const endedOrganizations = excludeOrganizations(user.openedOrganizations, activeOrganizations);
   return {
     ...user,
     memberships,
     // Without a selection, an organization joined on another phone could replace the one on screen.
-    selectedOrgId: user.selectedOrgId ?? newOrganizations[0]?.orgId ?? null,
-    openedOrganizations: [...user.openedOrganizations, ...newOrganizations],
+    selectedOrgId: user.selectedOrgId ?? activeOrganizations[0]?.orgId ?? null,
+    openedOrganizations: [...endedOrganizations, ...activeOrganizations],
   };
 }
 
@@ -62,7 +69,7 @@ export function applyMemberships(user: SessionUser, memberships: Member[]): Sess
 export function findEndedOrganization(user: SessionUser): OpenedOrganization | undefined {
   const activeMemberships = user.isRevoked ? [] : getMemberships(user, 'active');
   return (
-    user.openedOrganizations.find(({orgId}) => !activeMemberships.some(member => member.orgId === orgId)) ??
+    excludeOrganizations(user.openedOrganizations, activeMemberships)[0] ??
     // A collector account whose invite was withdrawn has nothing else to open.
     getMemberships(user, 'removed').find(({accountKind}) => accountKind === 'collector')
   );

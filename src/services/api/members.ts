@@ -1,8 +1,5 @@
 import {type Member, memberSchema} from '../../../domain/member';
-import {organizationSchema} from '../../../domain/organization';
-import {getOrganizationPath} from '../../../domain/paths';
 import type {FirebaseClients} from '../../platform/firebase';
-import {fetchDocument} from './documents';
 import {type LiveSource, watchDocuments} from './liveSource';
 import type {QueryDescriptor} from './queryDescriptor';
 
@@ -17,9 +14,4 @@ export function watchMemberships(firebase: FirebaseClients, uid: string): LiveSo
 /** Owner only. Includes invited and removed members. */
 export function watchMembers(firebase: FirebaseClients, orgId: string): LiveSource<Member[]> {
   return watchDocuments(firebase, {orgId, collection: 'members', filters: []}, memberSchema);
-}
-
-/** A member document keeps the name that the organization had at the time of the invite. */
-export async function fetchOrganizationName(firebase: FirebaseClients, orgId: string): Promise<string | null> {
-  return (await fetchDocument(firebase, getOrganizationPath(orgId), organizationSchema))?.name ?? null;
 }
