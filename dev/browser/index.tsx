@@ -6,13 +6,14 @@ import {name as appName} from '../../app.json';
 import {watchSignedInUid} from '../../src/services/api/auth';
 import {createFunctionMediaStore} from '../../src/services/api/mediaStore';
 import {createFakeBilling} from '../../test/fakes/billing';
+import {watchDeliveredCodes} from '../deliveredCodes';
 import {createEmulatorClients, signInAsUser} from '../emulatorClients';
 import {registerFonts} from './fonts';
-import {showDeliveredCodes, showNotice} from './notice';
+import {showNotice} from './notice';
 import {browserStandIns} from './standIns';
 
 registerFonts();
-showDeliveredCodes();
+watchDeliveredCodes(showNotice);
 
 const firebase = createEmulatorClients(browserLocalPersistence);
 const platform = {
