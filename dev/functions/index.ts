@@ -1,4 +1,14 @@
+import {onCall} from 'firebase-functions/https';
 import {createFunctions} from '../../functions/src/createFunctions';
 import {createDevDependencies} from './dependencies';
 
-module.exports = createFunctions(createDevDependencies());
+const dependencies = createDevDependencies();
+
+module.exports = {
+  ...createFunctions(dependencies),
+  // The baseline of the issueReceipt benchmark.
+  writeSingleDocument: onCall(async () => {
+    await dependencies.firestore.collection('benchmarkWrites').add({writtenAt: dependencies.clock.now()});
+    return {};
+  }),
+};
