@@ -4,10 +4,9 @@ import {buildLongestReceipt} from '../support/buildLongestReceipt';
 import {buildReceipt} from '../support/buildReceipt';
 import {findLayoutFaults} from '../support/findLayoutFaults';
 import {printReceipt} from '../support/printReceipt';
-import {decodePdfQrCode, readPdf} from '../support/readPdf';
+import {decodePdfQrCode, readPdf, readPdfGlyphs} from '../support/readPdf';
 
-// PDF.js reads a halant or a dotted circle only where that sign is drawn as a glyph of its own.
-const UNSHAPED_SIGN_PATTERN = /\u094D|\u0ACD|\u25CC/;
+const HALANTS_AND_DOTTED_CIRCLE = ['\u094D', '\u0ACD', '\u25CC'];
 
 let browser;
 beforeAll(async () => {
@@ -17,6 +16,11 @@ afterAll(() => browser.close());
 
 async function readReceiptPdf(receipt, language) {
   return readPdf((await printReceipt(browser, receipt, language)).bytes);
+}
+
+async function countFaultyGlyphs(bytes) {
+  const glyphs = await readPdfGlyphs(bytes);
+  return glyphs.filter(({glyphId, text}) => glyphId === 0 || HALANTS_AND_DOTTED_CIRCLE.includes(text)).length;
 }
 
 test('a receipt is one A5 landscape page of selectable text', async () => {
@@ -82,10 +86,10 @@ test.each(LANGUAGES)('conjuncts are shaped by the bundled fonts on a receipt in 
     },
   });
 
-  const {text, fontNames} = await readReceiptPdf(receipt, language);
+  const {bytes} = await printReceipt(browser, receipt, language);
 
-  expect(text).not.toMatch(UNSHAPED_SIGN_PATTERN);
-  expect(fontNames).toEqual([
+  expect(await countFaultyGlyphs(bytes)).toBe(0);
+  expect((await readPdf(bytes)).fontNames).toEqual([
     language === 'gu' ? 'BalooBhai2-Bold' : 'Baloo2-Bold',
     'Mukta-Regular',
     'Mukta-SemiBold',
@@ -95,9 +99,9 @@ test.each(LANGUAGES)('conjuncts are shaped by the bundled fonts on a receipt in 
 });
 
 test('a conjunct that is deliberately broken is read back with its halant', async () => {
-  const {text} = await readReceiptPdf(buildReceipt({donorName: 'ट्\u200Cरस्ट'}));
+  const {bytes} = await printReceipt(browser, buildReceipt({donorName: 'ट्\u200Cरस्ट'}));
 
-  expect(text).toMatch(UNSHAPED_SIGN_PATTERN);
+  expect(await countFaultyGlyphs(bytes)).toBe(1);
 });
 
 test('markup in any field prints as text', async () => {

@@ -1,11 +1,15 @@
 import jsQR from 'jsqr';
 
-// unpdf is ESM only. Node's own require can load it; Jest's cannot.
+// PDF.js is ESM only. Node's own require can load it; Jest's cannot.
 const requireWithNode = process.getBuiltinModule('module').createRequire(__filename);
-const canvasLibrary = requireWithNode('@napi-rs/canvas');
-const {getDocumentProxy, renderPageAsImage} = requireWithNode('unpdf');
+const {getDocument, OPS} = requireWithNode('pdfjs-dist/legacy/build/pdf.mjs');
 
-const RENDER_SCALE = 2;
+const FONT_NAME_PATTERN = /(?<=\/FontName \/[A-Z]{6}\+)\S+/g;
+
+function openDocument(bytes) {
+  // PDF.js detaches the array that it is given.
+  return getDocument({data: new Uint8Array(bytes)}).promise;
+}
 
 async function readPage(document, pageNumber) {
   const page = await document.getPage(pageNumber);
@@ -18,25 +22,32 @@ async function readPage(document, pageNumber) {
   };
 }
 
-/** Reads a PDF's text, with each line break as a space. PDF.js cannot map Indic conjuncts back to their letters. */
+/** Reads a PDF's text, with each line break as a space. PDF.js cannot map every Indic conjunct back to its letters. */
 export async function readPdf(bytes) {
-  const document = await getDocumentProxy(new Uint8Array(bytes));
+  const document = await openDocument(bytes);
   const pages = await Promise.all(Array.from({length: document.numPages}, (_, index) => readPage(document, index + 1)));
-  const fontNames = Buffer.from(bytes)
-    .toString('latin1')
-    .match(/(?<=\/FontName \/[A-Z]{6}\+)\S+/g);
+  const fontNames = Buffer.from(bytes).toString('latin1').match(FONT_NAME_PATTERN);
   return {pages, text: pages.map(({text}) => text).join(' '), fontNames: [...new Set(fontNames)].sort()};
+}
+
+/** Returns each glyph that the first page draws. Glyph 0 is the box for a character that the font lacks. */
+export async function readPdfGlyphs(bytes) {
+  const page = await (await openDocument(bytes)).getPage(1);
+  const {fnArray, argsArray} = await page.getOperatorList();
+  return argsArray
+    .filter((_, index) => fnArray[index] === OPS.showText)
+    .flat(2)
+    .filter(operand => typeof operand === 'object')
+    .map(({originalCharCode, unicode}) => ({glyphId: originalCharCode, text: unicode}));
 }
 
 /** Renders the first page at 144 dpi and returns the text of its QR code, if one decodes. */
 export async function decodePdfQrCode(bytes) {
-  const png = await renderPageAsImage(new Uint8Array(bytes), 1, {
-    scale: RENDER_SCALE,
-    canvasImport: async () => canvasLibrary,
-  });
-  const image = await canvasLibrary.loadImage(png);
-  const {width, height} = image;
-  const context = canvasLibrary.createCanvas(width, height).getContext('2d');
-  context.drawImage(image, 0, 0);
-  return jsQR(context.getImageData(0, 0, width, height).data, width, height)?.data;
+  const document = await openDocument(bytes);
+  const page = await document.getPage(1);
+  const viewport = page.getViewport({scale: 2});
+  const {canvas, context} = document.canvasFactory.create(viewport.width, viewport.height);
+  await page.render({canvas, viewport}).promise;
+  const {data, width, height} = context.getImageData(0, 0, canvas.width, canvas.height);
+  return jsQR(data, width, height)?.data;
 }

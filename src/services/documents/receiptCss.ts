@@ -20,9 +20,8 @@ img, svg { display: block; margin: 0 auto; }
 .frame > * { flex: none; }
 .row { display: flex; align-items: flex-end; justify-content: space-between; }
 
-header { position: relative; display: flex; align-items: center; min-height: ${LAYOUT.logoSize + gap}pt;
-  padding-bottom: ${gap}pt; border-bottom: 0.75pt solid; }
-.logo { position: absolute; top: 0; bottom: ${gap}pt; left: 0; width: ${LAYOUT.logoSize}pt; height: ${LAYOUT.logoSize}pt; margin: auto; }
+header { display: flex; align-items: center; padding: 0 ${LAYOUT.logoSize}pt ${gap}pt 0; border-bottom: 0.75pt solid; }
+.logo { width: ${LAYOUT.logoSize}pt; height: ${LAYOUT.logoSize}pt; margin: 0; }
 .letterhead { width: ${LAYOUT.letterheadWidth}pt; margin: 0 auto; font-size: ${sizes.detail}pt; text-align: center; }
 h1 { font-size: ${sizes.orgName}pt; }
 
