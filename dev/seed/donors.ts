@@ -28,7 +28,7 @@ const NAME_GROUPS = [
 ];
 const BUILDINGS = ['Shivneri Apartments', 'Tulsi Niwas', 'Gokul Society', 'Sahyadri Heights', 'Anand Wada'];
 
-function buildDonorName(index: number): string {
+export function buildDonorName(index: number): string {
   const {givenNames, surnames} = getItem(NAME_GROUPS, index);
   const indexInGroup = Math.floor(index / NAME_GROUPS.length);
   return `${getItem(givenNames, indexInGroup)} ${getItem(surnames, indexInGroup)}`;

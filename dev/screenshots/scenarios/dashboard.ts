@@ -15,6 +15,7 @@ async function captureOwnerHome({t, page, press, capture, waitForText, setOnline
   await press(new RegExp(`^${t('common.yesterday')},`));
   await page.getByText(t('home.eventsHint')).evaluate(element => element.scrollIntoView());
   await capture('home-day');
+  await press(t('home.showRecentDays'));
   await page.mouse.wheel(0, -2000);
   await setOnline(false);
   await capture('home-offline');
