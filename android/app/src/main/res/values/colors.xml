@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#1600FF</color>
+</resources>
