@@ -20,7 +20,12 @@ export function createGooglePlayVerifier(
   packageName: string,
   clientOptions: Pick<androidpublisher_v3.Options, 'auth' | 'rootUrl'>,
 ): GooglePlayVerifier {
-  const {purchases} = androidpublisher({version: 'v3', ...REQUEST_OPTIONS, ...clientOptions});
+  const {purchases} = androidpublisher({
+    version: 'v3',
+    fetchImplementation: fetch,
+    ...REQUEST_OPTIONS,
+    ...clientOptions,
+  });
 
   async function verifyProof(token: string): Promise<VerifiedPurchase> {
     const {data} = await purchases.productsv2.getproductpurchasev2({packageName, token}).catch(throwApiError);
