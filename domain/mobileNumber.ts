@@ -5,7 +5,7 @@ const SEPARATOR_PATTERN = /[\s().\u2010-\u2015-]/g;
 const MOBILE_PATTERN = /^(?:\+91|0091|091|91)?0?([6-9]\d{9})$/;
 
 function removeSeparators(text: string): string {
-  return normalizeDigits(text).replace(SEPARATOR_PATTERN, '');
+  return normalizeDigits(text.normalize('NFKC')).replace(SEPARATOR_PATTERN, '');
 }
 
 /** Returns the 10 digits of an Indian mobile number, or null if `text` is not exactly one. */
