@@ -3,7 +3,7 @@ import type {ReceiptCriteria} from '../../../domain/receiptFilter';
 import type {FirebaseClients} from '../../platform/firebase';
 import {type LiveSource, watchDocuments} from './liveSource';
 import type {QueryDescriptor} from './queryDescriptor';
-import {buildReceiptFilters} from './receipts';
+import {buildEqualityFilters} from './receipts';
 
 export const RECENT_RECEIPT_COUNT = 200;
 
@@ -11,7 +11,7 @@ export function describeRecentReceipts(orgId: string, criteria: ReceiptCriteria,
   return {
     orgId,
     collection: 'receipts',
-    filters: [...buildReceiptFilters(criteria), {field: 'seq', operator: '>=', value: minSeq}],
+    filters: [...buildEqualityFilters(criteria), {field: 'seq', operator: '>=', value: minSeq}],
     orderBy: [{field: 'seq', direction: 'desc'}],
     limit: RECENT_RECEIPT_COUNT,
   };

@@ -4,14 +4,14 @@ import type {ReceiptLookup} from '../../../domain/receiptLookup';
 import type {FirebaseClients} from '../../platform/firebase';
 import {fetchDocuments} from './documents';
 import type {QueryDescriptor} from './queryDescriptor';
-import {buildReceiptFilters} from './receipts';
+import {buildEqualityFilters} from './receipts';
 
 export function describeReceiptLookup(
   orgId: string,
   scope: ReceiptCriteria,
   {field, value}: ReceiptLookup,
 ): QueryDescriptor {
-  return {orgId, collection: 'receipts', filters: [...buildReceiptFilters(scope), {field, operator: '==', value}]};
+  return {orgId, collection: 'receipts', filters: [...buildEqualityFilters(scope), {field, operator: '==', value}]};
 }
 
 /** The server does not compare a lookup's prefix, because its letter case can differ. */

@@ -7,7 +7,7 @@ import type {FirebaseClients} from '../../platform/firebase';
 import {awaitRequest} from './apiError';
 import {fetchDocument} from './documents';
 import {buildQuery, type QueryDescriptor} from './queryDescriptor';
-import {buildReceiptFilters} from './receipts';
+import {buildEqualityFilters, getExclusiveBounds} from './receipts';
 
 /** `totalPaise` and `receiptCount` exclude cancelled receipts. */
 export type ReceiptTotals = Pick<Summary, 'totalPaise' | 'receiptCount' | 'cancelledCount'>;
@@ -20,10 +20,18 @@ const totalsSchema = summarySchema.pick({totalPaise: true, receiptCount: true, c
 const EMPTY_TOTALS: ReceiptTotals = {totalPaise: 0, receiptCount: 0, cancelledCount: 0};
 
 export function describeReceiptSum(orgId: string, criteria: ReceiptCriteria, status: ReceiptStatus): SumDescriptor {
+  const filters = buildEqualityFilters({...criteria, status});
+  if (criteria.range) {
+    const [lowerBound, upperBound] = getExclusiveBounds(criteria.range);
+    filters.push(
+      {field: 'issuedAt', operator: '>', value: lowerBound},
+      {field: 'issuedAt', operator: '<', value: upperBound},
+    );
+  }
   return {
     orgId,
     collection: 'receipts',
-    filters: buildReceiptFilters({...criteria, status}),
+    filters,
     // The order lets sums with and without a date range share one index.
     orderBy: [{field: 'issuedAt', direction: 'asc'}],
     sumField: 'amountPaise',

@@ -1,4 +1,4 @@
-import {addDays, getDayStartMs} from '../../../domain/istDate';
+import {addDays, type DateRange, getDayStartMs} from '../../../domain/istDate';
 import {getDocumentPath} from '../../../domain/paths';
 import {type Receipt, receiptSchema} from '../../../domain/receipt';
 import {EQUALITY_FIELDS, type ReceiptCriteria} from '../../../domain/receiptFilter';
@@ -23,36 +23,35 @@ export interface ReceiptPage {
   nextCursor: ReceiptCursor | null;
 }
 
-export function buildReceiptFilters({range, ...fields}: ReceiptCriteria): QueryFilter[] {
-  const filters = EQUALITY_FIELDS.filter(field => fields[field] !== undefined).map<QueryFilter>(field => ({
-    field,
-    operator: '==',
-    value: fields[field],
-  }));
-  if (range) {
-    filters.push(
-      {field: 'issuedAt', operator: '>=', value: new Date(getDayStartMs(range.startKey))},
-      {field: 'issuedAt', operator: '<', value: new Date(getDayStartMs(addDays(range.endKey, 1)))},
-    );
-  }
-  return filters;
+export function buildEqualityFilters(criteria: ReceiptCriteria): QueryFilter[] {
+  const fields = EQUALITY_FIELDS.filter(field => criteria[field] !== undefined);
+  return fields.map(field => ({field, operator: '==', value: criteria[field]}));
 }
 
+/** Returns the last millisecond before `range` and the first after it. `issuedAt` has no finer precision. */
+export function getExclusiveBounds({startKey, endKey}: DateRange): [Date, Date] {
+  return [new Date(getDayStartMs(startKey) - 1), new Date(getDayStartMs(addDays(endKey, 1)))];
+}
+
+/** The date range becomes cursors, because Firestore merges indexes only for equality filters and an order. */
 export function describeReceiptPage(
   orgId: string,
   criteria: ReceiptCriteria,
   {direction, pageSize}: Paging,
   cursor: ReceiptCursor | null,
 ): QueryDescriptor {
+  const bounds = criteria.range ? getExclusiveBounds(criteria.range).map(bound => [bound]) : [];
+  const [startBound, endBound] = direction === 'asc' ? bounds : bounds.reverse();
   return {
     orgId,
     collection: 'receipts',
-    filters: buildReceiptFilters(criteria),
+    filters: buildEqualityFilters(criteria),
     orderBy: [
       {field: 'issuedAt', direction},
       {field: 'seq', direction},
     ],
-    startAfter: cursor ? [new Date(cursor.issuedAt), cursor.seq] : undefined,
+    startAfter: cursor ? [new Date(cursor.issuedAt), cursor.seq] : startBound,
+    endBefore: endBound,
     // The extra receipt shows whether another page follows.
     limit: pageSize + 1,
   };
