@@ -1,0 +1,134 @@
+import {createBackend} from '../../dev/backend';
+import {launchChromium} from '../../dev/chromium';
+import {addOrganization, addReceipt} from '../../dev/fixtures';
+import {connectAsUser, disconnectClients} from '../../dev/nodeClients';
+import {createChromiumPrinting} from '../../dev/standIns/chromiumPrinting';
+import {EXPORT_PAGING, iterateReceiptPages} from '../../src/services/api/receipts';
+import {printRegisterVolume} from '../../src/services/documents/printRegisterVolume';
+import {buildLongestReceipt} from '../support/buildLongestReceipt';
+import {buildReceipt} from '../support/buildReceipt';
+import {readPdf} from '../support/readPdf';
+
+const JOB_DEFAULTS = {
+  organization: {name: 'Navjeevan Mitra Mandal', addressLines: [], regNo: null, receiptDesign: {color: 'maroon'}},
+  logoUri: null,
+  language: 'en',
+  criteria: {},
+  eventLabel: 'Ganeshotsav',
+  basePath: '/cache/register',
+};
+
+let browser;
+
+beforeAll(async () => {
+  browser = await launchChromium();
+});
+afterAll(() => browser.close());
+
+async function printVolume(job, previousVolume = null) {
+  const platform = createChromiumPrinting(browser);
+  const volume = await printRegisterVolume(platform, {...JOB_DEFAULTS, ...job}, previousVolume);
+  return {volume, ...(await readPdf(platform.files.readBytes(volume.filePath)))};
+}
+
+function buildReceipts(receiptCount) {
+  return Array.from({length: receiptCount}, (_, index) => buildReceipt({seq: index + 1, number: `NMM-${index + 1}`}));
+}
+
+/** Pages through `receipts` in memory. A cursor is an index. */
+function createPageIterator(receipts) {
+  return async function* iteratePages(startCursor) {
+    for (let startIndex = startCursor ?? 0; startIndex < receipts.length; startIndex += EXPORT_PAGING.pageSize) {
+      const endIndex = startIndex + EXPORT_PAGING.pageSize;
+      yield {receipts: receipts.slice(startIndex, endIndex), nextCursor: endIndex < receipts.length ? endIndex : null};
+    }
+  };
+}
+
+function printReceipts(receipts, job = {}) {
+  return printVolume({iteratePages: createPageIterator(receipts), ...job});
+}
+
+test('the register accounts for every number after a cancellation and a refused attempt', async () => {
+  const backend = createBackend({clock: {now: () => new Date('2027-03-31T18:30:00Z')}});
+  const owner = await addOrganization(backend);
+  await addReceipt(backend, owner);
+  const {id: receiptId} = await addReceipt(backend, owner);
+  await addReceipt(backend, owner);
+  await backend.call(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId, reason: 'Wrong amount'});
+  await expect(addReceipt(backend, owner, {mode: 'upi'})).rejects.toThrow('isPaymentVerified');
+  await addReceipt(backend, owner);
+  const firebase = await connectAsUser(owner.uid);
+
+  const {text} = await printVolume({iteratePages: cursor => iterateReceiptPages(firebase, owner.orgId, {}, cursor)});
+  await disconnectClients(firebase);
+
+  expect(text.match(/NMM-\d+/g)).toEqual(['NMM-1', 'NMM-2', 'NMM-3', 'NMM-4']);
+  expect(text).toMatch(/NMM-2 .* Cancelled by Sunil Kale on 01\/04\/2027 00:00\. Reason: Wrong amount NMM-3/);
+});
+
+test('the totals by mode exclude cancelled receipts and precede the signature lines', async () => {
+  const {text} = await printReceipts([
+    buildReceipt({mode: 'cash', amountPaise: 50_100}),
+    buildReceipt({mode: 'cash', amountPaise: 10_050}),
+    buildReceipt({mode: 'upi', amountPaise: 100_100}),
+    buildReceipt({mode: 'cheque', amountPaise: 500_000, status: 'cancelled'}),
+  ]);
+
+  expect(text.split('Totals by mode ')[1]).toBe(
+    'Mode Receipts Amount Cash 2 ₹601.50 UPI 1 ₹1,001 Cheque 0 ₹0 Total 3 ₹1,602.50 ' +
+      'Cancelled, not in the total 1 ₹5,000 Treasurer President / Secretary Auditor',
+  );
+});
+
+test('every page of the table is A4 and repeats its header', async () => {
+  const {pages} = await printReceipts(buildReceipts(75));
+
+  const expectedPage = {
+    widthPoints: expect.closeTo(595, -1),
+    heightPoints: 842,
+    text: expect.stringContaining('No. Date Donor Purpose Mode Collector Amount'),
+  };
+  expect(pages.filter(({text}) => text.includes('NMM-'))).toMatchObject([expectedPage, expectedPage, expectedPage]);
+});
+
+test('receipts are printed in number order whatever the order of their times', async () => {
+  const {text} = await printReceipts(buildReceipts(3).reverse());
+
+  expect(text.match(/NMM-\d+/g)).toEqual(['NMM-1', 'NMM-2', 'NMM-3']);
+});
+
+test('the register names its filter', async () => {
+  const range = {startKey: '2027-09-01', endKey: '2027-09-30'};
+
+  const {text} = await printReceipts(buildReceipts(1), {
+    criteria: {eventId: 'event1', range, collectorUid: 'collector1', mode: 'cash'},
+  });
+
+  expect(text).toContain('Ganeshotsav · 01/09/2027 – 30/09/2027 · Collector: Rohan Jadhav · Mode: Cash');
+});
+
+test("markup in a donor's name is printed as text", async () => {
+  const {text} = await printReceipts([buildReceipt({donorName: '</table><b>A&B'})]);
+
+  expect(text).toContain('</table><b>A&B');
+});
+
+test('the longest values stay inside the page margin', async () => {
+  const {pages} = await printReceipts([buildLongestReceipt('W', {cancelledAt: 1, cancelledByName: 'Sunil Kale'})]);
+
+  expect(Math.max(...pages.flatMap(({textRuns}) => textRuns.map(({right}) => right)))).toBeLessThan(560);
+});
+
+test('1,001 receipts make two volumes, and the second brings the total forward', async () => {
+  const job = {iteratePages: createPageIterator(buildReceipts(1001))};
+
+  const first = await printVolume(job);
+  const second = await printVolume(job, first.volume);
+
+  expect(first.volume).toMatchObject({filePath: '/cache/register volume 1.pdf', lastNumber: 'NMM-1000'});
+  expect(first.text.match(/NMM-\d+/g)).toHaveLength(1000);
+  expect(second.volume).toMatchObject({firstNumber: 'NMM-1001', nextCursor: null});
+  expect(second.text).toContain('Receipt register · Volume 2');
+  expect(second.text).toContain('Brought forward 1000 ₹5,01,000 Grand total 1001 ₹5,01,501');
+});
