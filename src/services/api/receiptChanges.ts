@@ -11,8 +11,9 @@ export function describeRecentReceipts(orgId: string, criteria: ReceiptCriteria,
   return {
     orgId,
     collection: 'receipts',
-    filters: [...buildEqualityFilters(criteria), {field: 'seq', operator: '>=', value: minSeq}],
+    filters: buildEqualityFilters(criteria),
     orderBy: [{field: 'seq', direction: 'desc'}],
+    endBefore: [minSeq - 1],
     limit: RECENT_RECEIPT_COUNT,
   };
 }
