@@ -1,7 +1,10 @@
 import {onCall} from 'firebase-functions/https';
+import {setGlobalOptions} from 'firebase-functions/options';
+import {FUNCTIONS_REGION} from '../../domain/region';
 import {createFunctions} from '../../functions/src/createFunctions';
 import {createDevDependencies} from './dependencies';
 
+setGlobalOptions({region: FUNCTIONS_REGION});
 const dependencies = createDevDependencies();
 
 module.exports = {

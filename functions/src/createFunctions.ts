@@ -1,5 +1,3 @@
-import {type GlobalOptions, setGlobalOptions} from 'firebase-functions/options';
-import {FUNCTIONS_REGION} from '../../domain/region';
 import type {CloudFunctions} from './common/defineCallable';
 import type {FunctionDependencies} from './dependencies';
 import {createSignInFunctions} from './signIn';
@@ -15,8 +13,7 @@ import {createHandoverFunctions} from './handovers';
 import {createMediaFunctions} from './media';
 import {createPurchaseFunctions} from './purchases';
 
-export function createFunctions(dependencies: FunctionDependencies, options: GlobalOptions = {}): CloudFunctions {
-  setGlobalOptions({region: FUNCTIONS_REGION, ...options});
+export function createFunctions(dependencies: FunctionDependencies): CloudFunctions {
   return {
     ...createSignInFunctions(dependencies),
     ...createAccountFunctions(dependencies),

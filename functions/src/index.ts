@@ -1,23 +1,23 @@
 import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
+import {setGlobalOptions} from 'firebase-functions/options';
+import {FUNCTIONS_REGION} from '../../domain/region';
 import {createFunctions} from './createFunctions';
 import {createPurchaseDependencies} from './purchases/production';
 import {readSetting, SECRETS} from './settings';
 import {createSignInDependencies} from './signIn/production';
 
+setGlobalOptions({region: FUNCTIONS_REGION, secrets: SECRETS});
 const app = initializeApp();
 
 // The Firebase CLI reads the function names from the keys of the CommonJS exports.
-module.exports = createFunctions(
-  {
-    firestore: getFirestore(app),
-    auth: getAuth(app),
-    clock: {now: () => new Date()},
-    getSigningSecret: () => readSetting('SIGNING_SECRET'),
-    getSupportEmail: () => readSetting('SUPPORT_EMAIL'),
-    ...createSignInDependencies(),
-    ...createPurchaseDependencies(),
-  },
-  {secrets: SECRETS},
-);
+module.exports = createFunctions({
+  firestore: getFirestore(app),
+  auth: getAuth(app),
+  clock: {now: () => new Date()},
+  getSigningSecret: () => readSetting('SIGNING_SECRET'),
+  getSupportEmail: () => readSetting('SUPPORT_EMAIL'),
+  ...createSignInDependencies(),
+  ...createPurchaseDependencies(),
+});
