@@ -13,6 +13,8 @@ export interface FakeBilling extends Billing {
   /** How the payment sheet ends. */
   outcome: 'success' | 'cancel' | 'pending' | 'error';
   isAvailable: boolean;
+  /** How long `getPlans` takes. */
+  delayMs: number;
   paymentCount: number;
   completePendingPayments(): void;
 }
@@ -35,8 +37,10 @@ export function createFakeBilling(): FakeBilling {
     store: 'googlePlay',
     outcome: 'success',
     isAvailable: true,
+    delayMs: 0,
     paymentCount: 0,
     async getPlans() {
+      await new Promise(resolve => setTimeout(resolve, billing.delayMs));
       requireAvailableStore();
       return [{id: YEARLY_PLAN_ID, price: '₹999'}];
     },

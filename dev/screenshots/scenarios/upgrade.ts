@@ -1,0 +1,78 @@
+import {DAY_MS} from '../../../domain/istDate';
+import {getOrganizationPath} from '../../../domain/paths';
+import type {FakeBilling} from '../../../test/fakes/billing';
+import type {Backend} from '../../backend';
+import {addMember, addOrganization, addReceipt} from '../../fixtures';
+import type {Driver} from '../driver';
+
+export async function captureScreens(
+  {page, language, t, signIn, press, capture, waitForText, setOnline}: Driver,
+  backend: Backend,
+): Promise<void> {
+  const owner = await addOrganization(backend, {language});
+  const member = await addMember(backend, owner.orgId);
+  await addReceipt(backend, member);
+  const organizationReference = backend.firestore.doc(getOrganizationPath(owner.orgId));
+  await organizationReference.update({receiptsIssued: 25});
+  const buyLabel = t('upgrade.buy', {price: '₹999'});
+
+  function configureBilling(state: Partial<Pick<FakeBilling, 'outcome' | 'isAvailable' | 'delayMs'>>): Promise<void> {
+    return page.evaluate(fields => void Object.assign(window.preview.platform.billing, fields), state);
+  }
+
+  async function captureText(text: string, name: string): Promise<void> {
+    await waitForText(text);
+    await capture(name);
+  }
+
+  await signIn(owner.uid);
+  await press(t('home.settings'));
+  await setOnline(false);
+  await press(t('upgrade.title'));
+  await captureText(t('common.offlineTitle'), 'offline');
+
+  // The store's failures below are intended, so they must not show as logged errors.
+  await page.evaluate(() => void Object.assign(window.preview.platform.crashReporter, {reportError() {}}));
+  await configureBilling({isAvailable: false, delayMs: 3000});
+  await setOnline(true);
+  await capture('loading');
+  await captureText(t('upgrade.storeUnavailableTitle'), 'store-unavailable');
+  await configureBilling({isAvailable: true, delayMs: 0});
+  await press(t('common.retry'));
+  await captureText(t('upgrade.priceTerms'), 'offer');
+  await press(t('upgrade.restore'));
+  await captureText(t('upgrade.nothingToRestore'), 'nothing-to-restore');
+
+  for (const [outcome, message] of [
+    ['cancel', t('upgrade.cancelled')],
+    ['error', t('upgrade.failed')],
+    ['pending', t('reasons.PURCHASE_PENDING')],
+  ] as const) {
+    await configureBilling({outcome});
+    await press(buyLabel);
+    await captureText(message, `payment-${outcome}`);
+  }
+
+  await page.route('**/verifyPurchase', route => route.abort());
+  await page.evaluate(() => window.preview.platform.billing.completePendingPayments());
+  await press(t('upgrade.restore'));
+  await captureText(t('reasons.STORE_UNAVAILABLE'), 'payment-unconfirmed');
+  await page.unroute('**/verifyPurchase');
+  await press(t('upgrade.restore'));
+  await captureText(t('upgrade.successTitle'), 'success');
+  await press(t('common.continue'));
+  await capture('settings-paid');
+  await press(t('common.back'));
+
+  await organizationReference.update({planExpiresAt: new Date(Date.now() + 9 * DAY_MS)});
+  await captureText(t('upgrade.renew'), 'home-reminder');
+  await press(t('upgrade.renew'));
+  await captureText(t('upgrade.priceTerms'), 'renew');
+
+  await organizationReference.update({planExpiresAt: new Date(Date.now() - 2 * DAY_MS)});
+  await signIn(member.uid);
+  await waitForText(t('common.tabs.History'));
+  await captureText(t('upgrade.renew'), 'home-expired');
+  await press(t('upgrade.renew'));
+  await captureText(t('upgrade.askOwnerTitle'), 'member');
+}
