@@ -15,6 +15,9 @@ export function PurposePicker({value, onChange, error}: PurposePickerProps): Rea
   const {purposes} = useOrganization().organization;
   // Keeps the text field open while its text passes through a listed purpose, as "Donation box" does.
   const [hasChosenOther, setHasChosenOther] = useState(false);
+  // The row scrolls, so the initial purpose comes first to be visible.
+  const [initialValue] = useState(value);
+  const orderedPurposes = purposes.includes(initialValue) ? [...new Set([initialValue, ...purposes])] : purposes;
   const isFreeText = hasChosenOther || !purposes.includes(value);
 
   function selectPurpose(purpose: string): void {
@@ -37,7 +40,7 @@ export function PurposePicker({value, onChange, error}: PurposePickerProps): Rea
   return (
     <Field label={t('newReceipt.purpose')}>
       <ChipRow>
-        {purposes.map(purpose => (
+        {orderedPurposes.map(purpose => (
           <Chip
             key={purpose}
             label={purpose}

@@ -52,7 +52,7 @@ async function captureOfflineDrafts({t, press, fill, capture, waitForText, setOn
   await press(t('newReceipt.issue'));
   await waitForText(t('newReceipt.drafts.connect'));
   await capture('08-offline-draft');
-  await press(t('newReceipt.drafts.nextReceipt'));
+  await press(t('receipt.actions.next'));
   await fill(t('newReceipt.donor.label'), '9876501234');
   await capture('09-pending-offered');
   await press(t('newReceipt.pending.collect'));
@@ -60,7 +60,7 @@ async function captureOfflineDrafts({t, press, fill, capture, waitForText, setOn
   await capture('10-pending-remainder');
   await press(t('newReceipt.confirm'));
   await press(t('newReceipt.issue'));
-  await press(t('newReceipt.drafts.nextReceipt'));
+  await press(t('receipt.actions.next'));
   await setOnline(true);
 }
 
@@ -73,10 +73,10 @@ async function captureUpi({t, press, fill, capture, waitForText, page}: Driver):
   await page.getByLabel(t('newReceipt.upi.qrCode')).first().waitFor();
   await capture('12-qr-panel');
   await press(t('newReceipt.upi.amountQr'));
-  await fill(t('newReceipt.upi.utr'), '6123');
+  await fill(t('newReceipt.references.upi.label'), '6123');
   await press(t('newReceipt.upi.verify'));
   await capture('13-qr-with-amount');
-  await fill(t('newReceipt.upi.utr'), UTR);
+  await fill(t('newReceipt.references.upi.label'), UTR);
   await press(t('newReceipt.upi.verify'));
   await capture('14-preview');
   await press(t('newReceipt.issue'));
@@ -85,7 +85,7 @@ async function captureUpi({t, press, fill, capture, waitForText, page}: Driver):
 }
 
 async function captureDraftList({t, press, capture, waitForText}: Driver): Promise<void> {
-  await press(t('newReceipt.drafts.nextReceipt'));
+  await press(t('receipt.actions.next'));
   await press('₹251');
   await press(t('common.close'));
   await capture('16-keep-draft');

@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {type Ref, useState} from 'react';
+import type {TextInput} from 'react-native';
 import {useDonor} from '../../hooks/useDonors';
 import {useSyncState} from '../../hooks/useSync';
 import {type DonorEntry, EMPTY_DONOR_ENTRY} from '../../services/drafts/draft';
@@ -11,6 +12,7 @@ interface DonorPickerProps {
   onChange(donorId: string | null): void;
   error?: string;
   autoFocus?: boolean;
+  inputRef?: Ref<TextInput>;
   /** With `onEntryChange`, lets a draft keep what is typed before a donor is selected. */
   initialEntry?: DonorEntry;
   onEntryChange?(entry: DonorEntry): void;
@@ -22,6 +24,7 @@ export function DonorPicker({
   onChange,
   error,
   autoFocus = false,
+  inputRef,
   initialEntry = EMPTY_DONOR_ENTRY,
   onEntryChange,
 }: DonorPickerProps): React.JSX.Element {
@@ -52,6 +55,7 @@ export function DonorPicker({
       entry={entry}
       error={error}
       autoFocus={shouldFocus}
+      inputRef={inputRef}
       onEntryChange={changeEntry}
       onSelect={changeDonor}
     />

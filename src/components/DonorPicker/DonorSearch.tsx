@@ -1,7 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {type Ref, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, type TextInput, View} from 'react-native';
 import {MAX_NAME_LENGTH} from '../../../domain/limits';
 import {parseMobileNumber} from '../../../domain/mobileNumber';
 import {useSync, useSyncState} from '../../hooks/useSync';
@@ -18,11 +18,19 @@ interface DonorSearchProps {
   entry: DonorEntry;
   error: string | undefined;
   autoFocus: boolean;
+  inputRef: Ref<TextInput> | undefined;
   onEntryChange(entry: DonorEntry): void;
   onSelect(donorId: string): void;
 }
 
-export function DonorSearch({entry, error, autoFocus, onEntryChange, onSelect}: DonorSearchProps): React.JSX.Element {
+export function DonorSearch({
+  entry,
+  error,
+  autoFocus,
+  inputRef,
+  onEntryChange,
+  onSelect,
+}: DonorSearchProps): React.JSX.Element {
   const {t} = useTranslation();
   const {searchText, name, hasNoMobile} = entry;
   const mobile = parseMobileNumber(searchText);
@@ -55,6 +63,7 @@ export function DonorSearch({entry, error, autoFocus, onEntryChange, onSelect}: 
         <TextField
           // A new input opens the other keyboard.
           key={String(isNameSearch)}
+          ref={inputRef}
           label={t('newReceipt.donor.label')}
           placeholder={t(isNameSearch ? 'newReceipt.donor.namePlaceholder' : 'newReceipt.donor.mobilePlaceholder')}
           hint={name !== '' && !isNewDonor && !isNameSearch ? t('newReceipt.donor.enterMobileOf', {name}) : undefined}

@@ -76,6 +76,13 @@ export function AmountField({ref, value, error, autoFocus, onChange}: AmountFiel
 const styles = StyleSheet.create({
   field: {flexGrow: 1, maxHeight: 176, justifyContent: 'center'},
   line: {height: 80, flexDirection: 'row'},
-  backdrop: {position: 'absolute', inset: 0, flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
+  backdrop: {
+    pointerEvents: 'none',
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   input: {paddingVertical: 0, color: colors.primary, textAlign: 'center'},
 });

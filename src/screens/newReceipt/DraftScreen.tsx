@@ -67,7 +67,7 @@ export default function DraftScreen({navigation, route}: StackScreenProps<'Draft
             <Button {...secondaryProps} label={t('common.edit')} icon={Pencil} onPress={openForm} />
             <Button
               {...secondaryProps}
-              label={t('newReceipt.drafts.nextReceipt')}
+              label={t('receipt.actions.next')}
               icon={Plus}
               onPress={() => navigation.replace('NewReceipt')}
             />

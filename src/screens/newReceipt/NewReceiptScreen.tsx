@@ -17,7 +17,7 @@ import {usePreventBack} from './usePreventBack';
 
 export default function NewReceiptScreen({navigation, route}: StackScreenProps<'NewReceipt'>): React.JSX.Element {
   const draftForm = useDraftForm(useInitialDraft(route.params));
-  const {form, draft} = draftForm;
+  const {draft} = draftForm;
   const [step, setStep] = useState<'form' | 'qrPanel' | 'preview'>('form');
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const confirmation = useConfirmDraft();
@@ -41,13 +41,6 @@ export default function NewReceiptScreen({navigation, route}: StackScreenProps<'
     }
   }
 
-  // The QR panel leads straight to the preview, so the fields that it hides must be valid.
-  async function openQrPanel(): Promise<void> {
-    if (await form.trigger(['donorId', 'amount', 'purpose'])) {
-      setStep('qrPanel');
-    }
-  }
-
   function issueConfirmedDraft(confirmedDraft: Draft): void {
     issuing.mutate(confirmedDraft, {
       onSuccess: ({id}) => navigation.replace('Receipt', {receiptId: id, isNew: true}),
@@ -64,14 +57,14 @@ export default function NewReceiptScreen({navigation, route}: StackScreenProps<'
       {step === 'qrPanel' ? (
         <QrPanel draftForm={draftForm} onVerified={() => setStep('preview')} onClose={() => setStep('form')} />
       ) : (
-        <ReceiptForm draftForm={draftForm} onShowQr={openQrPanel} onConfirm={() => setStep('preview')} />
+        <ReceiptForm draftForm={draftForm} onShowQr={() => setStep('qrPanel')} onConfirm={() => setStep('preview')} />
       )}
       <ConfirmReceiptSheet
         draft={draft}
         isOpen={step === 'preview'}
         isIssuing={confirmation.isPending || confirmation.isSuccess}
         hasSaveFailed={confirmation.isError}
-        onShowQr={openQrPanel}
+        onShowQr={() => setStep('qrPanel')}
         onIssue={() => confirmation.mutate(draft, {onSuccess: issueConfirmedDraft})}
         onClose={() => setStep('form')}
       />

@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {PAYMENT_MODES, type PaymentMode} from '../../../domain/receipt';
-import {Field, FormTextField} from '../../components/ui';
+import {Field} from '../../components/ui';
 import {useOrganization} from '../../hooks/useOrganization';
 import {spacing} from '../../theme';
 import {ModeTile} from './ModeTile';
+import {ReferenceField} from './ReferenceField';
 import {UpiSetupBanner, UpiVerificationBanner} from './UpiBanners';
 import type {DraftForm} from './useDraftForm';
 
@@ -22,6 +23,7 @@ export function PaymentFields({draftForm, onShowQr}: PaymentFieldsProps): React.
 
   function selectMode(selectedMode: PaymentMode): void {
     changeValues({mode: selectedMode});
+    form.clearErrors('reference');
     if (selectedMode === 'upi') {
       onShowQr();
     }
@@ -42,17 +44,7 @@ export function PaymentFields({draftForm, onShowQr}: PaymentFieldsProps): React.
           ))}
         </View>
       </Field>
-      {mode === 'cheque' && (
-        <FormTextField
-          form={form}
-          name="reference"
-          label={t('newReceipt.chequeNumber')}
-          placeholder={t('newReceipt.chequePlaceholder')}
-          keyboardType="number-pad"
-          autoFocus={reference === ''}
-          onChangeText={text => changeValues({reference: text})}
-        />
-      )}
+      <ReferenceField draftForm={draftForm} />
       {mode === 'upi' && <UpiVerificationBanner isVerified={isPaymentVerified} onShowQr={onShowQr} />}
       {isUpiDisabled && <UpiSetupBanner />}
     </>

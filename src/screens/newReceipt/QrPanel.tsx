@@ -2,10 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {amountTextSchema} from '../../../domain/fields';
-import {Amount, Banner, Button, FormTextField, Header, Screen, Text} from '../../components/ui';
+import {Amount, Banner, Button, Header, Screen, Text} from '../../components/ui';
 import {useOrganization} from '../../hooks/useOrganization';
 import {colors} from '../../theme';
 import {PaymentQr} from './PaymentQr';
+import {ReferenceField} from './ReferenceField';
 import type {DraftForm} from './useDraftForm';
 
 interface QrPanelProps {
@@ -52,14 +53,7 @@ export function QrPanel({draftForm, onVerified, onClose}: QrPanelProps): React.J
       </View>
       <PaymentQr amountPaise={amountPaise} />
       <Banner message={t('newReceipt.upi.manualCheck')} />
-      <FormTextField
-        form={form}
-        name="reference"
-        label={t('newReceipt.upi.utr')}
-        placeholder={t('newReceipt.upi.utrPlaceholder')}
-        keyboardType="number-pad"
-        onChangeText={text => changeValues({reference: text})}
-      />
+      <ReferenceField draftForm={draftForm} />
     </Screen>
   );
 }

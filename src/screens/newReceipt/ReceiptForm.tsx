@@ -6,6 +6,7 @@ import {DonorPicker} from '../../components/DonorPicker';
 import {PurposePicker} from '../../components/PurposePicker';
 import {Banner, Button, Header, Screen} from '../../components/ui';
 import {useValidationMessage} from '../../hooks/useValidationMessage';
+import type {DonorEntry} from '../../services/drafts/draft';
 import {AmountChips} from './AmountChips';
 import {AmountField} from './AmountField';
 import {FreeLimitBanner} from './FreeLimitBanner';
@@ -24,6 +25,7 @@ export function ReceiptForm({draftForm, onShowQr, onConfirm}: ReceiptFormProps):
   const {form, draft, hasSaveFailed, changeValues} = draftForm;
   const {donorId, donorEntry, amount, purpose} = draft.values;
   const number = draft.correction?.original.number;
+  const donorInputRef = useRef<TextInput>(null);
   const amountInputRef = useRef<TextInput>(null);
   const {errors} = useFormState({control: form.control});
   const donorError = useValidationMessage(errors.donorId?.message);
@@ -37,21 +39,47 @@ export function ReceiptForm({draftForm, onShowQr, onConfirm}: ReceiptFormProps):
     }
   }
 
+  function changeDonorEntry(entry: DonorEntry): void {
+    changeValues({donorEntry: entry});
+    form.clearErrors('donorId');
+  }
+
+  // Focusing also scrolls the field and its error into view.
+  function focusInvalidField(): void {
+    if (form.getFieldState('donorId').invalid) {
+      donorInputRef.current?.focus();
+    } else if (form.getFieldState('amount').invalid) {
+      amountInputRef.current?.focus();
+    }
+  }
+
+  // The QR panel leads straight to the preview, so the fields that it hides must be valid.
+  async function showQrIfValid(): Promise<void> {
+    if (await form.trigger(['donorId', 'amount', 'purpose'])) {
+      onShowQr();
+    } else {
+      focusInvalidField();
+    }
+  }
+
   const title = number ? t('newReceipt.correction.title', {number}) : t('common.tabs.NewReceipt');
   return (
     <Screen
       header={<Header title={title} leading="close" />}
-      footer={<Button label={t('newReceipt.confirm')} onPress={form.handleSubmit(onConfirm)} />}>
+      footer={
+        <Button label={t('newReceipt.confirm')} onPress={() => form.handleSubmit(onConfirm, focusInvalidField)()} />
+      }>
       {hasSaveFailed && <Banner tone="error" message={t('sync.storageError')} />}
       <FreeLimitBanner />
       {number && <Banner tone="primary" message={t('newReceipt.correction.notice', {number})} />}
       <DonorPicker
         donorId={donorId}
+        inputRef={donorInputRef}
         initialEntry={donorEntry}
         error={donorError}
         autoFocus
         onChange={changeDonor}
-        onEntryChange={entry => changeValues({donorEntry: entry})}
+        onEntryChange={changeDonorEntry}
       />
       <AmountField
         ref={amountInputRef}
@@ -63,7 +91,7 @@ export function ReceiptForm({draftForm, onShowQr, onConfirm}: ReceiptFormProps):
       <AmountChips donorId={donorId} value={amount} onChange={text => changeValues({amount: text})} />
       <PendingItemFields draftForm={draftForm} />
       <PurposePicker value={purpose} error={purposeError} onChange={text => changeValues({purpose: text})} />
-      <PaymentFields draftForm={draftForm} onShowQr={onShowQr} />
+      <PaymentFields draftForm={draftForm} onShowQr={showQrIfValid} />
     </Screen>
   );
 }

@@ -19,13 +19,11 @@ export function useDraftForm(initialDraft: Draft): DraftForm {
   const values = useWatch({control: form.control, compute: (formValues: DraftValues) => ({...formValues})});
   const isStored = useDraft(initialDraft.receiptId) !== undefined;
   const saving = useSaveDraft();
-  const {errors} = form.formState;
 
   function changeValues(changes: Partial<DraftValues>): void {
     const changedValues = applyValueChanges(form.getValues(), changes);
-    for (const name of Object.keys(changedValues) as (keyof DraftValues)[]) {
-      form.setValue(name, changedValues[name], {shouldValidate: name in errors});
-    }
+    form.setValues(changedValues);
+    form.clearErrors(Object.keys(changes) as (keyof DraftValues)[]);
     if (isStored || hasTypedValues(changedValues)) {
       saving.mutate(editDraft(initialDraft, changedValues));
     }
