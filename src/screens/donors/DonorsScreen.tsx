@@ -44,7 +44,11 @@ export default function DonorsScreen(): React.JSX.Element {
       header={
         <Header title={t('common.tabs.Donors')} leading="none">
           {isOwner && (
-            <IconButton icon={FileUp} label={t('donors.import')} onPress={() => navigation.navigate('ImportDonors')} />
+            <IconButton
+              icon={FileUp}
+              label={t('donorImport.title')}
+              onPress={() => navigation.navigate('ImportDonors')}
+            />
           )}
           <IconButton icon={Plus} label={t('donors.add')} onPress={openForm} />
         </Header>
