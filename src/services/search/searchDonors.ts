@@ -60,9 +60,8 @@ export function startIndexingDonors(donors: readonly SearchableDonor[]): () => v
   return () => clearInterval(interval);
 }
 
-function createPrefixMatcher(prefixes: string[]): (words: string) => boolean {
-  const [firstPattern = '', ...otherPatterns] = prefixes.map(prefix => ` ${prefix}`);
-  return words => words.includes(firstPattern) && otherPatterns.every(pattern => words.includes(pattern));
+function includesAll(text: string, patterns: string[]): boolean {
+  return patterns.every(pattern => text.includes(pattern));
 }
 
 /**
@@ -78,20 +77,26 @@ export function searchDonors<Item extends SearchableDonor>(
     return donors;
   }
   const mobilePrefix = parseMobilePrefix(searchText);
-  const phoneticKeys = words.map(getPhoneticKey);
-  const canMatchPhonetically = !phoneticKeys.includes('');
+  const [firstWord = '', ...otherWords] = words.map(word => ` ${word}`);
+  const [firstKey = '', ...otherKeys] = words.map(word => ` ${getPhoneticKey(word)}`);
+  const canMatchPhonetically = ![firstKey, ...otherKeys].includes(' ');
   const script = detectScript(searchText);
-  const matchesWords = createPrefixMatcher(words);
-  const matchesPhoneticKeys = createPrefixMatcher(phoneticKeys);
 
   const keysByWord = new Map<string, string>();
   const exactMatches: Item[] = [];
   const phoneticMatches: Item[] = [];
+  // The first word is tested inline: it rejects most donors, and calls are slow in an interpreter.
   donors.forEach(donor => {
     const entry = entriesByDonor.get(donor) ?? indexDonor(donor, keysByWord);
-    if ((mobilePrefix !== null && donor.mobile?.startsWith(mobilePrefix)) || matchesWords(entry.words)) {
+    const isMobileMatch = mobilePrefix !== null && donor.mobile?.startsWith(mobilePrefix);
+    if (isMobileMatch || (entry.words.includes(firstWord) && includesAll(entry.words, otherWords))) {
       exactMatches.push(donor);
-    } else if (canMatchPhonetically && entry.script !== script && matchesPhoneticKeys(entry.phoneticKeys)) {
+    } else if (
+      canMatchPhonetically &&
+      entry.script !== script &&
+      entry.phoneticKeys.includes(firstKey) &&
+      includesAll(entry.phoneticKeys, otherKeys)
+    ) {
       phoneticMatches.push(donor);
     }
   });
