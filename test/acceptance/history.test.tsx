@@ -5,6 +5,7 @@ import {addOrganization, addReceipt, createRandomMobile} from '../../dev/fixture
 import {convertToE164} from '../../domain/mobileNumber';
 import {expectListedNumbers} from '../support/history';
 import {enterText, findControl, pressControl} from '../support/interactions';
+import {cancelReceipt} from '../support/receiptFixtures';
 import {createTestPhone} from '../support/testPhone';
 
 const backend = createBackend();
@@ -24,8 +25,8 @@ test('acceptance 8: a member sees only their own receipts, and neither Reports n
   await createTestPhone().launchApp();
   await enterText('Mobile number', mobile);
   await pressControl('I already have a code');
-  await enterText('Code', code);
-  await pressControl(/^Join/);
+  await enterText('6-digit code', code);
+  await pressControl('Accept and join');
   await findControl('History');
   await addReceipt(backend, {orgId, uid});
   await addReceipt(backend, owner);
@@ -45,9 +46,9 @@ test('acceptance 8: a member sees only their own receipts, and neither Reports n
 test("acceptance 11: the current month's CSV has a header and three rows, one of them cancelled", async () => {
   const owner = await addOrganization(backend);
   await addReceipt(backend, owner);
-  const {id: receiptId} = await addReceipt(backend, owner);
+  const receipt = await addReceipt(backend, owner);
   await addReceipt(backend, owner);
-  await backend.call(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId, reason: 'Wrong amount'});
+  await cancelReceipt(backend, owner, receipt);
   const phone = createTestPhone();
   await phone.launchAsUser(owner.uid);
 

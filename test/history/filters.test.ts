@@ -7,6 +7,7 @@ import {resolveFilter} from '../../domain/receiptFilter';
 import {fetchReceiptPage} from '../../src/services/api/receipts';
 import {fetchReceiptTotals} from '../../src/services/api/receiptTotals';
 import {listCombinations} from '../support/listCombinations';
+import {cancelReceipt} from '../support/receiptFixtures';
 import {readReceipts} from '../support/recount';
 
 const TODAY_KEY = '2027-05-02';
@@ -47,7 +48,7 @@ let receipts;
 
 async function issueVariedReceipt(key) {
   const {owner, member} = users;
-  const {id: receiptId} = await addReceipt(backend, selectItem([owner, member, member], `collector ${key}`), {
+  const receipt = await addReceipt(backend, selectItem([owner, member, member], `collector ${key}`), {
     donorId: selectItem([...donorIds, donorIds[0]], `donor ${key}`),
     amountPaise: selectItem([10_100, 50_150, 100_001, 1_100_000], `amount ${key}`),
     mode: selectItem(['cash', 'cash', 'upi'], `mode ${key}`),
@@ -55,7 +56,7 @@ async function issueVariedReceipt(key) {
     isPaymentVerified: true,
   });
   if (selectItem([true, false, false], `status ${key}`)) {
-    await backend.call(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId, reason: 'Wrong amount'});
+    await cancelReceipt(backend, owner, receipt);
   }
 }
 

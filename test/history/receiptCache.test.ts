@@ -8,6 +8,7 @@ import {createReceiptCache} from '../../src/services/history/receiptCache';
 import {readStoredReceipts, readSyncedSeq} from '../../src/services/history/storedReceipts';
 import {buildLongestReceipt} from '../support/buildLongestReceipt';
 import {buildReceipt} from '../support/buildReceipt';
+import {cancelReceipt} from '../support/receiptFixtures';
 import {waitUntil} from '../support/waitUntil';
 
 const backend = createBackend();
@@ -67,9 +68,9 @@ test('a later launch asks only for new and cancelled receipts', async () => {
 
 test('a cancellation made while the app was closed reaches the stored receipt', async () => {
   const owner = await addOrganization(backend);
-  const {id: receiptId} = await addReceipt(backend, owner);
+  const receipt = await addReceipt(backend, owner);
   await syncToSeq(owner, 1);
-  await backend.call(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId, reason: 'Wrong amount'});
+  await cancelReceipt(backend, owner, receipt);
 
   await syncUntil(owner, async () => (await readStoredReceipts(storage))[0].status === 'cancelled');
 

@@ -8,6 +8,7 @@ import {printRegisterVolume} from '../../src/services/documents/printRegisterVol
 import {buildLongestReceipt} from '../support/buildLongestReceipt';
 import {buildReceipt} from '../support/buildReceipt';
 import {readPdf} from '../support/readPdf';
+import {cancelReceipt} from '../support/receiptFixtures';
 
 const JOB_DEFAULTS = {
   organization: {name: 'Navjeevan Mitra Mandal', addressLines: [], regNo: null, receiptDesign: {color: 'maroon'}},
@@ -53,9 +54,9 @@ test('the register accounts for every number after a cancellation and a refused 
   const backend = createBackend({clock: {now: () => new Date('2027-03-31T18:30:00Z')}});
   const owner = await addOrganization(backend);
   await addReceipt(backend, owner);
-  const {id: receiptId} = await addReceipt(backend, owner);
+  const receipt = await addReceipt(backend, owner);
   await addReceipt(backend, owner);
-  await backend.call(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId, reason: 'Wrong amount'});
+  await cancelReceipt(backend, owner, receipt);
   await expect(addReceipt(backend, owner, {mode: 'upi'})).rejects.toThrow('isPaymentVerified');
   await addReceipt(backend, owner);
   const firebase = await connectAsUser(owner.uid);

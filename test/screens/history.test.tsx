@@ -8,6 +8,7 @@ import {List} from '../../src/components/ui';
 import * as receiptsApi from '../../src/services/api/receipts';
 import {expectListedNumbers, openHistory} from '../support/history';
 import {enterText, pressControl} from '../support/interactions';
+import {cancelReceipt} from '../support/receiptFixtures';
 
 const SEARCH_LABEL = 'Mobile, name or receipt number';
 const UPI = {mode: 'upi', isPaymentVerified: true};
@@ -15,10 +16,6 @@ const UPI = {mode: 'upi', isPaymentVerified: true};
 const backend = createBackend();
 
 afterEach(() => jest.spyOn(receiptsApi, 'fetchReceiptPage').mockRestore());
-
-function cancelReceipt({orgId, uid}, {id: receiptId}) {
-  return backend.call(uid, 'cancelReceipt', {orgId, receiptId, reason: 'Wrong amount'});
-}
 
 async function chooseOption(chipLabel, optionLabel) {
   await pressControl(chipLabel);
@@ -42,7 +39,7 @@ test('a receipt appears, and is marked as cancelled, without a refresh', async (
   await screen.findByLabelText('NMM-1, Anjali Deshpande, ₹501, Cash');
   await screen.findByText('1 receipt');
 
-  await cancelReceipt(owner, receipt);
+  await cancelReceipt(backend, owner, receipt);
   await screen.findByLabelText('NMM-1, Anjali Deshpande, ₹501, Cancelled');
   expect(await screen.findByText('0 receipts · 1 cancelled')).toBeVisible();
 });
