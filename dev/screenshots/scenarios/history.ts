@@ -3,6 +3,16 @@ import type {Backend} from '../../backend';
 import {addBulkOrganization} from '../../bulk/addBulkOrganization';
 import type {Driver} from '../driver';
 
+async function captureScrolling({page, t, press, capture}: Driver): Promise<void> {
+  await page.getByLabel(/^NMM-1099,/).hover();
+  await page.mouse.wheel(0, 1500);
+  await page.getByLabel(/^NMM-1080,/).hover();
+  await capture('scrolled');
+  await press(/^NMM-1080,/);
+  await press(t('common.back'));
+  await capture('scrolled-after-receipt');
+}
+
 async function captureFilters({t, press, capture, waitForText}: Driver): Promise<void> {
   await press(t('history.periods.thisEvent'));
   await capture('period-sheet');
@@ -86,6 +96,7 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
   await waitForText(t('history.cancelledCount', {total: 22}));
   await waitForText(/^NMM-1100/);
   await capture('list');
+  await captureScrolling(driver);
   await captureFilters(driver);
   await captureSearch(driver);
   await captureExports(driver);

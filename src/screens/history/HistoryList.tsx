@@ -83,7 +83,8 @@ export function HistoryList({filter, onClearFilters, children}: HistoryListProps
       ListHeaderComponent={header}
       ListFooterComponent={items.length > 0 ? footer : null}
       ListEmptyComponent={<View style={styles.footer}>{emptyState}</View>}
-      onEndReached={isConfirmed ? fetchNextPage : undefined}
+      // The list reports its end only once, so it must not report it while another request is running.
+      onEndReached={isConfirmed && !isFetching ? fetchNextPage : undefined}
       onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
