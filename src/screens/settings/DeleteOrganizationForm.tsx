@@ -1,29 +1,28 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Clock from 'lucide-react-native/icons/clock';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {isSameName} from '../../../domain/organization';
-import {Button, ErrorBanner, FormTextField, Header, ListCard, ListRow, Screen, Touchable} from '../../components/ui';
+import {Checkbox} from '../../components/Checkbox';
+import {Button, ErrorBanner, FormTextField, Header, ListCard, ListRow, Screen} from '../../components/ui';
 import {useDeleteOrganization} from '../../hooks/useDeletion';
 import {useOrganization} from '../../hooks/useOrganization';
-import {colors} from '../../theme';
+import {useMemberships} from '../../hooks/useSession';
 import {ExportOffer} from './ExportOffer';
 
 export function DeleteOrganizationForm(): React.JSX.Element {
   const {t} = useTranslation();
   const {name} = useOrganization().organization;
+  const ownedCount = useMemberships('active').filter(({role}) => role === 'owner').length;
   const deleteOrganization = useDeleteOrganization();
   const [shouldDeleteAccount, setShouldDeleteAccount] = useState(false);
   const formSchema = z.object({
     orgName: z.string().refine(text => isSameName(text, name), 'reasons.ORGANIZATION_NAME_MISMATCH'),
   });
   const form = useForm({resolver: zodResolver(formSchema), defaultValues: {orgName: ''}});
-  const CheckboxIcon = shouldDeleteAccount ? SquareCheck : Square;
 
   return (
     <Screen
@@ -54,17 +53,11 @@ export function DeleteOrganizationForm(): React.JSX.Element {
         />
       </ListCard>
       <ExportOffer />
-      <Touchable
-        role="checkbox"
-        label={t('settings.deleteOrganization.deleteAccount')}
-        aria-checked={shouldDeleteAccount}
-        onPress={() => setShouldDeleteAccount(!shouldDeleteAccount)}>
-        <ListRow
-          leading={<CheckboxIcon size={24} color={shouldDeleteAccount ? colors.primary : colors.secondaryText} />}
-          title={t('settings.deleteOrganization.deleteAccount')}
-          subtitle={t('settings.deleteOrganization.deleteAccountHint')}
-        />
-      </Touchable>
+      <Checkbox
+        label={t(`settings.deleteOrganization.${ownedCount > 1 ? 'deleteAccountIfLast' : 'deleteAccount'}`)}
+        isChecked={shouldDeleteAccount}
+        onChange={setShouldDeleteAccount}
+      />
       <FormTextField
         form={form}
         name="orgName"
