@@ -7,7 +7,7 @@ import {useErrorMessage} from '../hooks/useErrorMessage';
 import {usePickImage} from '../hooks/usePickImage';
 import {usePlatform} from '../hooks/usePlatform';
 import {colors, radii, spacing} from '../theme';
-import {Button, ConfirmSheet, Field, IconButton, Skeleton, SkeletonBlock} from './ui';
+import {Button, ConfirmSheet, Field, IconButton, Skeleton, SkeletonBlock, Touchable} from './ui';
 
 interface ImageFieldProps {
   kind: ImageKind;
@@ -42,6 +42,7 @@ export function ImageField({kind, uri, onPick, onRemove}: ImageFieldProps): Reac
   const {device, crashReporter} = usePlatform();
   const getErrorMessage = useErrorMessage();
   const pickImage = usePickImage(kind, onPick);
+  const pickLabel = t(`receiptBook.images.${kind}.${uri === null ? 'choose' : 'change'}`);
 
   function openAppSettings(): void {
     pickImage.reset();
@@ -53,12 +54,14 @@ export function ImageField({kind, uri, onPick, onRemove}: ImageFieldProps): Reac
       label={t(`receiptBook.images.${kind}.label`)}
       error={pickImage.error ? getErrorMessage(pickImage.error) : undefined}>
       <View style={[styles.content, kind !== 'upiQr' && styles.row]}>
-        <ImagePreview kind={kind} uri={uri} />
+        <Touchable label={pickLabel} isDisabled={pickImage.isPending} onPress={pickImage.mutate}>
+          <ImagePreview kind={kind} uri={uri} />
+        </Touchable>
         <View style={styles.actions}>
           <Button
             isCompact
             variant="secondary"
-            label={t(`receiptBook.images.${kind}.${uri === null ? 'choose' : 'change'}`)}
+            label={pickLabel}
             isLoading={pickImage.isPending}
             onPress={pickImage.mutate}
           />

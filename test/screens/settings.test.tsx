@@ -77,10 +77,29 @@ describe('Create organization', () => {
     expect(screen.getByText(email)).toBeOnTheScreen();
   });
 
-  test('lets a removed collector, who cannot create one, delete their account', async () => {
-    const {uid} = await addMember(backend, (await addOrganization(backend)).orgId, {status: 'removed'});
+  test('opens a second organization that is created from the switcher', async () => {
+    await phone.launchAsUser((await addOrganization(backend)).uid);
+    await pressControl('New invite');
+    await pressControl('Create another organization');
+    await fillForm();
+
+    await pressControl('Create organization');
+
+    expect(await screen.findByText('Jai Hind Club')).toBeOnTheScreen();
+  });
+
+  test('explains to a collector account why it cannot create one', async () => {
+    await phone.launchAsUser((await addMember(backend, (await addOrganization(backend)).orgId)).uid);
+
+    await pressControl('New invite');
+    await pressControl('Create another organization');
+
+    expect(await screen.findByText('This is a collector’s account')).toBeOnTheScreen();
+  });
+
+  test('lets a user with no organization delete their account', async () => {
+    const {uid} = await addAccount(backend);
     await phone.launchAsUser(uid);
-    await screen.findByText('This is a collector’s account');
 
     await pressControl('More options');
     await pressControl('Request data deletion');

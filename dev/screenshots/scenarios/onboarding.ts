@@ -7,13 +7,11 @@ export async function captureScreens(
   {page, t, signIn, press, fill, capture, waitForText, setOnline}: Driver,
   backend: Backend,
 ): Promise<void> {
-  const collector = await addMember(backend, (await addOrganization(backend)).orgId, {status: 'removed'});
+  const collector = await addMember(backend, (await addOrganization(backend)).orgId);
   await signIn(collector.uid);
-  await waitForText(t('onboarding.collectorTitle'));
+  await press(t('members.switcher.newInvite'));
+  await press(t('members.switcher.create'));
   await capture('collector');
-  await press(t('common.more'));
-  await capture('menu');
-  await press(t('members.signOut.action'));
 
   await signIn((await addAccount(backend, {email: 'sunil.kale@example.com'})).uid);
   await waitForText(t('onboarding.join.prompt'));
@@ -37,4 +35,6 @@ export async function captureScreens(
   await waitForText(t('common.connectionError'));
   await page.getByText(t('reasons.MEDIA_NOT_AN_IMAGE')).scrollIntoViewIfNeeded();
   await capture('offline-and-wrong-type');
+  await press(t('common.more'));
+  await capture('menu');
 }

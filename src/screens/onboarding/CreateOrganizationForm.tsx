@@ -5,27 +5,23 @@ import {useTranslation} from 'react-i18next';
 import type {Account} from '../../../domain/account';
 import {nameSchema} from '../../../domain/fields';
 import {organizationDetailsSchema} from '../../../domain/organization';
+import {AccountHeader} from '../../components/AccountHeader';
 import {ImageField} from '../../components/ImageField';
 import {LanguageChips} from '../../components/LanguageChips';
 import {OrganizationFields, padAddressLines} from '../../components/OrganizationFields';
 import {Button, ErrorBanner, Field, FormTextField, Screen} from '../../components/ui';
 import {useCreateOrganization} from '../../hooks/useCreateOrganization';
-import {useChangeLanguage, useLanguage} from '../../hooks/useSession';
+import {useChangeLanguage, useLanguage, useMemberships} from '../../hooks/useSession';
 import {buildDataUri} from '../../services/media/dataUri';
 import {JoinHelp} from './JoinHelp';
-import {OnboardingHeader} from './OnboardingHeader';
 
 const formSchema = organizationDetailsSchema.extend({ownerName: nameSchema});
 
-interface CreateOrganizationFormProps {
-  account: Account;
-  hasOrganization: boolean;
-}
-
-export function CreateOrganizationForm({account, hasOrganization}: CreateOrganizationFormProps): React.JSX.Element {
+export function CreateOrganizationForm({account}: {account: Account}): React.JSX.Element {
   const {t} = useTranslation();
   const language = useLanguage();
   const changeLanguage = useChangeLanguage();
+  const hasOrganization = useMemberships('active').length > 0;
   const createOrganization = useCreateOrganization();
   const [logoBase64, setLogoBase64] = useState<string | null>(null);
   const form = useForm({
@@ -35,7 +31,7 @@ export function CreateOrganizationForm({account, hasOrganization}: CreateOrganiz
 
   return (
     <Screen
-      header={<OnboardingHeader hasOrganization={hasOrganization} />}
+      header={<AccountHeader title={t('onboarding.title')} />}
       footer={
         <>
           <ErrorBanner error={createOrganization.error} />

@@ -1,32 +1,35 @@
 import Users from 'lucide-react-native/icons/users';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AccountHeader} from '../../components/AccountHeader';
+import {SignOutSheet} from '../../components/SignOutSheet';
 import {EmptyState, NoDataState, Screen} from '../../components/ui';
-import {useAccount, useMemberships, useSession, useSessionState} from '../../hooks/useSession';
+import {useAccount, useSession, useSessionState} from '../../hooks/useSession';
 import {CreateOrganizationForm} from './CreateOrganizationForm';
-import {OnboardingHeader} from './OnboardingHeader';
 
 export default function CreateOrganizationScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const session = useSession();
   const account = useAccount();
   const listenerError = useSessionState(state => state.listenerError);
-  const hasOrganization = useMemberships('active').length > 0;
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
   if (account?.kind === 'personal') {
-    return <CreateOrganizationForm account={account} hasOrganization={hasOrganization} />;
+    return <CreateOrganizationForm account={account} />;
   }
   return (
-    <Screen header={<OnboardingHeader hasOrganization={hasOrganization} />}>
+    <Screen header={<AccountHeader title={t('onboarding.title')} />}>
       {account ? (
         <EmptyState
           icon={Users}
           title={t('onboarding.collectorTitle')}
           message={t('onboarding.collectorMessage')}
-          action={hasOrganization ? undefined : {label: t('members.signOut.action'), onPress: session.signOut}}
+          action={{label: t('members.signOut.action'), variant: 'secondary', onPress: () => setIsSignOutOpen(true)}}
         />
       ) : (
         <NoDataState error={listenerError} onRetry={session.restartListeners} />
       )}
+      <SignOutSheet isOpen={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />
     </Screen>
   );
 }

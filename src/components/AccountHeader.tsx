@@ -5,14 +5,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Header, IconButton, ListCard, ListRow, Sheet} from '../../components/ui';
-import {useSession} from '../../hooks/useSession';
+import {useMemberships, useSession} from '../hooks/useSession';
+import {Header, IconButton, ListCard, ListRow, Sheet} from './ui';
 
 /** A user with no organization cannot reach Settings, so the header offers its account actions. */
-export function OnboardingHeader({hasOrganization}: {hasOrganization: boolean}): React.JSX.Element {
+export function AccountHeader({title}: {title: string}): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
+  const hasOrganization = useMemberships('active').length > 0;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   function openScreen(name: 'Privacy' | 'DeleteAccount'): void {
@@ -21,10 +22,10 @@ export function OnboardingHeader({hasOrganization}: {hasOrganization: boolean}):
   }
 
   if (hasOrganization) {
-    return <Header title={t('onboarding.title')} />;
+    return <Header title={title} />;
   }
   return (
-    <Header title={t('onboarding.title')} leading="none">
+    <Header title={title} leading="none">
       <IconButton icon={EllipsisVertical} label={t('common.more')} onPress={() => setIsMenuOpen(true)} />
       <Sheet isOpen={isMenuOpen} title={t('settings.accountSection')} onClose={() => setIsMenuOpen(false)}>
         <ListCard>
