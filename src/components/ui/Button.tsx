@@ -1,6 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
+import {ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {type ColorPair, colors, radii, sizes, spacing, tones} from '../../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -52,7 +51,7 @@ export function Button({
         {backgroundColor: background},
         style,
       ]}>
-      {isLoading ? <ActivityIndicator size={18} color={foreground} /> : Icon && <Icon size={20} color={foreground} />}
+      {isLoading ? <ActivityIndicator color={foreground} /> : Icon && <Icon size={20} color={foreground} />}
       <Text variant={isProminent ? 'heading' : 'strong'} color={foreground} align="center" style={styles.label}>
         {label}
       </Text>

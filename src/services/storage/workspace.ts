@@ -10,6 +10,7 @@ export interface Workspace {
   documentDirectory: string;
   /** Erases the workspace. Later writes to `storage` are dropped, so a late response cannot restore data. */
   purge(): Promise<void>;
+  isPurged(): boolean;
 }
 
 export function createWorkspace(
@@ -43,5 +44,5 @@ export function createWorkspace(
     await Promise.all([files.remove(cacheDirectory), files.remove(documentDirectory)]);
   }
 
-  return {uid, orgId, storage: scopedStorage, cacheDirectory, documentDirectory, purge};
+  return {uid, orgId, storage: scopedStorage, cacheDirectory, documentDirectory, purge, isPurged: () => isPurged};
 }
