@@ -1,11 +1,12 @@
 import type {UseMutationResult} from '@tanstack/react-query';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {CODE_LENGTH, CODE_LIFETIME_MINUTES} from '../../domain/signInCode';
 import {useCountdown} from '../hooks/useCountdown';
 import {useErrorMessage} from '../hooks/useErrorMessage';
 import {ConnectionError} from '../services/api/apiError';
-import {colors} from '../theme';
+import {colors, sizes} from '../theme';
 import {CodeField} from './CodeField';
 import {Button, ErrorBanner, Header, Screen, Text, useToast} from './ui';
 
@@ -78,14 +79,23 @@ export function CodeScreen<Request>({
         onChange={changeCode}
       />
       <ErrorBanner error={resend.error} />
-      <Button
-        variant="secondary"
-        label={remainingTime ? t('signIn.code.resendIn', {time: remainingTime}) : t('signIn.code.resend')}
-        isDisabled={remainingTime !== null}
-        isLoading={resend.isPending}
-        onPress={() => resend.mutate(request, {onSuccess: handleResent})}
-      />
+      <View style={styles.resend}>
+        {remainingTime ? (
+          <Text color={colors.secondaryText} align="center">
+            {t('signIn.code.resendIn', {time: remainingTime})}
+          </Text>
+        ) : (
+          <Button
+            variant="secondary"
+            label={t('signIn.code.resend')}
+            isLoading={resend.isPending}
+            onPress={() => resend.mutate(request, {onSuccess: handleResent})}
+          />
+        )}
+      </View>
       {children}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({resend: {minHeight: sizes.control, justifyContent: 'center'}});

@@ -65,6 +65,15 @@ export function applyMemberships(user: SessionUser, memberships: Member[]): Sess
   };
 }
 
+/**
+ * True if a collector account was removed since the last known `user.memberships`, even if it has rejoined on
+ * another phone. Firebase reports the revocation only when the ID token expires, up to an hour later.
+ */
+export function hasMissedRemoval(user: SessionUser | null, memberships: Member[]): boolean {
+  const knownMember = getMemberships(user, 'active').find(({accountKind}) => accountKind === 'collector');
+  return knownMember !== undefined && memberships.some(({removedAt}) => removedAt !== knownMember.removedAt);
+}
+
 /** Returns an organization to which the user has lost access without having been told. */
 export function findEndedOrganization(user: SessionUser): OpenedOrganization | undefined {
   const activeMemberships = user.isRevoked ? [] : getMemberships(user, 'active');

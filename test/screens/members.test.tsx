@@ -63,7 +63,7 @@ test("an owner invites a collector on WhatsApp, who joins with the owner's code 
   await screen.findByText('Join Navjeevan Mitra Mandal');
   await pressControl('Accept and join');
   await pressControl('Settings');
-  await pressControl('Your profile');
+  await pressControl('Profile');
 
   expect(await screen.findAllByText(/^\d+ \w{3}, \d+:\d\d [ap]m$/)).toHaveLength(1);
 });
@@ -140,6 +140,21 @@ test('a removed collector passes unsent work to the owner before it is erased', 
   await pressControl('Erase');
   await screen.findByText('Your receipt book,');
   expect(getWorkspaceKeys(phone)).toEqual([]);
+});
+
+test('a phone that was offline during a removal stays out after the collector rejoins elsewhere', async () => {
+  const {orgId, uid} = await addMember(backend, owner.orgId);
+  const account = await getAccount(backend.firestore, uid);
+  await phone.launchAsUser(uid);
+  await screen.findByText('No receipts yet');
+  await phone.setOnline(false);
+  await backend.call(owner.uid, 'removeMember', {orgId, uid});
+  await backend.call(owner.uid, 'inviteMember', {orgId, name: 'Rohan Jadhav', phone: account.phone});
+  await backend.call(uid, 'acceptInvite', {orgId});
+
+  await phone.setOnline(true);
+
+  expect(await screen.findByText('Access ended')).toBeOnTheScreen();
 });
 
 test('signing out lists the unsent work, and then leaves nothing of the user on the phone', async () => {

@@ -1,5 +1,6 @@
 import type {CallableRequest} from '../../../domain/callables';
 import {getAccountPath} from '../../../domain/paths';
+import {listMemberships} from '../accounts/memberships';
 import {createCallableError} from '../common/errors';
 import type {StoreDependencies} from '../dependencies';
 import {getAccount} from '../signIn/accountStore';
@@ -13,8 +14,8 @@ export async function changeName(
   if (!(await getAccount(firestore, callerUid))) {
     throw createCallableError('permission-denied', 'PERMISSION_DENIED', `Account ${callerUid} has been deleted`);
   }
-  const {docs} = await firestore.collectionGroup('members').where('uid', '==', callerUid).get();
+  const memberships = await listMemberships(firestore, callerUid);
   const batch = firestore.batch().update(firestore.doc(getAccountPath(callerUid)), {name});
-  docs.filter(member => member.get('status') === 'active').forEach(member => batch.update(member.ref, {name}));
+  memberships.filter(member => member.get('status') === 'active').forEach(member => batch.update(member.ref, {name}));
   await batch.commit();
 }

@@ -26,9 +26,10 @@ export async function removeMember(
   if (role === 'owner') {
     throw createCallableError('failed-precondition', 'OWNER_NOT_REMOVABLE', `uid ${uid} is the owner of ${orgId}`);
   }
-  await firestore.doc(getDocumentPath(orgId, 'members', uid)).update({status: 'removed', removedAt: clock.now()});
   // A personal account can belong to other organizations, so one owner cannot end its sessions.
   if (accountKind === 'collector') {
     await revokeSessions(auth, uid);
   }
+  // Written last, so that a failed revocation leaves a member whom the owner can remove again.
+  await firestore.doc(getDocumentPath(orgId, 'members', uid)).update({status: 'removed', removedAt: clock.now()});
 }

@@ -2,6 +2,7 @@ import type {Firestore, Query, Transaction} from 'firebase-admin/firestore';
 import {type Account, accountSchema} from '../../../domain/account';
 import {getAccountPath} from '../../../domain/paths';
 import {parseDocument, type Stored} from '../common/documents';
+import {createCallableError} from '../common/errors';
 import type {StoreDependencies} from '../dependencies';
 
 const MAX_CODE_TIME_COUNT = 50;
@@ -15,6 +16,18 @@ export function queryAccountsByPhone(firestore: Firestore, phone: string): Query
 
 export async function getAccount(firestore: Firestore, uid: string): Promise<Account | null> {
   return parseDocument(accountSchema, await firestore.doc(getAccountPath(uid)).get());
+}
+
+export async function requirePersonalAccount(firestore: Firestore, uid: string): Promise<Account> {
+  const account = await getAccount(firestore, uid);
+  if (account?.kind !== 'personal') {
+    throw createCallableError(
+      'permission-denied',
+      'PERSONAL_ACCOUNT_REQUIRED',
+      `The caller's account kind must be personal; found ${account?.kind ?? 'no account'}`,
+    );
+  }
+  return account;
 }
 
 /** A caller that goes on to assign `identity` passes its `transaction`, which keeps the identity unique. */

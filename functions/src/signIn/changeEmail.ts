@@ -1,24 +1,10 @@
-import type {Firestore} from 'firebase-admin/firestore';
-import type {Account} from '../../../domain/account';
 import type {CallableRequest, CallableResponse} from '../../../domain/callables';
 import {getAccountPath} from '../../../domain/paths';
 import {createCallableError} from '../common/errors';
 import type {FunctionDependencies} from '../dependencies';
-import {findAccount, getAccount} from './accountStore';
+import {findAccount, requirePersonalAccount} from './accountStore';
 import {addChallenges, consumeChallenge, generateCode} from './challenges';
 import {countRequest} from './throttle';
-
-async function requirePersonalAccount(firestore: Firestore, uid: string): Promise<Account> {
-  const account = await getAccount(firestore, uid);
-  if (account?.kind !== 'personal') {
-    throw createCallableError(
-      'permission-denied',
-      'PERSONAL_ACCOUNT_REQUIRED',
-      `The caller's account kind must be personal; found ${account?.kind ?? 'no account'}`,
-    );
-  }
-  return account;
-}
 
 export async function requestEmailChangeCode(
   dependencies: FunctionDependencies,

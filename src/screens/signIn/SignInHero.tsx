@@ -7,16 +7,18 @@ import {colors, spacing} from '../../theme';
 
 const TALL_WINDOW_HEIGHT = 740;
 
-export function SignInHero({hasIllustration}: {hasIllustration: boolean}): React.JSX.Element {
+/** On a short screen, the illustration gives its space to an expanded form. */
+export function SignInHero({isFormExpanded}: {isFormExpanded: boolean}): React.JSX.Element {
   const {t} = useTranslation();
   const language = useLanguage();
   const changeLanguage = useChangeLanguage();
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
-  const variant = isTall ? 'display' : 'headline';
+  const isLarge = isTall && !isFormExpanded;
+  const variant = isLarge ? 'display' : 'headline';
 
   return (
-    <View style={[styles.hero, isTall && styles.tall]}>
-      {hasIllustration && <Illustration width={isTall ? 200 : 150} />}
+    <View style={[styles.hero, isLarge && styles.large]}>
+      {(isTall || !isFormExpanded) && <Illustration width={isLarge ? 200 : 150} />}
       <View accessible role="heading">
         <Text variant={variant} align="center">
           {t('signIn.headline')}
@@ -32,5 +34,5 @@ export function SignInHero({hasIllustration}: {hasIllustration: boolean}): React
 
 const styles = StyleSheet.create({
   hero: {flexGrow: 1, justifyContent: 'center', gap: spacing.sm},
-  tall: {gap: spacing.xl},
+  large: {gap: spacing.xl},
 });

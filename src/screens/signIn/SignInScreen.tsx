@@ -6,7 +6,7 @@ import {z} from 'zod';
 import {emailSchema, mobileTextSchema} from '../../../domain/fields';
 import {convertToE164} from '../../../domain/mobileNumber';
 import {EMAIL_INPUT_PROPS, MOBILE_INPUT_PROPS} from '../../components/inputProps';
-import {Button, ErrorBanner, FormTextField, Screen} from '../../components/ui';
+import {Banner, Button, ErrorBanner, FormTextField, Screen} from '../../components/ui';
 import {useRequestCode} from '../../hooks/useSignIn';
 import type {StackScreenProps} from '../../navigation/types';
 import {ConnectionError, hasReason} from '../../services/api/apiError';
@@ -52,7 +52,11 @@ export default function SignInScreen({navigation, route}: StackScreenProps<'Sign
       header={<SignInHeader />}
       footer={
         <>
-          {!hasReason(codeRequest.error, 'EMAIL_REQUIRED') && <ErrorBanner error={codeRequest.error} />}
+          {hasReason(codeRequest.error, 'EMAIL_REQUIRED') ? (
+            <Banner tone="primary" message={t('reasons.EMAIL_REQUIRED')} />
+          ) : (
+            <ErrorBanner error={codeRequest.error} />
+          )}
           <Button
             label={t(codeRequest.error instanceof ConnectionError ? 'common.retry' : 'common.continue')}
             isLoading={codeRequest.isPending}
@@ -65,7 +69,7 @@ export default function SignInScreen({navigation, route}: StackScreenProps<'Sign
           />
         </>
       }>
-      <SignInHero hasIllustration={!hasEmailField && !codeRequest.isError} />
+      <SignInHero isFormExpanded={hasEmailField || codeRequest.isError} />
       <View style={styles.fields}>
         <FormTextField
           {...MOBILE_INPUT_PROPS}
@@ -82,7 +86,6 @@ export default function SignInScreen({navigation, route}: StackScreenProps<'Sign
             form={form}
             name="email"
             label={t('signIn.email')}
-            hint={t('reasons.EMAIL_REQUIRED')}
             autoComplete="email"
             autoFocus={form.getValues('phone') !== ''}
             returnKeyType="done"

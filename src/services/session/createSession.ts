@@ -1,7 +1,7 @@
 import type {Language} from '../../../domain/language';
 import type {Unsubscribe} from '../../platform/device';
 import type {PlatformServices} from '../../platform/services';
-import {applyMemberships, createSessionUser} from '../../store/sessionState';
+import {applyMemberships, createSessionUser, hasMissedRemoval} from '../../store/sessionState';
 import {watchAccount} from '../api/accounts';
 import {signOutOfFirebase, watchSignedInUid} from '../api/auth';
 import {watchMemberships} from '../api/members';
@@ -48,7 +48,10 @@ export function createSession(platform: PlatformServices): Session {
         error,
       }),
       watchMemberships(firebase, uid).subscribe({
-        next: memberships => updateUser(store, user => applyMemberships(user, memberships)),
+        next: memberships =>
+          hasMissedRemoval(store.getState().user, memberships)
+            ? handleRevocation()
+            : updateUser(store, user => applyMemberships(user, memberships)),
         error,
       }),
     ];
