@@ -2,6 +2,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Member} from '../../../domain/member';
+import {AccountHeader} from '../../components/AccountHeader';
 import {
   Avatar,
   Button,
@@ -14,7 +15,6 @@ import {
   useToast,
 } from '../../components/ui';
 import {useAcceptInvite, useDeclineInvite} from '../../hooks/useInvites';
-import {JoinHeader} from './JoinHeader';
 
 export function Invitation({invite, children}: {invite: Member; children: ReactNode}): React.JSX.Element {
   const {t} = useTranslation();
@@ -26,7 +26,7 @@ export function Invitation({invite, children}: {invite: Member; children: ReactN
 
   return (
     <Screen
-      header={<JoinHeader />}
+      header={<AccountHeader title={t('members.join.header')} />}
       footer={
         <>
           <ErrorBanner error={acceptance.error} />

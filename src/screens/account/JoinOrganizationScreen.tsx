@@ -1,10 +1,10 @@
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import {useTranslation} from 'react-i18next';
+import {AccountHeader} from '../../components/AccountHeader';
 import {EmptyState, ListCard, ListRow, Screen, SectionHeader} from '../../components/ui';
 import {useMemberships} from '../../hooks/useSession';
 import type {StackScreenProps} from '../../navigation/types';
 import {Invitation} from './Invitation';
-import {JoinHeader} from './JoinHeader';
 
 export default function JoinOrganizationScreen({
   navigation,
@@ -19,7 +19,7 @@ export default function JoinOrganizationScreen({
 
   if (!invite) {
     return (
-      <Screen header={<JoinHeader />}>
+      <Screen header={<AccountHeader title={t('members.join.header')} />}>
         <EmptyState
           icon={MailOpen}
           title={t('members.join.none')}
