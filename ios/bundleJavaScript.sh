@@ -15,4 +15,9 @@ else
   done
 fi
 
-"$REACT_NATIVE_PATH/scripts/react-native-xcode.sh"
+# Sentry's wrapper uploads the release source map, and would fail a build that has no Sentry credentials.
+if [[ -z "$SENTRY_AUTH_TOKEN" ]]; then
+  export SENTRY_DISABLE_AUTO_UPLOAD=true
+fi
+/bin/bash "$SRCROOT/../node_modules/@sentry/react-native/scripts/sentry-xcode.sh" \
+  "$REACT_NATIVE_PATH/scripts/react-native-xcode.sh"

@@ -28,6 +28,7 @@ function buildAppBundle(platform: 'android' | 'ios', metroArguments: string[]): 
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
     ...metroArguments,
   ]);
   const {sources} = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as {sources: string[]};

@@ -4,7 +4,6 @@ import {createBackend} from '../../dev/backend';
 import {addDonor, addMember, addOrganization} from '../../dev/fixtures';
 import {DAY_MS} from '../../domain/istDate';
 import {enterText, findControl, pressControl} from '../support/interactions';
-import {addBuyer} from '../support/purchases';
 import {createTestPhone} from '../support/testPhone';
 
 const BUY_LABEL = 'Buy 1 year for ₹999';
@@ -23,6 +22,11 @@ async function openUpgrade({uid}, billingState = {}, label = 'Upgrade') {
   await pressControl('Settings');
   await pressControl(label);
   return phone;
+}
+
+async function addUnfinishedPurchase({billing}, {orgId, uid}) {
+  const {accountToken} = await backend.call(uid, 'preparePurchase', {orgId, store: billing.store});
+  await billing.purchase('saabhar_plan_1_year', accountToken);
 }
 
 test('after a purchase at 25 receipts, the kept draft is issued as number 26', async () => {
@@ -60,20 +64,27 @@ test('killing the app between payment and verification still ends in an active p
   await waitFor(async () => expect(await phone.billing.restore()).toEqual([]));
 });
 
-test.each([BUY_LABEL, 'Restore purchase'])(
-  '"%s" completes an unconfirmed payment without a second one',
-  async label => {
-    const phone = await openUpgrade(await addOwner());
-    phone.interceptNextCall('verifyPurchase', () => Promise.reject(new TypeError('Network request failed')));
-    await pressControl(BUY_LABEL);
-    await screen.findByText(/^We could not confirm your payment yet/);
+test('an unconfirmed payment can be checked again, and no second one is offered', async () => {
+  const phone = await openUpgrade(await addOwner());
+  phone.interceptNextCall('verifyPurchase', () => Promise.reject(new TypeError('Network request failed')));
+  await pressControl(BUY_LABEL);
+  await screen.findByText(/^We could not confirm your payment yet/);
 
-    await pressControl(label);
+  expect(screen.queryByLabelText(BUY_LABEL)).toBeNull();
+  await pressControl('Check payment');
+  expect(await screen.findByText('Your plan is active')).toBeOnTheScreen();
+});
 
-    expect(await screen.findByText('Your plan is active')).toBeOnTheScreen();
-    expect(phone.billing.paymentCount).toBe(1);
-  },
-);
+test.each([BUY_LABEL, 'Restore purchase'])('"%s" uses an unfinished payment and makes no other', async label => {
+  const owner = await addOwner();
+  const phone = await openUpgrade(owner);
+  await findControl(label);
+  await addUnfinishedPurchase(phone, owner);
+  await pressControl(label);
+
+  expect(await screen.findByText('Your plan is active')).toBeOnTheScreen();
+  expect(phone.billing.paymentCount).toBe(1);
+});
 
 test('a pending payment activates the plan on return from the background', async () => {
   const phone = await openUpgrade(await addOwner(), {outcome: 'pending'});
@@ -99,9 +110,8 @@ test.each([
 });
 
 test("another organization's payment is explained and stays unfinished", async () => {
-  const {accountToken} = await addBuyer(backend, 'googlePlay');
   const phone = await openUpgrade(await addOwner());
-  await phone.billing.purchase('saabhar_plan_1_year', accountToken);
+  await addUnfinishedPurchase(phone, await addOwner());
   await pressControl(BUY_LABEL);
 
   expect(await screen.findByText(/is for another organization/)).toBeOnTheScreen();

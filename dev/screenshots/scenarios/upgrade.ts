@@ -55,10 +55,10 @@ export async function captureScreens(
 
   await page.route('**/verifyPurchase', route => route.abort());
   await page.evaluate(() => window.preview.platform.billing.completePendingPayments());
-  await press(t('upgrade.restore'));
+  await press(t('upgrade.checkPayment'));
   await captureText(t('reasons.STORE_UNAVAILABLE'), 'payment-unconfirmed');
   await page.unroute('**/verifyPurchase');
-  await press(t('upgrade.restore'));
+  await press(t('upgrade.checkPayment'));
   await captureText(t('upgrade.successTitle'), 'success');
   await press(t('common.continue'));
   await capture('settings-paid');

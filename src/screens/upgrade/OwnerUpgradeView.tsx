@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import type {StoreName} from '../../../domain/callables/purchases';
 import {PlanCard} from '../../components/PlanCard';
 import {EmptyState, Header, NoDataState, Screen, Skeleton, SkeletonBlock} from '../../components/ui';
-import {usePlan} from '../../hooks/usePlan';
 import {useIsOnline, usePlatform} from '../../hooks/usePlatform';
 import {useBillingPlansQuery, usePurchase} from '../../hooks/usePurchase';
 import {colors, radii} from '../../theme';
@@ -18,7 +17,6 @@ export function OwnerUpgradeView(): React.JSX.Element {
   const navigation = useNavigation();
   const {billing} = usePlatform();
   const isOnline = useIsOnline();
-  const {expiryDate} = usePlan();
   const purchase = usePurchase();
   const plansQuery = useBillingPlansQuery();
   const plan = plansQuery.data?.[0];
@@ -29,7 +27,7 @@ export function OwnerUpgradeView(): React.JSX.Element {
         <EmptyState
           badgeColor={colors.successButton}
           title={t('upgrade.successTitle')}
-          message={t('upgrade.successMessage', {date: expiryDate})}
+          message={t('upgrade.successMessage')}
           action={{label: t('common.continue'), onPress: navigation.goBack}}
         />
       );

@@ -5,7 +5,7 @@ import {usePlan} from '../../hooks/usePlan';
 import type {Purchase} from '../../hooks/usePurchase';
 import type {BillingPlan} from '../../platform/billing';
 import {ConnectionError, RejectedError} from '../../services/api/apiError';
-import type {PurchaseOutcome} from '../../services/purchases/purchasePlan';
+import {isAwaitingConfirmation, type PurchaseOutcome} from '../../services/purchases/purchasePlan';
 import type {Tone} from '../../theme';
 
 const NOTICES: Record<Exclude<PurchaseOutcome, 'activated'>, {tone: Tone; messageKey: ParseKeys}> = {
@@ -36,9 +36,23 @@ export function PurchaseFooter({plan, purchase}: {plan: BillingPlan; purchase: P
   const {t} = useTranslation();
   const {isActive} = usePlan();
   const {start, runningAction, outcome, error} = purchase;
+  const notice = <PurchaseNotice outcome={outcome} error={error} />;
+
+  if (isAwaitingConfirmation(outcome)) {
+    return (
+      <>
+        {notice}
+        <Button
+          label={t('upgrade.checkPayment')}
+          isLoading={runningAction !== undefined}
+          onPress={() => start({type: 'restore'})}
+        />
+      </>
+    );
+  }
   return (
     <>
-      <PurchaseNotice outcome={outcome} error={error} />
+      {notice}
       <Button
         label={t(isActive ? 'upgrade.extend' : 'upgrade.buy', {price: plan.price})}
         isLoading={runningAction === 'buy'}
