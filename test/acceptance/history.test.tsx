@@ -27,7 +27,7 @@ test('acceptance 8: a member sees only their own receipts, and neither Reports n
   await pressControl('I already have a code');
   await enterText('6-digit code', code);
   await pressControl('Accept and join');
-  await findControl('History');
+  await screen.findByText('No receipts yet');
   await addReceipt(backend, {orgId, uid});
   await addReceipt(backend, owner);
   await pressControl('History');

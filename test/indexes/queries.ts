@@ -6,7 +6,7 @@ import {describeRecentReceipts} from '../../src/services/api/receiptChanges';
 import {describeReceiptLookup} from '../../src/services/api/receiptLookups';
 import {describeEventSummaries} from '../../src/services/api/receiptPurposes';
 import {describeReceiptPage, EXPORT_PAGING, LIST_PAGING} from '../../src/services/api/receipts';
-import {describeReceiptSum} from '../../src/services/api/receiptTotals';
+import {describeReceiptSum, describeSummary} from '../../src/services/api/receiptTotals';
 import {describeDaySummaries} from '../../src/services/api/summaries';
 import {listCombinations} from '../support/listCombinations';
 
@@ -46,7 +46,10 @@ export const QUERIES_BY_FILE = {
     parseReceiptLookups('000123').map(lookup => describeReceiptLookup(orgId, scope, lookup)),
   ),
   'src/services/api/receiptPurposes.ts': [describeEventSummaries({orgId, collectorUid: null})],
-  'src/services/api/receiptTotals.ts': everyCriteria.map(criteria => describeReceiptSum(orgId, criteria, 'issued')),
+  'src/services/api/receiptTotals.ts': [
+    describeSummary(orgId, {period: 'event', periodKey: 'event1', collectorUid: null}),
+    ...everyCriteria.map(criteria => describeReceiptSum(orgId, criteria, 'issued')),
+  ],
   'src/services/api/receipts.ts': everyCriteria.flatMap(criteria =>
     [LIST_PAGING, EXPORT_PAGING].map(paging => describeReceiptPage(orgId, criteria, paging, null)),
   ),

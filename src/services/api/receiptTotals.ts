@@ -1,11 +1,10 @@
 import {count, getAggregateFromServer, sum} from 'firebase/firestore';
-import {getDocumentPath} from '../../../domain/paths';
 import type {ReceiptStatus} from '../../../domain/receipt';
 import type {ReceiptCriteria} from '../../../domain/receiptFilter';
-import {getSummaryId, type Subtotal, type Summary, type SummaryKey, summarySchema} from '../../../domain/summary';
+import {type Subtotal, type Summary, type SummaryKey, summarySchema} from '../../../domain/summary';
 import type {FirebaseClients} from '../../platform/firebase';
 import {awaitRequest} from './apiError';
-import {fetchDocument} from './documents';
+import {fetchDocuments} from './documents';
 import {buildQuery, type QueryDescriptor} from './queryDescriptor';
 import {buildEqualityFilters, getExclusiveBounds} from './receipts';
 
@@ -64,6 +63,15 @@ function findSummaryKey({eventId, range, collectorUid, ...otherFields}: ReceiptC
   return range && range.startKey === range.endKey ? {period: 'day', periodKey: range.startKey, ...scope} : null;
 }
 
+/** A query, because the SDK answers a read by path from Home's listener, which can lag behind a callable's response. */
+export function describeSummary(orgId: string, key: SummaryKey): QueryDescriptor {
+  return {
+    orgId,
+    collection: 'summaries',
+    filters: Object.entries(key).map(([field, value]) => ({field, operator: '==', value})),
+  };
+}
+
 /** Reads one summary where possible, and otherwise has the server add up its index. It downloads no receipt. */
 export async function fetchReceiptTotals(
   firebase: FirebaseClients,
@@ -72,8 +80,8 @@ export async function fetchReceiptTotals(
 ): Promise<ReceiptTotals> {
   const summaryKey = findSummaryKey(criteria);
   if (summaryKey) {
-    const path = getDocumentPath(orgId, 'summaries', getSummaryId(summaryKey));
-    return (await fetchDocument(firebase, path, totalsSchema)) ?? EMPTY_TOTALS;
+    const [totals] = await fetchDocuments(firebase, describeSummary(orgId, summaryKey), totalsSchema);
+    return totals ?? EMPTY_TOTALS;
   }
   const [issued, cancelled] = await Promise.all([
     fetchStatusSubtotal(firebase, orgId, criteria, 'issued'),
