@@ -48,6 +48,7 @@ async function captureSearch({t, press, fill, capture, waitForText}: Driver): Pr
   await capture('search-donors');
   await press('सुरेश पाटील');
   await waitForText(t('common.receiptCount', {count: 6}));
+  await waitForText(/^NMM-802/);
   await capture('search-donor');
   await fill(label, 'NMM-9999');
   await waitForText(t('history.noMatchTitle'));

@@ -32,6 +32,7 @@ export function HistoryList({filter, onClearFilters, children}: HistoryListProps
   const {data: receipts, error, isConfirmed, hasNextPage, isFetching, fetchNextPage, refetch} = useReceiptList(filter);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = useMemo(() => groupByDay(receipts ?? [], hasNextPage), [receipts, hasNextPage]);
+  const isLoadingMore = items.length > 0 && isOnline && (isConfirmed ? hasNextPage : isFetching);
   const hasChipFilter = Object.values({...filter, donorId: undefined}).some(Boolean);
 
   async function handleRefresh(): Promise<void> {
@@ -54,18 +55,7 @@ export function HistoryList({filter, onClearFilters, children}: HistoryListProps
   const header = (
     <View style={styles.header}>
       {children}
-      {items.length > 0 && <PartialListBanner error={error} onRetry={handleRefresh} />}
       {isOnline && !error && receipts?.length !== 0 && <ReceiptTotalsCard query={totalsQuery} />}
-    </View>
-  );
-  const isLoadingMore = isOnline && (isConfirmed ? hasNextPage : isFetching);
-  const footer = (
-    <View style={styles.footer}>
-      {isLoadingMore ? (
-        <ListSkeleton rowCount={2} />
-      ) : (
-        hasNextPage && <PartialListBanner error={error} onRetry={fetchNextPage} />
-      )}
     </View>
   );
   const emptyState = isConfirmed ? (
@@ -75,21 +65,24 @@ export function HistoryList({filter, onClearFilters, children}: HistoryListProps
   );
 
   return (
-    <List
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={item => ('dateKey' in item ? item.dateKey : item.id)}
-      getItemType={item => ('dateKey' in item ? 'day' : 'receipt')}
-      ListHeaderComponent={header}
-      ListFooterComponent={items.length > 0 ? footer : null}
-      ListEmptyComponent={<View style={styles.footer}>{emptyState}</View>}
-      // The list reports its end only once, so it must not report it while another request is running.
-      onEndReached={isConfirmed && !isFetching ? fetchNextPage : undefined}
-      onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
-      refreshing={isRefreshing}
-      onRefresh={handleRefresh}
-    />
+    <>
+      {items.length > 0 && <PartialListBanner error={error} onRetry={hasNextPage ? fetchNextPage : refetch} />}
+      <List
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={item => ('dateKey' in item ? item.dateKey : item.id)}
+        getItemType={item => ('dateKey' in item ? 'day' : 'receipt')}
+        ListHeaderComponent={header}
+        ListFooterComponent={<View style={styles.spaced}>{isLoadingMore && <ListSkeleton rowCount={2} />}</View>}
+        ListEmptyComponent={<View style={styles.spaced}>{emptyState}</View>}
+        // The list reports its end only once, so it must not report it while another request is running.
+        onEndReached={isConfirmed && !isFetching ? fetchNextPage : undefined}
+        onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+      />
+    </>
   );
 }
 
-const styles = StyleSheet.create({header: {gap: spacing.sm}, footer: {paddingTop: spacing.md}});
+const styles = StyleSheet.create({header: {gap: spacing.sm}, spaced: {paddingTop: spacing.md}});
