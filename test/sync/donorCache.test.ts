@@ -41,6 +41,11 @@ function serveDonors(donorCount, fields = {}) {
   });
 }
 
+async function addDonorUpdatedAt(updatedAt, fields = {}) {
+  const donorId = await addDonor(backend, owner, fields);
+  await backend.firestore.doc(getDocumentPath(owner.orgId, 'donors', donorId)).update({updatedAt});
+}
+
 test('20,000 donors of the greatest length and the outbox load from a store that rejects values over 1 MB', async () => {
   serveDonors(20_000, {name: 'क'.repeat(80), address: 'ख'.repeat(200), notes: 'ग'.repeat(200)});
   await phone.sync.pull();
@@ -84,10 +89,12 @@ test('an interrupted first download is incomplete, and resumes at its cursor aft
 
 test('the cursor does not pass donors whose shard could not be written', async () => {
   serveDonors(10);
-  phone.faults.writes = [true, true];
+  const {setItem} = phone.storage;
+  phone.storage.setItem = (key, value) =>
+    key.startsWith('sync/donors/') ? Promise.reject(new Error('The storage is full')) : setItem(key, value);
   await expect(phone.sync.pull()).rejects.toThrow('The storage is full');
   await phone.restartApp();
-  phone.faults.writes = [];
+  phone.storage.setItem = setItem;
 
   await phone.sync.pull();
 
@@ -107,9 +114,8 @@ test('the donors of an unreadable shard are downloaded again', async () => {
 
 test('a pull with no changes downloads no donor, although updatedAt has microseconds', async () => {
   const updatedAt = new Timestamp(1_800_000_000, 123_456_000);
-  for (const donorId of [await addDonor(backend, owner), await addDonor(backend, owner)]) {
-    await backend.firestore.doc(getDocumentPath(owner.orgId, 'donors', donorId)).update({updatedAt});
-  }
+  await addDonorUpdatedAt(updatedAt);
+  await addDonorUpdatedAt(updatedAt);
   await phone.sync.pull();
   await phone.restartApp();
   const fetchDonorPage = jest.spyOn(phone.api, 'fetchDonorPage');
@@ -117,6 +123,30 @@ test('a pull with no changes downloads no donor, although updatedAt has microsec
   await phone.sync.pull();
 
   expect(await fetchDonorPage.mock.results[0].value).toEqual([]);
+});
+
+test('recheckDonors finds a write that committed behind the cursor', async () => {
+  await addDonorUpdatedAt(new Timestamp(1_800_000_000, 0), {name: 'Anjali'});
+  await phone.sync.pull();
+  await addDonorUpdatedAt(new Timestamp(1_799_999_999, 0), {name: 'Vikram'});
+  await phone.restartApp();
+
+  await phone.sync.recheckDonors();
+
+  expect(phone.getDonorNames()).toEqual(['Anjali', 'Vikram']);
+});
+
+test('recheckDonors stops reading once it has run 30 seconds after the last change', async () => {
+  serveDonors(100);
+  await phone.sync.pull();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30_000);
+  await phone.sync.recheckDonors();
+  clock.mockRestore();
+  phone.api.fetchDonorPage.mockClear();
+
+  await phone.sync.recheckDonors();
+
+  expect(phone.api.fetchDonorPage).not.toHaveBeenCalled();
 });
 
 test('a pull applies a new total and a deletion', async () => {

@@ -9,6 +9,7 @@ import {Banner, Button, DiscardGuard, FormTextField, Header, Screen, useToast} f
 import {useDonor, useDonorByMobile, useSaveDonor} from '../../hooks/useDonors';
 import {useOutboxEntry} from '../../hooks/useSync';
 import type {StackScreenProps} from '../../navigation/types';
+import {createId} from '../../services/createId';
 import {donorFormSchema, getInitialValues, getRejectedDetails} from './donorForm';
 import {MobileField} from './MobileField';
 
@@ -18,6 +19,8 @@ export default function DonorFormScreen({route, navigation}: StackScreenProps<'D
   const {t} = useTranslation();
   const showToast = useToast();
   const saveDonor = useSaveDonor();
+  // The id is fixed before the first submit, so a double tap saves one donor.
+  const [formDonorId] = useState(() => donorId ?? createId());
   const donor = useDonor(donorId);
   const rejectedChange = useOutboxEntry(rejectedEntryId)?.change;
   const initialDetails = rejectedChange?.type === 'saveDonor' ? getRejectedDetails(rejectedChange, donor) : donor;
@@ -48,7 +51,10 @@ export default function DonorFormScreen({route, navigation}: StackScreenProps<'D
     if (duplicate && !isNew) {
       form.setError('mobile', {message: 'reasons.MOBILE_IN_USE'}, {shouldFocus: true});
     } else {
-      saveDonor.mutate({...details, donorId, rejectedEntryId}, {onSuccess: handleSaved});
+      saveDonor.mutate(
+        {...details, donorId: duplicate ? undefined : formDonorId, rejectedEntryId},
+        {onSuccess: handleSaved},
+      );
     }
   }
 

@@ -1,9 +1,8 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
-import {Banner, EmptyState, NoDataState, Text} from '../../components/ui';
+import {Banner, Button, Card, EmptyState, NoDataState, Text} from '../../components/ui';
 import {useDonors} from '../../hooks/useDonors';
 import {useIsOnline} from '../../hooks/usePlatform';
 import {useDownloadState} from '../../hooks/useSync';
@@ -52,13 +51,17 @@ export function DonorListEmptyState({
       : {label: t('donors.showAll'), onPress: onShowAll};
 
   if (searchText !== '') {
+    // An illustration would push the action under the open keyboard.
     return (
-      <EmptyState
-        icon={Search}
-        title={t('donors.noMatchTitle')}
-        message={download.isComplete ? t('donors.noMatchMessage', {searchText}) : t('donors.downloadIncomplete')}
-        action={action}
-      />
+      <Card variant="soft">
+        <Text variant="heading" role="heading">
+          {t('donors.noMatchTitle')}
+        </Text>
+        <Text color={colors.secondaryText}>
+          {download.isComplete ? t('donors.noMatchMessage', {searchText}) : t('donors.downloadIncomplete')}
+        </Text>
+        <Button {...action} />
+      </Card>
     );
   }
   return download.isComplete ? (

@@ -28,6 +28,7 @@ export function UnsentChangeCard({unsentChange}: {unsentChange: UnsentChange}): 
   const discardEntry = useDiscardEntry();
   const [isConfirming, setIsConfirming] = useState(false);
   const entry = isReadable(unsentChange) ? unsentChange : null;
+  const details = entry ? listDetails(entry.change) : [];
 
   function describeFailure(): string {
     if (!entry?.rejectionReason) {
@@ -43,15 +44,18 @@ export function UnsentChangeCard({unsentChange}: {unsentChange: UnsentChange}): 
           <Text variant="strong">{description}</Text>
           {entry && (
             <Text variant="small" color={colors.secondaryText}>
-              {[...listDetails(entry.change), formatDateTime(entry.queuedAt)].join(' · ')}
+              {formatDateTime(entry.queuedAt)}
             </Text>
           )}
         </View>
         <SyncBadge status={hasFailed(unsentChange) ? 'rejected' : 'queued'} />
       </View>
+      {details.length > 0 && <Text color={colors.label}>{details.join(' · ')}</Text>}
       {hasFailed(unsentChange) && (
         <>
-          <Text color={colors.error}>{describeFailure()}</Text>
+          <Text variant="small" color={colors.error}>
+            {describeFailure()}
+          </Text>
           <View style={styles.actions}>
             <Button isCompact variant="secondary" label={t('common.discard')} onPress={() => setIsConfirming(true)} />
             {entry && <FixButton entry={entry} />}

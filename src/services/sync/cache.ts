@@ -12,13 +12,23 @@ const MERGED_IDS_KEY = 'sync/mergedDonorIds';
 
 const progressSchema = z.object({
   donorCursor: donorCursorSchema.nullable(),
+  /** The start of the range before `donorCursor` in which a write may still appear, or null. */
+  recheckCursor: donorCursorSchema.nullable(),
+  /** By the phone's clock. */
+  cursorMovedAt: z.number(),
   /** Whether a download has ever reached the end. Until then, an empty list does not mean that there is none. */
   hasDownloadedDonors: z.boolean(),
   hasDownloadedPendingItems: z.boolean(),
 });
 type Progress = z.infer<typeof progressSchema>;
 
-const INITIAL_PROGRESS: Progress = {donorCursor: null, hasDownloadedDonors: false, hasDownloadedPendingItems: false};
+const INITIAL_PROGRESS: Progress = {
+  donorCursor: null,
+  recheckCursor: null,
+  cursorMovedAt: 0,
+  hasDownloadedDonors: false,
+  hasDownloadedPendingItems: false,
+};
 
 /** The phone's copy of what the server has confirmed. Calls must not overlap. */
 export interface Cache {

@@ -10,7 +10,7 @@ import {coalesceCalls} from './coalesceCalls';
 import {createLocalEdits, type LocalEdits} from './localEdits';
 import {createOutbox} from './outbox';
 import type {Author} from './overlay';
-import {downloadChangedDonors, storeOpenItems} from './pull';
+import {downloadChangedDonors, recheckRecentDonors, storeOpenItems} from './pull';
 import {createPush} from './push';
 import type {SyncContext} from './syncContext';
 import {createSyncStore, type SyncState} from './syncStore';
@@ -24,6 +24,8 @@ export interface Sync extends LocalEdits {
   push(): Promise<void>;
   /** Downloads the changed donors and the open items. */
   pull(): Promise<void>;
+  /** Finds donors whose write committed after a pull had passed its `updatedAt`. */
+  recheckDonors(): Promise<void>;
   /** Sends the queued entries that a receipt refers to, and returns the donor's id on the server. */
   sendDependencies(ids: {donorId: string; pendingItemId?: string | null}): Promise<{donorId: string}>;
   /** Applies the server's changes as they happen. */
@@ -84,6 +86,7 @@ export function createSync(storage: KeyValueStorage, api: DonorApi, author: Auth
         throw error;
       }
     },
+    recheckDonors: coalesceCalls(() => recheckRecentDonors(context)),
     async sendDependencies({donorId, pendingItemId}) {
       await pushEntries(({change}) => [cache.resolveDonorId(donorId), pendingItemId].includes(getDocumentId(change)));
       return {donorId: cache.resolveDonorId(donorId)};

@@ -48,7 +48,8 @@ export function createLocalEdits({cache, outbox, runExclusively}: SyncContext, s
 
   async function discardCorrectedEntry({rejectedEntryId}: SaveOptions): Promise<void> {
     if (rejectedEntryId) {
-      await outbox.remove(rejectedEntryId);
+      // The save is already stored, so it must not fail here; the entry then stays listed for the user to discard.
+      await outbox.remove(rejectedEntryId).catch(() => undefined);
     }
   }
 

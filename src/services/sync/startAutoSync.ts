@@ -5,6 +5,7 @@ import type {Sync} from './createSync';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
+const RECHECK_INTERVAL_MS = 60_000;
 
 interface AutoSync {
   /** Sends and downloads now, without waiting for a scheduled retry. */
@@ -40,10 +41,11 @@ export function startAutoSync(
   }
 
   async function exchangeChanges(): Promise<void> {
-    await sync.load();
     if (connectivity.isOnline()) {
       await Promise.all([sync.push(), sync.pull()]);
       retryDelayMs = MIN_RETRY_DELAY_MS;
+    } else {
+      await sync.load();
     }
   }
 
@@ -60,6 +62,11 @@ export function startAutoSync(
       sync.push().catch(handleFailure);
     }
   });
+  const recheckInterval = setInterval(() => {
+    if (connectivity.isOnline()) {
+      sync.recheckDonors().catch(handleFailure);
+    }
+  }, RECHECK_INTERVAL_MS);
   sync.setSuspended(false);
   syncNow();
 
@@ -67,6 +74,7 @@ export function startAutoSync(
     isStopped = true;
     sync.setSuspended(true);
     clearTimeout(retryTimeout);
+    clearInterval(recheckInterval);
     stopWatching?.();
     stopWatchingConnectivity();
     stopWatchingOutbox();
