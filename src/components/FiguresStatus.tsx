@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useDateFormat} from '../hooks/useDateFormat';
 import type {LiveQuery} from '../hooks/useLiveQuery';
 import {useIsOnline} from '../hooks/usePlatform';
-import {Banner} from './ui';
+import {colors} from '../theme';
+import {Banner, Text} from './ui';
 
 /** States the time of figures that have stopped updating, because the phone is offline or the listener failed. */
 export function FiguresStatus({query}: {query: LiveQuery<unknown>}): React.JSX.Element | null {
@@ -18,6 +19,8 @@ export function FiguresStatus({query}: {query: LiveQuery<unknown>}): React.JSX.E
   return isOnline ? (
     <Banner icon={Clock} message={message} actionLabel={t('common.retry')} onPress={query.refetch} />
   ) : (
-    <Banner icon={Clock} message={message} tone="neutral" />
+    <Text variant="label" color={colors.warning} align="center">
+      {message}
+    </Text>
   );
 }

@@ -14,6 +14,7 @@ const CHART_TOP_INSET = 10;
 const BAR_GAP = 3;
 const BAR_RADIUS = 3;
 const MIN_BAR_HEIGHT = 4;
+const LABEL_ALIGNMENTS = ['left', 'center', 'right'] as const;
 
 interface DailyBarChartProps {
   days: DayReport[];
@@ -73,8 +74,13 @@ export function DailyBarChart({days, highlightedKey, onPressDay}: DailyBarChartP
         </View>
       </View>
       <View aria-hidden style={[styles.row, styles.axis]}>
-        {labelledDays.map(({dateKey}) => (
-          <Text key={dateKey} variant="caption" color={colors.secondaryText}>
+        {labelledDays.map(({dateKey}, index) => (
+          <Text
+            key={dateKey}
+            variant="caption"
+            color={colors.secondaryText}
+            align={LABEL_ALIGNMENTS[index]}
+            style={styles.column}>
             {formatRelativeDay(dateKey)}
           </Text>
         ))}
@@ -87,5 +93,5 @@ const styles = StyleSheet.create({
   chart: {height: CHART_HEIGHT + CHART_TOP_INSET, overflow: 'hidden'},
   row: {flexDirection: 'row'},
   column: {flex: 1},
-  axis: {justifyContent: 'space-between', marginTop: spacing.xs},
+  axis: {marginTop: spacing.xs},
 });

@@ -3,6 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {hasReceipts} from '../../../domain/report';
+import {DeletionBanner} from '../../components/DeletionBanner';
 import {DraftsBanner} from '../../components/DraftsBanner';
 import {FiguresStatus} from '../../components/FiguresStatus';
 import {OfflineBanner} from '../../components/OfflineBanner';
@@ -45,6 +46,7 @@ export default function HomeScreen(): React.JSX.Element {
   );
   return (
     <Screen header={header}>
+      <DeletionBanner />
       <PlanExpiryBanner />
       <DraftsBanner />
       <OfflineBanner />
