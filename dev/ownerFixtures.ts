@@ -1,4 +1,7 @@
 import type {CallableInput} from '../domain/callables';
+import {calculateCashInHandPaise, cashBalanceSchema} from '../domain/cashBalance';
+import {getDocumentPath} from '../domain/paths';
+import {parseDocument} from '../functions/src/common/documents';
 import {createId} from '../src/services/createId';
 import type {Backend} from './backend';
 import type {FixtureMember} from './fixtures';
@@ -23,4 +26,9 @@ export async function addHandover(
   const input = {orgId, handoverId: createId(), ...fields};
   await backend.call(uid, 'recordHandover', input);
   return input.handoverId;
+}
+
+export async function readCashInHandPaise({firestore}: Backend, {orgId, uid}: FixtureMember): Promise<number> {
+  const snapshot = await firestore.doc(getDocumentPath(orgId, 'cashBalances', uid)).get();
+  return calculateCashInHandPaise(parseDocument(cashBalanceSchema, snapshot));
 }

@@ -1,11 +1,8 @@
-import {calculateCashInHandPaise, cashBalanceSchema} from '../../domain/cashBalance';
 import {addDays, getIstDateKey} from '../../domain/istDate';
-import {getDocumentPath} from '../../domain/paths';
-import {parseDocument} from '../../functions/src/common/documents';
 import {createId} from '../../src/services/createId';
 import type {Backend} from '../backend';
 import {addDonor, addPendingItem, addReceipt, type FixtureMember} from '../fixtures';
-import {addHandover} from '../ownerFixtures';
+import {addHandover, readCashInHandPaise} from '../ownerFixtures';
 
 export async function addDonorExamples(backend: Backend, collector: FixtureMember): Promise<void> {
   await addDonor(backend, collector, {
@@ -88,7 +85,6 @@ export async function handOverAllCash(
   owner: FixtureMember,
   {orgId, uid}: FixtureMember,
 ): Promise<void> {
-  const snapshot = await backend.firestore.doc(getDocumentPath(orgId, 'cashBalances', uid)).get();
-  const amountPaise = calculateCashInHandPaise(parseDocument(cashBalanceSchema, snapshot));
+  const amountPaise = await readCashInHandPaise(backend, {orgId, uid});
   await addHandover(backend, owner, {collectorUid: uid, amountPaise, note: 'Settled in full'});
 }
