@@ -80,11 +80,7 @@ export async function addVoidedHandover(
   await addHandover(backend, owner, {collectorUid, amountPaise: 1_150_000, note: 'Counted again at the mandap'});
 }
 
-export async function handOverAllCash(
-  backend: Backend,
-  owner: FixtureMember,
-  {orgId, uid}: FixtureMember,
-): Promise<void> {
-  const amountPaise = await readCashInHandPaise(backend, {orgId, uid});
-  await addHandover(backend, owner, {collectorUid: uid, amountPaise, note: 'Settled in full'});
+export async function handOverAllCash(backend: Backend, owner: FixtureMember, collector: FixtureMember): Promise<void> {
+  const amountPaise = await readCashInHandPaise(backend, collector);
+  await addHandover(backend, owner, {collectorUid: collector.uid, amountPaise, note: 'Settled in full'});
 }

@@ -11,6 +11,21 @@ import {createTestPhone} from '../support/testPhone';
 const BEFORE_IST_MIDNIGHT = new Date('2027-03-31T18:29:59Z');
 const AT_IST_MIDNIGHT = new Date('2027-03-31T18:30:00Z');
 const PHONE_TIME = new Date('2027-03-31T19:30:00Z');
+// Only Date is faked, because the network needs real timers.
+const TIMER_APIS = [
+  'hrtime',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'setImmediate',
+  'clearImmediate',
+  'setInterval',
+  'clearInterval',
+  'setTimeout',
+  'clearTimeout',
+];
 
 let now = BEFORE_IST_MIDNIGHT;
 const backend = createBackend({clock: {now: () => now}});
@@ -50,9 +65,7 @@ beforeAll(async () => {
   await addPendingItem(backend, owner, {donorId: await addDonor(backend, owner), amountPaise: 100_000});
   await addPendingItem(backend, renamedCollector, {donorId: await addDonor(backend, owner), amountPaise: 30_000});
 
-  const readRealTime = Date.now;
-  const offsetMs = PHONE_TIME.getTime() - readRealTime();
-  Date.now = () => readRealTime() + offsetMs;
+  jest.useFakeTimers({now: PHONE_TIME, advanceTimers: true, doNotFake: TIMER_APIS});
 });
 
 async function launchPhone(user = owner) {
@@ -95,7 +108,7 @@ describe('the totals of an event agree', () => {
     await launchPhone();
     await pressControl('Reports');
 
-    await findControl('Total collected · 4 receipts, ₹3,753.50');
+    await findControl('This event · 4 receipts, ₹3,753.50');
     await findControl('1 cancelled, not counted, ₹700');
     await expectBreakdown(['Today, ₹2,251, 2 receipts, 60%', 'Yesterday, ₹1,502.50, 2 receipts, 40%']);
     await pressControl('Month');

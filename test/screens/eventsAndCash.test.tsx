@@ -39,12 +39,12 @@ test('Reports drops a receipt that was cancelled while a later screen was open',
   const receipt = await addReceipt(backend, collector);
   await phone.launchAsUser(owner.uid);
   await pressControl('Reports');
-  await pressControl('Total collected · 1 receipt, ₹501');
+  await pressControl('This event · 1 receipt, ₹501');
 
   await cancelReceipt(backend, owner, receipt);
   await pressControl('Back');
 
-  expect(await findControl('Total collected · 0 receipts, ₹0')).toBeOnTheScreen();
+  expect(await findControl('This event · 0 receipts, ₹0')).toBeOnTheScreen();
 });
 
 describe('events', () => {
@@ -81,7 +81,7 @@ describe('events', () => {
     await pressControl('Start event');
 
     await pressControl('Unnamed event');
-    await findControl('Total collected · 1 receipt, ₹501');
+    await findControl('This event · 1 receipt, ₹501');
     await pressControl('Back');
     await pressControl('Back');
     expect(await findControl('Navratri · 0 receipts, ₹0')).toBeOnTheScreen();

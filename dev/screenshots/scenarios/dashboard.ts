@@ -1,5 +1,3 @@
-import type {Backend} from '../../backend';
-import {addOrganization} from '../../fixtures';
 import {seedPaidOrganization} from '../../seed/paidOrganization';
 import {createSeedBackend} from '../../seed/seedBackend';
 import {createRandomLogins} from '../../seed/testLogins';
@@ -24,14 +22,15 @@ async function captureOwnerHome({t, page, press, capture, waitForText, setOnline
 
 async function captureReports({t, press, capture, waitForText}: Driver): Promise<void> {
   await press(t('reports.title'));
-  await waitForText(t('reports.total'));
+  await waitForText(t('reports.summary.open'));
   for (const grouping of ['day', 'month', 'purpose', 'collector', 'mode'] as const) {
     await press(t(`reports.groupings.${grouping}`));
     await capture(`reports-${grouping}`);
   }
-  await press(t('history.periods.thisEvent'));
-  await capture('reports-period');
-  await press(t('history.periods.today'));
+  await press(t('reports.summary.open'));
+  await waitForText(t('reports.summary.title'));
+  await capture('reports-summary');
+  await press(t('common.back'));
   await press(t('common.back'));
 }
 
@@ -83,19 +82,14 @@ async function captureCollectorHome({t, press, capture, waitForText}: Driver): P
   await capture('cash-own');
 }
 
-export async function captureScreens(driver: Driver, backend: Backend): Promise<void> {
-  const {t, signIn, capture, waitForText} = driver;
+export async function captureScreens(driver: Driver): Promise<void> {
   const {owner, collector} = await seededOrganization;
-  await signIn(owner.uid);
+  await driver.signIn(owner.uid);
   await captureOwnerHome(driver);
   await captureReports(driver);
   await captureEvents(driver);
   await captureCash(driver);
 
-  await signIn(collector.uid);
+  await driver.signIn(collector.uid);
   await captureCollectorHome(driver);
-
-  await signIn((await addOrganization(backend)).uid);
-  await waitForText(t('home.emptyTitle'));
-  await capture('home-empty');
 }

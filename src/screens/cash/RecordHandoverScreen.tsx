@@ -56,13 +56,16 @@ export default function RecordHandoverScreen({route}: StackScreenProps<'RecordHa
   );
   return (
     <Screen header={<Header title={t('cash.record')} />} footer={footer}>
-      <CollectorIdentity collectorUid={collectorUid} />
+      <CollectorIdentity
+        collectorUid={collectorUid}
+        subtitle={t('cash.inHand', {amount: formatRupees(cashInHandPaise)})}
+      />
       <FormTextField
         form={form}
         name="amountPaise"
         nextName="note"
         label={t('cash.amount')}
-        hint={t('cash.amountHint', {amount: formatRupees(cashInHandPaise)})}
+        hint={t('cash.amountHint')}
         prefix="₹"
         keyboardType="decimal-pad"
         selectTextOnFocus

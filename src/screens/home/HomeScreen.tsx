@@ -20,17 +20,18 @@ function HomeContent(): React.JSX.Element {
   const {organization, isOwner} = useOrganization();
   const query = useHomeFiguresQuery();
   const hasOnlyZeroFigures = query.data !== undefined && ![query.data.event, query.data.recent].some(hasReceipts);
-
   // An owner keeps the dashboard between events, because it leads to the reports of past ones.
-  if (organization.receiptsIssued === 0 || (hasOnlyZeroFigures && !isOwner)) {
-    return <EmptyHome />;
-  }
+  const isEmpty = organization.receiptsIssued === 0 || (hasOnlyZeroFigures && !isOwner);
   return (
     <>
       <FiguresStatus query={query} />
-      <QueryState query={query} skeleton={<DashboardSkeleton />}>
-        {figures => <Dashboard figures={figures} />}
-      </QueryState>
+      {isEmpty ? (
+        <EmptyHome />
+      ) : (
+        <QueryState query={query} skeleton={<DashboardSkeleton />}>
+          {figures => <Dashboard figures={figures} />}
+        </QueryState>
+      )}
     </>
   );
 }

@@ -4,7 +4,7 @@ import {formatRupees} from '../../../domain/money';
 import {formatShare} from '../../../domain/report';
 import {Amount, Text, Touchable} from '../../components/ui';
 import {useOpenHistory} from '../../hooks/useOpenHistory';
-import {colors, radii, spacing} from '../../theme';
+import {colors, spacing} from '../../theme';
 import type {BreakdownRow} from './useBreakdownRows';
 
 interface BreakdownBarProps {
@@ -17,7 +17,8 @@ interface BreakdownBarProps {
 export function BreakdownBar({row, reportTotalPaise, maxRowPaise}: BreakdownBarProps): React.JSX.Element {
   const {t} = useTranslation();
   const openHistory = useOpenHistory();
-  const {name, totalPaise, receiptCount, filter, barColor = colors.primary} = row;
+  const {name, totalPaise, receiptCount, filter} = row;
+  const barColor = row.barColor ?? (totalPaise === maxRowPaise ? colors.primary : colors.chartBar);
   const countText = t('common.receiptCount', {count: receiptCount});
   const shareText = formatShare(totalPaise, reportTotalPaise);
   return (
@@ -26,22 +27,19 @@ export function BreakdownBar({row, reportTotalPaise, maxRowPaise}: BreakdownBarP
       onPress={() => openHistory(filter)}
       style={styles.row}>
       <View style={styles.line}>
-        <Text weight="Medium" numberOfLines={2} style={styles.name}>
+        <Text weight="Medium" numberOfLines={2} style={styles.fill}>
           {name}
         </Text>
         <Amount amountPaise={totalPaise} variant="strong" isTabular />
       </View>
-      <View style={styles.track}>
-        {totalPaise > 0 && (
-          <View style={[styles.bar, {width: `${(totalPaise * 100) / maxRowPaise}%`, backgroundColor: barColor}]} />
-        )}
-      </View>
       <View style={styles.line}>
-        <Text variant="small" color={colors.secondaryText}>
-          {countText}
-        </Text>
-        <Text variant="small" color={colors.secondaryText}>
-          {shareText}
+        <View style={styles.fill}>
+          {totalPaise > 0 && (
+            <View style={[styles.bar, {width: `${(totalPaise * 100) / maxRowPaise}%`, backgroundColor: barColor}]} />
+          )}
+        </View>
+        <Text variant="small" color={colors.secondaryText} align="right" style={styles.caption}>
+          {`${countText} · ${shareText}`}
         </Text>
       </View>
     </Touchable>
@@ -49,9 +47,10 @@ export function BreakdownBar({row, reportTotalPaise, maxRowPaise}: BreakdownBarP
 }
 
 const styles = StyleSheet.create({
-  row: {gap: spacing.xs, paddingVertical: spacing.sm},
-  line: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md},
-  name: {flex: 1},
-  track: {height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.chip},
-  bar: {flex: 1, minWidth: spacing.sm, borderRadius: radii.pill},
+  row: {gap: spacing.xs, paddingVertical: spacing.md, borderBottomWidth: 1, borderBottomColor: colors.chip},
+  line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  fill: {flex: 1},
+  bar: {height: spacing.md, minWidth: spacing.xs, borderRadius: spacing.xs},
+  // A fixed width gives every row's bar the same scale.
+  caption: {width: '40%'},
 });

@@ -7,13 +7,14 @@ import type {ReceiptPeriod} from '../../../domain/receiptFilter';
 import type {Report} from '../../../domain/report';
 import {Amount, Card, Text, Touchable} from '../../components/ui';
 import {useOpenHistory} from '../../hooks/useOpenHistory';
+import {usePeriodLabel} from '../../hooks/usePeriodLabel';
 import {colors, sizes, spacing} from '../../theme';
 
 export function ReportTotals({report, period}: {report: Report; period: ReceiptPeriod}): React.JSX.Element {
   const {t} = useTranslation();
   const openHistory = useOpenHistory();
   const {issued, cancelled} = report;
-  const issuedCaption = `${t('reports.total')} · ${t('common.receiptCount', {count: issued.receiptCount})}`;
+  const issuedCaption = `${usePeriodLabel(period)} · ${t('common.receiptCount', {count: issued.receiptCount})}`;
   const cancelledCaption = t('reports.cancelled', {total: cancelled.receiptCount});
   return (
     <Card variant="soft" style={styles.card}>

@@ -78,4 +78,4 @@ export default function ReportsScreen({route}: StackScreenProps<'Reports'>): Rea
   );
 }
 
-const styles = StyleSheet.create({period: {maxWidth: '55%', marginRight: spacing.md}});
+const styles = StyleSheet.create({period: {maxWidth: '60%', marginRight: spacing.md}});

@@ -11,17 +11,17 @@ import type {HtmlDocument} from './printDocument';
 import {renderReportPage} from './reportPage';
 
 // With single-line rows, these counts fit on one page under the tallest letterhead.
-const MAX_PURPOSE_ROW_COUNT = 8;
-const MAX_COLLECTOR_ROW_COUNT = 13;
+const MAX_PURPOSE_ROW_COUNT = 7;
+const MAX_COLLECTOR_ROW_COUNT = 12;
 
 const BODY_TEMPLATE = `<style>
 .overview { text-align: center; }
 .overview strong { display: block; font-size: 28pt; font-weight: 600; line-height: 1.3; }
-.columns { display: flex; justify-content: space-between; }
+.columns, .notes { display: flex; justify-content: space-between; }
 .columns > div { width: 48.5%; }
-.columns table { margin-top: 14pt; table-layout: fixed; }
-.columns th, .columns td { padding: 3pt; overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
-.note { margin-top: 10pt; }
+.columns table { margin-top: 14pt; font-size: 9.5pt; table-layout: fixed; }
+.columns th, .columns td { padding: 2pt 3pt; overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
+.notes { margin-top: 10pt; }
 </style>
 <div class="overview">
   <strong>{{total}}</strong>
@@ -34,8 +34,7 @@ const BODY_TEMPLATE = `<style>
     {{#rows}}<tr><td>{{name}}</td>{{#figures}}<td class="number">{{.}}</td>{{/figures}}</tr>{{/rows}}
   </table>{{/tables}}</div>{{/columns}}
 </div>
-{{#cancelledNote}}<p class="note cancelled">{{.}}</p>{{/cancelledNote}}
-<p class="note muted">{{figuresDate}}</p>
+<div class="notes"><p class="cancelled">{{#cancelledNote}}{{.}}{{/cancelledNote}}</p><p class="muted">{{figuresDate}}</p></div>
 <div class="signatures">{{#signatories}}<p>{{.}}</p>{{/signatories}}</div>`;
 
 type NamedSubtotal = Subtotal & {name: string};
