@@ -16,10 +16,15 @@ export function parseAmountPaise(text: string): number | null {
   return Number.isSafeInteger(amountPaise) ? amountPaise : null;
 }
 
+/** Groups a non-negative integer the Indian way: `1,25,000`. */
+export function groupDigits(integer: number): string {
+  return String(integer).replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+}
+
 /** Formats the magnitude with Indian grouping and no currency sign: `1,25,000` or `19.50`. */
 export function formatAmount(amountPaise: number): string {
   const magnitudePaise = Math.abs(amountPaise);
-  const rupees = String(Math.floor(magnitudePaise / PAISE_PER_RUPEE)).replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+  const rupees = groupDigits(Math.floor(magnitudePaise / PAISE_PER_RUPEE));
   const paise = magnitudePaise % PAISE_PER_RUPEE;
   return paise === 0 ? rupees : `${rupees}.${String(paise).padStart(2, '0')}`;
 }

@@ -1,4 +1,5 @@
 import {ERROR_REASONS} from '../../domain/callables';
+import {getTranslator} from '.';
 import {TRANSLATIONS} from './translations';
 
 function flattenEntries(value, path = '') {
@@ -27,4 +28,8 @@ test.each([
   ['gu', /\p{Script=Devanagari}/u],
 ])('%s has no letter of the other Indic script', (language, pattern) => {
   expect(flattenEntries(TRANSLATIONS[language]).filter(([, text]) => pattern.test(text))).toEqual([]);
+});
+
+test('a count is grouped the Indian way', () => {
+  expect(getTranslator('en')('common.receiptCount', {count: 125_000})).toBe('1,25,000 receipts');
 });

@@ -1,6 +1,6 @@
 import {initializeApp} from 'firebase/app';
 import {initializeAuth, type Persistence} from 'firebase/auth';
-import {getFirestore} from 'firebase/firestore';
+import {initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 import type {FirebaseClients, FirebaseSettings} from '../../platform/firebase';
 
@@ -13,7 +13,10 @@ export function createFirebaseClients(
   const app = initializeApp({apiKey, projectId}, appName);
   return {
     auth: initializeAuth(app, {persistence}),
-    firestore: getFirestore(app),
+    // The default cache keeps each document that was read, so an export would hold every receipt in memory.
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache({garbageCollector: memoryEagerGarbageCollector()}),
+    }),
     functions: getFunctions(app, functionsUrl),
     functionsUrl,
   };
