@@ -1,5 +1,5 @@
 import {formatFinancialYear, getFinancialYear} from '../../../domain/istDate';
-import type {Language} from '../../../domain/language';
+import {type Language, LANGUAGE_NAMES} from '../../../domain/language';
 import type {Receipt} from '../../../domain/receipt';
 import {buildVerificationUrl} from '../../../domain/verification';
 import {createId} from '../../../src/services/createId';
@@ -7,7 +7,11 @@ import type {Backend} from '../../backend';
 import {FUNCTIONS_URL} from '../../emulatorSettings';
 import {addDonor, addMember, addOrganization, addReceipt} from '../../fixtures';
 import {configureReceiptBook} from '../../seed/receiptBook';
+import {createNodeFileSystem} from '../../standIns/nodeFileSystem';
 import type {Driver} from '../driver';
+
+// Chromium's PDF viewer raises no event when it has drawn the page.
+const PDF_VIEWER_TIMEOUT_MS = 3500;
 
 interface ScenarioData {
   ownerUid: string;
@@ -58,7 +62,7 @@ async function captureNewReceipt({t, page, press, capture, waitForText}: Driver)
   await capture('saved');
   await press(t('receipt.pdf.archived'));
   await waitForText(t('receipt.pdf.share'));
-  await page.getByText(t('receipt.pdf.saved')).waitFor({state: 'hidden'});
+  await page.waitForTimeout(PDF_VIEWER_TIMEOUT_MS);
   await capture('pdf-as-shared');
   // PDF preview, Receipt view and Donor detail.
   for (let screenCount = 3; screenCount > 0; screenCount -= 1) {
@@ -90,7 +94,7 @@ async function captureCorrectedReceipt({t, page, press, capture, waitForText}: D
   await capture('menu');
 }
 
-async function captureStatement({t, press, capture, waitForText, setOnline}: Driver): Promise<void> {
+async function captureStatement({t, page, press, capture, waitForText, setOnline}: Driver): Promise<void> {
   const previousYear = formatFinancialYear(getFinancialYear(Date.now()) - 1);
   await press(t('receipt.actions.openDonor'));
   await press(t('donors.statement'));
@@ -98,6 +102,7 @@ async function captureStatement({t, press, capture, waitForText, setOnline}: Dri
   await capture('statement');
   await press(t('receipt.statement.create'));
   await waitForText(t('receipt.pdf.share'));
+  await page.waitForTimeout(PDF_VIEWER_TIMEOUT_MS);
   await capture('statement-pdf');
   await press(t('common.back'));
   await press(previousYear);
@@ -105,7 +110,36 @@ async function captureStatement({t, press, capture, waitForText, setOnline}: Dri
   await capture('statement-empty');
   await setOnline(false);
   await capture('statement-offline');
-  await setOnline(true);
+}
+
+/** Starts offline, on the statement screen. */
+async function captureMissingLogo({t, page, language, press, capture, waitForText}: Driver): Promise<void> {
+  await press(t('common.back'));
+  await press(t('common.back'));
+  await page.evaluate(() => window.preview.platform.files.remove(window.preview.platform.files.documentDirectory));
+  await press(LANGUAGE_NAMES[language === 'hi' ? 'mr' : 'hi']);
+  await waitForText(t('receipt.pdf.incomplete'));
+  await capture('pdf-incomplete');
+}
+
+async function captureVerificationPage({page, capture}: Driver, name: string, token: string): Promise<void> {
+  await page.goto(buildVerificationUrl(FUNCTIONS_URL, token));
+  // The page uses system fonts. Every phone has Indic ones, but a Linux machine may not.
+  for (const fontFamily of ['Mukta-Regular', 'NotoSansGujarati-Regular']) {
+    await page.evaluate(
+      ({family, base64}) => {
+        document.fonts.add(
+          new FontFace(
+            family,
+            Uint8Array.from(atob(base64), character => character.charCodeAt(0)),
+          ),
+        );
+        document.body.style.fontFamily = `${getComputedStyle(document.body).fontFamily}, ${family}`;
+      },
+      {family: fontFamily, base64: await createNodeFileSystem().readFontBase64(fontFamily)},
+    );
+  }
+  await capture(`verification-${name}`);
 }
 
 export async function captureScreens(driver: Driver, backend: Backend): Promise<void> {
@@ -114,10 +148,9 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
   await captureNewReceipt(driver);
   await captureCorrectedReceipt(driver);
   await captureStatement(driver);
-
-  const tokens = {valid: replacement.verificationToken, cancelled: cancelledReceipt.verificationToken, unknown: '0'};
-  for (const [name, token] of Object.entries(tokens)) {
-    await driver.page.goto(buildVerificationUrl(FUNCTIONS_URL, token));
-    await driver.capture(`verification-${name}`);
-  }
+  await captureMissingLogo(driver);
+  await driver.setOnline(true);
+  await captureVerificationPage(driver, 'valid', replacement.verificationToken);
+  await captureVerificationPage(driver, 'cancelled', cancelledReceipt.verificationToken);
+  await captureVerificationPage(driver, 'unknown', 'unknown');
 }

@@ -24,7 +24,7 @@ export function SummaryRow({summary, mobile}: {summary: string; mobile: string |
         title={t('receipt.actions.sendSummary')}
         subtitle={
           mobile
-            ? t('receipt.actions.sendSummaryToMobile', {mobile: formatMobileNumber(mobile)})
+            ? t('receipt.actions.sendSummaryToMobile', {mobile: formatMobileNumber(mobile).replace(' ', '\u00A0')})
             : t('receipt.actions.sendSummaryWithoutMobile')
         }
         onPress={sendSummary}

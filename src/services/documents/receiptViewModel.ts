@@ -45,7 +45,7 @@ export interface ReceiptViewModel {
   payment: LabelledValue;
   /** Without the rupee sign. */
   amount: string;
-  /** The cheque condition, or thanks. */
+  /** The cheque condition, or thanks where the organization has no footer note of its own. */
   amountNote: string | null;
   verification: {url: string; label: string} | null;
   collectorName: string;
@@ -62,6 +62,13 @@ function joinPresentParts(parts: (string | null)[], separator: string): string {
 
 export function formatPayment({mode, reference}: ReceiptFields, t: TFunction): string {
   return joinPresentParts([t(`common.modes.${mode}`), reference], ' · ');
+}
+
+function selectAmountNote({mode, status, snapshot}: PrintableReceipt, t: TFunction): string | null {
+  if (mode === 'cheque') {
+    return t('receipt.print.chequeNote');
+  }
+  return status === 'issued' && snapshot.design.footerNote === null ? t('receipt.print.thanks') : null;
 }
 
 function formatStatusNote({cancelReason, replaces, replacedBy}: PrintableReceipt, t: TFunction): string {
@@ -82,7 +89,6 @@ export function buildReceiptViewModel(
 ): ReceiptViewModel {
   const t = getTranslator(language);
   const {orgName, orgType, addressLines, regNo, eventName, design} = receipt.snapshot;
-  const isCancelled = receipt.status === 'cancelled';
   const amount = formatAmount(receipt.amountPaise);
   return {
     language,
@@ -117,14 +123,14 @@ export function buildReceiptViewModel(
     },
     // "/-" stands for zero paise.
     amount: amount.includes('.') ? amount : `${amount}/-`,
-    amountNote: isCancelled ? null : t(receipt.mode === 'cheque' ? 'receipt.print.chequeNote' : 'receipt.print.thanks'),
+    amountNote: selectAmountNote(receipt, t),
     verification:
       receipt.verificationToken === null
         ? null
         : {url: buildVerificationUrl(functionsUrl, receipt.verificationToken), label: t('receipt.print.verify')},
     collectorName: receipt.collectorName,
     signatureLabel: t('receipt.print.signature'),
-    watermark: isCancelled ? t('receipt.print.watermark') : null,
+    watermark: receipt.status === 'cancelled' ? t('receipt.print.watermark') : null,
     statusNote: formatStatusNote(receipt, t),
     footerNote: design.footerNote,
   };
