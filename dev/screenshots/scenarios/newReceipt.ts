@@ -111,6 +111,22 @@ async function captureCancellation({t, press, capture}: Driver): Promise<void> {
   await capture('21-correction');
 }
 
+async function captureFailedCorrection({t, press, capture, waitForText, page}: Driver): Promise<void> {
+  await page.route('**/correctReceipt', route => route.abort(), {times: 1});
+  await press(t('newReceipt.confirm'));
+  await press(t('newReceipt.issue'));
+  await waitForText(t('newReceipt.drafts.sentHint'));
+  await capture('22-unknown-outcome');
+}
+
+async function captureFreeLimit({t, press, capture, waitForText, page}: Driver): Promise<void> {
+  await press(t('newReceipt.issue'));
+  await page.getByRole('heading', {name: t('upgrade.title'), exact: true}).waitFor();
+  await press(t('common.back'));
+  await waitForText(t('reasons.FREE_LIMIT_REACHED'));
+  await capture('23-free-limit');
+}
+
 export async function captureScreens(driver: Driver, backend: Backend): Promise<void> {
   const owner = await addOrganization(backend, {language: driver.language});
   const {orgId} = owner;
@@ -133,4 +149,9 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
   await captureUpi(driver);
   await captureDraftList(driver);
   await captureCancellation(driver);
+  await captureFailedCorrection(driver);
+  await backend.firestore
+    .doc(getOrganizationPath(orgId))
+    .update({plan: 'free', planExpiresAt: null, receiptsIssued: 25});
+  await captureFreeLimit(driver);
 }

@@ -1,6 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
 import {Banner, ErrorBanner, Text} from '../../components/ui';
+import {usePlan} from '../../hooks/usePlan';
 import {useIsOnline} from '../../hooks/usePlatform';
 import {RejectedError} from '../../services/api/apiError';
 import type {Draft} from '../../services/drafts/draft';
@@ -22,10 +23,11 @@ interface DraftStatusProps {
 /** Says why `draft` is still waiting. */
 export function DraftStatus({draft: {status, rejection}, hasConnectionFailed}: DraftStatusProps): React.JSX.Element {
   const {t} = useTranslation();
+  const {isLimitReached} = usePlan();
   return (
     <>
       <ConnectBanner hasConnectionFailed={hasConnectionFailed} />
-      {status !== 'sent' && <FreeLimitBanner />}
+      {isLimitReached && status !== 'sent' && <FreeLimitBanner />}
       {rejection ? (
         <ErrorBanner error={new RejectedError(rejection.reason, rejection.values)} />
       ) : (
