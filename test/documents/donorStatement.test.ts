@@ -3,6 +3,7 @@ import {launchChromium} from '../../dev/chromium';
 import {addDonor, addOrganization, addReceipt} from '../../dev/fixtures';
 import {connectAsUser, disconnectClients} from '../../dev/nodeClients';
 import {createChromiumPrinting} from '../../dev/standIns/chromiumPrinting';
+import {createMemoryWorkspace} from '../../dev/standIns/memoryWorkspace';
 import {getOrganizationPath} from '../../domain/paths';
 import {printDonorStatement} from '../../src/services/documents/printDonorStatement';
 import {readPdf} from '../support/readPdf';
@@ -29,7 +30,7 @@ beforeAll(async () => {
 
   const browser = await launchChromium();
   const platform = {...createChromiumPrinting(browser), firebase: await connectAsUser(owner.uid)};
-  filePath = await printDonorStatement(platform, platform.files, {
+  filePath = await printDonorStatement(platform, createMemoryWorkspace(platform.files), {
     organization: (await backend.firestore.doc(getOrganizationPath(owner.orgId)).get()).data(),
     donor: {id: donorId, name: 'M/s <b>Kale</b>', mobile: '9876543210', address: 'B-702'},
     financialYear: 2026,

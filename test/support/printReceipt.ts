@@ -1,5 +1,6 @@
 import {FUNCTIONS_URL} from '../../dev/emulatorSettings';
 import {createChromiumPrinting} from '../../dev/standIns/chromiumPrinting';
+import {createMemoryWorkspace} from '../../dev/standIns/memoryWorkspace';
 import {prepareReceiptPdf} from '../../src/services/documents/receiptPdf';
 
 const ONE_PIXEL_PNG_URI =
@@ -15,6 +16,6 @@ export async function printReceipt(browser, receipt, language = 'en') {
     mediaStore: {getUrl: async () => ONE_PIXEL_PNG_URI},
     firebase: {functionsUrl: FUNCTIONS_URL},
   };
-  const {filePath} = await prepareReceiptPdf(platform, files, receipt, language);
+  const {filePath} = await prepareReceiptPdf(platform, createMemoryWorkspace(files), receipt, language);
   return {bytes: files.readBytes(filePath), html: generatePdf.mock.calls[0][0].html};
 }

@@ -7,7 +7,6 @@ import type {Workspace} from '../storage/workspace';
 const IMAGE_TIMEOUT_MS = 8_000;
 
 export type DocumentServices = Pick<PlatformServices, 'files' | 'mediaStore' | 'pdfGenerator'>;
-export type DocumentDirectories = Pick<Workspace, 'cacheDirectory' | 'documentDirectory'>;
 
 /** `data:` URIs. */
 export interface DocumentImages {
@@ -18,7 +17,7 @@ export interface DocumentImages {
 /** Never rejects, so that a document also prints offline. An image that fails to load is null and clears `isComplete`. */
 export async function loadDocumentImages(
   platform: DocumentServices,
-  workspace: DocumentDirectories,
+  workspace: Workspace,
   {logoPath, signaturePath}: {logoPath: string | null; signaturePath: string | null},
 ): Promise<DocumentImages & {isComplete: boolean}> {
   const results = await Promise.allSettled(

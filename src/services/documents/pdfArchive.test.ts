@@ -1,8 +1,7 @@
 import {createMemoryMediaStore} from '../../../dev/standIns/memoryMediaStore';
-import {createMemoryStorage} from '../../../dev/standIns/memoryStorage';
+import {createMemoryWorkspace} from '../../../dev/standIns/memoryWorkspace';
 import {createNodeFileSystem} from '../../../dev/standIns/nodeFileSystem';
 import {ConnectionError, RejectedError} from '../api/apiError';
-import {createWorkspace} from '../storage/workspace';
 import {enqueuePdfUpload, listQueuedReceiptIds, uploadQueuedPdf} from './pdfArchive';
 
 let platform;
@@ -14,12 +13,14 @@ async function enqueuePdf(content) {
 }
 
 function readArchivedText() {
-  return Buffer.from(platform.mediaStore.files.get('organizations/org1/media/receipt-receipt1').bytes).toString();
+  return Buffer.from(
+    platform.mediaStore.files.get('organizations/organization1/media/receipt-receipt1').bytes,
+  ).toString();
 }
 
 beforeEach(async () => {
-  platform = {files: createNodeFileSystem(), storage: createMemoryStorage(), mediaStore: createMemoryMediaStore()};
-  workspace = createWorkspace(platform, 'user1', 'org1');
+  platform = {files: createNodeFileSystem(), mediaStore: createMemoryMediaStore()};
+  workspace = createMemoryWorkspace(platform.files);
   await enqueuePdf('first');
 });
 

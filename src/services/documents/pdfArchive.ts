@@ -2,6 +2,7 @@ import {toByteArray} from 'base64-js';
 import {getReceiptPdfPath} from '../../../domain/media';
 import type {PlatformServices} from '../../platform/services';
 import {RejectedError} from '../api/apiError';
+import {removeIfPurged} from '../storage/removeIfPurged';
 import {writeStoredValue} from '../storage/storedValue';
 import type {Workspace} from '../storage/workspace';
 import {PDF_MIME} from './printDocument';
@@ -27,8 +28,10 @@ export async function enqueuePdfUpload(
   {receiptId, filePath}: PdfUpload,
 ): Promise<void> {
   if ((await workspace.storage.getItem(KEY_PREFIX + receiptId)) === null) {
-    await files.writeFile(getCopyPath(workspace, receiptId), await files.readFile(filePath, 'base64'), 'base64');
+    const copyPath = getCopyPath(workspace, receiptId);
+    await files.writeFile(copyPath, await files.readFile(filePath, 'base64'), 'base64');
     await writeStoredValue(workspace.storage, KEY_PREFIX + receiptId, true);
+    await removeIfPurged(files, workspace, copyPath);
   }
 }
 

@@ -3,7 +3,9 @@ import type {Receipt} from '../../../domain/receipt';
 import type {ReceiptCriteria} from '../../../domain/receiptFilter';
 import type {PlatformServices} from '../../platform/services';
 import {iterateReceiptPages} from '../api/receipts';
-import {type DocumentDirectories, type DocumentServices, loadDocumentImages} from './documentImages';
+import {removeIfPurged} from '../storage/removeIfPurged';
+import type {Workspace} from '../storage/workspace';
+import {type DocumentServices, loadDocumentImages} from './documentImages';
 import {type DonorStatement, renderDonorStatement} from './donorStatement';
 import {sanitizeFileName} from './fileName';
 import {printDocument} from './printDocument';
@@ -11,7 +13,7 @@ import {printDocument} from './printDocument';
 /** Downloads the donor's issued receipts of the financial year, prints them, and returns the file's path. */
 export async function printDonorStatement(
   platform: DocumentServices & Pick<PlatformServices, 'firebase'>,
-  workspace: DocumentDirectories,
+  workspace: Workspace,
   statement: DonorStatement,
 ): Promise<string> {
   const {organization, donor, financialYear} = statement;
@@ -26,5 +28,8 @@ export async function printDonorStatement(
   });
   const document = renderDonorStatement(statement, receipts, images);
   const baseName = sanitizeFileName(`${document.title} ${formatFinancialYear(financialYear)} ${donor.name}`);
-  return printDocument(platform, document, `${workspace.cacheDirectory}/statements/${donor.id}/${baseName}.pdf`);
+  const filePath = `${workspace.cacheDirectory}/statements/${donor.id}/${baseName}.pdf`;
+  await printDocument(platform, document, filePath);
+  await removeIfPurged(platform.files, workspace, filePath);
+  return filePath;
 }

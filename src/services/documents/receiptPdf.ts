@@ -3,7 +3,9 @@ import {getReceiptPdfPath} from '../../../domain/media';
 import type {Receipt} from '../../../domain/receipt';
 import type {FirebaseClients} from '../../platform/firebase';
 import {downloadMedia} from '../media/downloadMedia';
-import {type DocumentDirectories, type DocumentServices, loadDocumentImages} from './documentImages';
+import {removeIfPurged} from '../storage/removeIfPurged';
+import type {Workspace} from '../storage/workspace';
+import {type DocumentServices, loadDocumentImages} from './documentImages';
 import {sanitizeFileName} from './fileName';
 import {printDocument} from './printDocument';
 import {renderReceiptPage} from './receiptPage';
@@ -16,14 +18,14 @@ export interface PreparedPdf {
 }
 
 /** The recipient sees the file's name, so `variant` is a directory. */
-function getFilePath({cacheDirectory}: DocumentDirectories, {id, number, donorName}: Receipt, variant: string): string {
+function getFilePath({cacheDirectory}: Workspace, {id, number, donorName}: Receipt, variant: string): string {
   return `${cacheDirectory}/receipts/${id}/${variant}/${sanitizeFileName(`${number} ${donorName}`)}.pdf`;
 }
 
 /** Prints the receipt, unless the phone has a complete PDF of it with the same language and status. */
 export async function prepareReceiptPdf(
   platform: DocumentServices & {firebase: Pick<FirebaseClients, 'functionsUrl'>},
-  workspace: DocumentDirectories,
+  workspace: Workspace,
   receipt: Receipt,
   language: Language,
 ): Promise<PreparedPdf> {
@@ -43,13 +45,14 @@ export async function prepareReceiptPdf(
   );
   const filePath = isComplete ? completeFilePath : getFilePath(workspace, receipt, `${variant}-incomplete`);
   await printDocument(platform, page, filePath);
+  await removeIfPurged(platform.files, workspace, filePath);
   return {filePath, isComplete};
 }
 
 /** Downloads the PDF that was archived when the receipt was first shared, and returns the file's path. */
 export async function downloadArchivedPdf(
   {files, mediaStore}: DocumentServices,
-  workspace: DocumentDirectories,
+  workspace: Workspace,
   receipt: Receipt,
 ): Promise<string> {
   const filePath = getFilePath(workspace, receipt, 'archived');
@@ -58,5 +61,6 @@ export async function downloadArchivedPdf(
     await downloadMedia(mediaStore, getReceiptPdfPath(receipt.orgId, receipt.id)),
     'base64',
   );
+  await removeIfPurged(files, workspace, filePath);
   return filePath;
 }
