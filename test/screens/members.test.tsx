@@ -125,11 +125,14 @@ test('an owner joins a second organization and switches back, with no donor shar
   expect(screen.queryByText('Mandal Donor')).toBeNull();
 });
 
-test('a removed collector passes unsent work to the owner before it is erased', async () => {
+test('a removed collector can pass unsent work to the owner before it is erased, also after a restart', async () => {
   const member = await addMember(backend, owner.orgId);
   await launchWithUnsentWork(member.uid);
   await backend.call(owner.uid, 'removeMember', member);
   await phone.setOnline(true);
+  await screen.findByText('Access ended');
+  await phone.setOnline(false);
+  await phone.launchApp();
 
   await pressControl('Send to the owner');
 

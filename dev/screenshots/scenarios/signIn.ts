@@ -22,9 +22,13 @@ export async function captureScreens({page, t, press, fill, capture, waitForText
   await waitForText(t('reasons.CODE_INCORRECT'));
   await capture('code-wrong');
 
-  await press(t('signIn.useOwnEmail'));
+  // Only the production functions refuse a new number that has no e-mail.
+  const error = {status: 'FAILED_PRECONDITION', details: {reason: 'EMAIL_REQUIRED'}};
+  await page.route('**/requestCode', route => route.fulfill({status: 400, json: {error}}));
+  await press(t('common.back'));
+  await press(t('common.continue'));
   await fill(t('signIn.email'), `sunil${mobile.slice(-4)}@example.com`);
-  await capture('email');
+  await capture('email-required');
   await page.route('**/requestCode', () => {});
   await press(t('common.continue'));
   await capture('sending');

@@ -24,7 +24,7 @@ const challengeSchema = z.object({
 type Challenge = z.infer<typeof challengeSchema>;
 const challengeListSchema = z.object({challenges: z.array(challengeSchema)});
 
-export type NewChallenge = Pick<Challenge, 'uid' | 'email' | 'counterIds'> & {code: string};
+type NewChallenge = Pick<Challenge, 'uid' | 'email' | 'counterIds'> & {code: string};
 
 export function generateCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');

@@ -1,6 +1,6 @@
 import type {Language} from '../../../domain/language';
 
-export type CodePurpose =
+type CodePurpose =
   | {type: 'signIn' | 'emailChange'}
   /** The recipient is the owner, who passes the code to the collector. */
   | {type: 'collectorSignIn'; collectorName: string};

@@ -14,7 +14,7 @@ const MAX_RECIPIENT_COUNT = 3;
 type CodeRequest = CallableRequest<'requestCode'>;
 
 /** Whoever receives the code of one account. */
-export interface Recipient extends Pick<CodeDelivery, 'email' | 'language' | 'purpose'> {
+interface Recipient extends Pick<CodeDelivery, 'email' | 'language' | 'purpose'> {
   /** Null if the account does not exist yet. */
   uid: string | null;
   throttleKeys: ThrottleKeys;

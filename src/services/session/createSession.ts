@@ -71,11 +71,13 @@ export function createSession(platform: PlatformServices): Session {
     if (isFirebaseSigningOut) {
       return;
     }
-    if (uid === null) {
+    const {user} = store.getState();
+    // Offline, the SDK still reports the user of a session that the server has revoked.
+    if (uid === null || (uid === user?.uid && user.isRevoked)) {
       handleRevocation();
       return;
     }
-    store.setState(({user}) => ({user: user?.uid === uid ? {...user, isRevoked: false} : createSessionUser(uid)}));
+    store.setState({user: uid === user?.uid ? user : createSessionUser(uid)});
     restartListeners();
   }
 
