@@ -1,7 +1,7 @@
 import type {CallableInput} from '../../domain/callables';
 import {addReceipt, type FixtureMember} from '../fixtures';
 import type {SeedBackend} from './seedBackend';
-import {getItem, selectItem} from './selectItem';
+import {selectItem} from './selectItem';
 
 // A repeated entry is selected more often.
 const AMOUNTS_RUPEES = [101, 251, 251, 501, 501, 501, 501, 751, 1001, 1001, 1001, 1111, 1501, 2100, 2501, 5001];
@@ -31,7 +31,7 @@ function buildPayment(index: number): Payment {
     : {amountPaise, mode: 'upi', reference: String(FIRST_UTR + index), isPaymentVerified: true};
 }
 
-/** The returned function visits the donors in turn, and continues where its last call stopped. */
+/** The returned function keeps its count between calls, so no UTR or cheque number repeats. */
 export function createReceiptIssuer(
   backend: SeedBackend,
   {collectors, donorIds, purposes}: ReceiptSources,
@@ -43,7 +43,7 @@ export function createReceiptIssuer(
         backend.setClock(firstDaysAgo - dayIndex, (indexInDay + 1) / (receiptCount + 1));
         await addReceipt(backend, selectItem(collectors, `collector ${receiptIndex}`), {
           ...buildPayment(receiptIndex),
-          donorId: getItem(donorIds, receiptIndex),
+          donorId: selectItem(donorIds, `donor ${receiptIndex}`),
           purpose: selectItem(purposes, `purpose ${receiptIndex}`),
         });
         receiptIndex += 1;

@@ -1,9 +1,8 @@
-import pLimit from 'p-limit';
+import {getCollectionPath} from '../../domain/paths';
 import type {Backend} from '../backend';
-import {addDonor, type FixtureMember} from '../fixtures';
+import type {FixtureMember} from '../fixtures';
 import {getItem, selectItem} from './selectItem';
 
-const CONCURRENCY = 8;
 const FIRST_MOBILE = 9_000_010_000;
 const MOBILE_STEP = 437;
 
@@ -34,13 +33,18 @@ export function buildDonorName(index: number): string {
   return `${getItem(givenNames, indexInGroup)} ${getItem(surnames, indexInGroup)}`;
 }
 
-/** Adds households with names in three scripts, and returns their donor ids. */
-export function addHouseholds(backend: Backend, collectors: FixtureMember[], donorCount: number): Promise<string[]> {
-  return pLimit(CONCURRENCY).map(Array(donorCount).keys(), index =>
-    addDonor(backend, getItem(collectors, index), {
-      name: buildDonorName(index),
-      mobile: String(FIRST_MOBILE + index * MOBILE_STEP),
-      address: `Flat ${101 + index}, ${selectItem(BUILDINGS, `building ${index}`)}`,
-    }),
-  );
+/** Imports households with names in three scripts, and returns their donor ids. */
+export async function importHouseholds(
+  backend: Backend,
+  {orgId, uid}: FixtureMember,
+  donorCount: number,
+): Promise<string[]> {
+  const donors = Array.from({length: donorCount}, (_, index) => ({
+    name: buildDonorName(index),
+    mobile: String(FIRST_MOBILE + index * MOBILE_STEP),
+    address: `Flat ${101 + index}, ${selectItem(BUILDINGS, `building ${index}`)}`,
+  }));
+  await backend.call(uid, 'importDonors', {orgId, donors});
+  const {docs} = await backend.firestore.collection(getCollectionPath(orgId, 'donors')).orderBy('mobile').get();
+  return docs.map(({id}) => id);
 }

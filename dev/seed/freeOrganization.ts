@@ -1,6 +1,6 @@
 import {addEmail, joinOrganization, signUpOwner} from './accounts';
 import {createReceiptIssuer} from './dailyReceipts';
-import {addHouseholds} from './donors';
+import {importHouseholds} from './donors';
 import type {SeedBackend} from './seedBackend';
 import type {TestLogins} from './testLogins';
 
@@ -17,7 +17,7 @@ export async function seedFreeOrganization(backend: SeedBackend, logins: TestLog
   const collectors = [owner, await joinOrganization(backend, owner, addEmail(logins.sharedMember))];
   const issueDailyReceipts = createReceiptIssuer(backend, {
     collectors,
-    donorIds: await addHouseholds(backend, collectors, HOUSEHOLD_COUNT),
+    donorIds: await importHouseholds(backend, owner, HOUSEHOLD_COUNT),
     purposes: ['Maintenance', 'Repair fund', 'Festival fund'],
   });
   await issueDailyReceipts(5, [3, 6, 4, 5, 4, 2]);

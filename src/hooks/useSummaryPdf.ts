@@ -5,6 +5,7 @@ import type {Report} from '../../domain/report';
 import {sanitizeFileName} from '../services/documents/fileName';
 import {printDocument} from '../services/documents/printDocument';
 import {renderSummaryPage} from '../services/documents/summaryPage';
+import {removeIfPurged} from '../services/storage/removeIfPurged';
 import {useTodayKey} from './useClock';
 import {useEventsQuery} from './useEvents';
 import {useMediaUri} from './useMedia';
@@ -27,7 +28,7 @@ export function useSummaryPdf(
   fetchedAtMs: number,
 ): UseMutationResult<string, Error, void> {
   const platform = usePlatform();
-  const {cacheDirectory} = useWorkspace();
+  const workspace = useWorkspace();
   const {organization} = useOrganization();
   const logoUri = useMediaUri(organization.logoPath);
   const language = useLanguage();
@@ -35,10 +36,12 @@ export function useSummaryPdf(
   const event = useEventsQuery().data?.find(({id}) => period.type === 'event' && id === period.eventId);
 
   return useMutation({
-    mutationFn() {
+    async mutationFn() {
       const document = renderSummaryPage({organization, logoUri, language, range, event, report, fetchedAtMs});
       const fileName = sanitizeFileName(`${document.title} ${range.startKey} ${range.endKey} ${organization.name}`);
-      return printDocument(platform, document, `${cacheDirectory}/${fileName}.pdf`);
+      const filePath = await printDocument(platform, document, `${workspace.cacheDirectory}/${fileName}.pdf`);
+      await removeIfPurged(platform.files, workspace, filePath);
+      return filePath;
     },
   });
 }

@@ -30,7 +30,10 @@ function describeOrder(field, direction) {
 const COLLECTION_GROUP = {orgId: null};
 
 export const QUERIES_BY_FILE = {
-  'src/services/api/cash.ts': [describeHandovers(orgId, 'member1', 20)],
+  'src/services/api/cash.ts': [
+    describeQuery('cashBalances', ['collectorUid']),
+    describeHandovers(orgId, 'member1', 20),
+  ],
   'src/services/api/donors.ts': [
     describeQuery('donors', [], describeOrder('updatedAt', 'asc')),
     describeQuery('donors', [], describeOrder('updatedAt', 'desc')),

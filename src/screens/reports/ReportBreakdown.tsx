@@ -1,7 +1,7 @@
-import {useState} from 'react';
 import type {ReceiptPeriod} from '../../../domain/receiptFilter';
 import type {Report} from '../../../domain/report';
 import {List} from '../../components/ui';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {BreakdownBar} from './BreakdownBar';
 import {ReportTotals} from './ReportTotals';
 import {type Grouping, useBreakdownRows} from './useBreakdownRows';
@@ -15,14 +15,8 @@ interface ReportBreakdownProps {
 
 export function ReportBreakdown({report, period, grouping, onRefresh}: ReportBreakdownProps): React.JSX.Element {
   const rows = useBreakdownRows(report, period, grouping);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(onRefresh);
   const maxRowPaise = Math.max(...rows.map(({totalPaise}) => totalPaise));
-
-  async function refreshReport(): Promise<void> {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
 
   return (
     <List
@@ -33,8 +27,7 @@ export function ReportBreakdown({report, period, grouping, onRefresh}: ReportBre
         <BreakdownBar row={item} reportTotalPaise={report.issued.totalPaise} maxRowPaise={maxRowPaise} />
       )}
       ListHeaderComponent={<ReportTotals report={report} period={period} />}
-      refreshing={isRefreshing}
-      onRefresh={refreshReport}
+      {...refreshProps}
     />
   );
 }

@@ -1,15 +1,19 @@
 import {type CashBalance, cashBalanceSchema, type Handover, handoverSchema} from '../../../domain/cashBalance';
-import {getDocumentPath} from '../../../domain/paths';
 import type {FirebaseClients} from '../../platform/firebase';
-import {type LiveSource, watchDocument, watchDocuments} from './liveSource';
+import {type LiveSource, watchDocuments} from './liveSource';
 import type {QueryDescriptor} from './queryDescriptor';
+import {watchFirstDocument} from './watchFirstDocument';
 
 export function watchCashBalance(
   firebase: FirebaseClients,
   orgId: string,
   collectorUid: string,
 ): LiveSource<CashBalance | null> {
-  return watchDocument(firebase, getDocumentPath(orgId, 'cashBalances', collectorUid), cashBalanceSchema);
+  return watchFirstDocument(
+    firebase,
+    {orgId, collection: 'cashBalances', filters: [{field: 'collectorUid', operator: '==', value: collectorUid}]},
+    cashBalanceSchema,
+  );
 }
 
 /** Owner only. */

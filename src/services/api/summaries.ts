@@ -1,11 +1,12 @@
 import type {DateKey, DateRange} from '../../../domain/istDate';
-import {getDocumentPath} from '../../../domain/paths';
 import {getPeriodRange, type ReceiptPeriod} from '../../../domain/receiptFilter';
-import {getSummaryId, type Summary, summarySchema} from '../../../domain/summary';
+import {type Summary, summarySchema} from '../../../domain/summary';
 import type {FirebaseClients} from '../../platform/firebase';
-import {fetchDocument, fetchDocuments} from './documents';
-import {type LiveSource, watchDocument, watchDocuments} from './liveSource';
+import {fetchDocuments} from './documents';
+import {type LiveSource, watchDocuments} from './liveSource';
 import type {QueryDescriptor} from './queryDescriptor';
+import {describeSummary} from './receiptTotals';
+import {watchFirstDocument} from './watchFirstDocument';
 
 export interface SummaryScope {
   orgId: string;
@@ -27,8 +28,8 @@ export function describeDaySummaries({orgId, collectorUid}: SummaryScope, range:
   };
 }
 
-function getEventSummaryPath({orgId, collectorUid}: SummaryScope, eventId: string): string {
-  return getDocumentPath(orgId, 'summaries', getSummaryId({period: 'event', periodKey: eventId, collectorUid}));
+function describeEventSummary({orgId, collectorUid}: SummaryScope, eventId: string): QueryDescriptor {
+  return describeSummary(orgId, {period: 'event', periodKey: eventId, collectorUid});
 }
 
 /** A day with no receipt has no summary. */
@@ -46,19 +47,19 @@ export function watchEventSummary(
   scope: SummaryScope,
   eventId: string,
 ): LiveSource<Summary | null> {
-  return watchDocument(firebase, getEventSummaryPath(scope, eventId), summarySchema);
+  return watchFirstDocument(firebase, describeEventSummary(scope, eventId), summarySchema);
 }
 
 /** Downloads one summary for an event, and at most one per day for any other period. */
-export async function fetchPeriodSummaries(
+export function fetchPeriodSummaries(
   firebase: FirebaseClients,
   scope: SummaryScope,
   period: ReceiptPeriod,
   todayKey: DateKey,
 ): Promise<Summary[]> {
-  if (period.type !== 'event') {
-    return fetchDocuments(firebase, describeDaySummaries(scope, getPeriodRange(period, todayKey)), summarySchema);
-  }
-  const summary = await fetchDocument(firebase, getEventSummaryPath(scope, period.eventId), summarySchema);
-  return summary ? [summary] : [];
+  const descriptor =
+    period.type === 'event'
+      ? describeEventSummary(scope, period.eventId)
+      : describeDaySummaries(scope, getPeriodRange(period, todayKey));
+  return fetchDocuments(firebase, descriptor, summarySchema);
 }
