@@ -20,6 +20,11 @@
         overflow: hidden;
         background: #fff;
       }
+      /* As on a phone, a covered screen keeps its layout, so that its lists keep their scroll position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #notice {
         position: fixed;
         top: 8px;
