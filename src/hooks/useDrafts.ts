@@ -23,13 +23,13 @@ export function useSaveDraft(): UseMutationResult<void, Error, Draft> {
   return useMutation({mutationFn: useDraftStore().saveDraft, gcTime: 0});
 }
 
-/** Stores `draft` as confirmed, remembers its purpose for the next receipt, and resolves to the stored draft. */
+/** Stores `draft` as confirmed, remembers a purpose that was not prefilled, and resolves to the stored draft. */
 export function useConfirmDraft(): UseMutationResult<Draft, Error, Draft> {
   const {saveDraft, saveLastPurpose} = useDraftStore();
   return useMutation({
     async mutationFn(draft) {
       const confirmedDraft: Draft = {...draft, status: 'confirmed', rejection: null};
-      if (draft.correction === null) {
+      if (draft.correction === null && draft.values.pendingItemId === null) {
         await saveLastPurpose(draft.values.purpose);
       }
       await saveDraft(confirmedDraft);

@@ -1,5 +1,7 @@
 import QRCode from 'qrcode';
+import type {Language} from '../../../domain/language';
 import {getDocumentPath, getOrganizationPath} from '../../../domain/paths';
+import {getDefaultPurposes} from '../../../functions/src/organizations/defaultPurposes';
 import type {Backend} from '../../backend';
 import {
   activatePlan,
@@ -13,6 +15,10 @@ import {
 import type {Driver} from '../driver';
 
 const UTR = '612345678901';
+
+function getFirstPurpose(language: Language): string {
+  return getDefaultPurposes('festival', language)[0] ?? '';
+}
 
 async function uploadUpiQr(backend: Backend, {orgId, uid}: FixtureMember): Promise<void> {
   const upiQrPath = getDocumentPath(orgId, 'media', 'upiQr-1');
@@ -64,9 +70,10 @@ async function captureOfflineDrafts({t, press, fill, capture, waitForText, setOn
   await setOnline(true);
 }
 
-async function captureUpi({t, press, fill, capture, waitForText, page}: Driver): Promise<void> {
+async function captureUpi({t, language, press, fill, capture, waitForText, page}: Driver): Promise<void> {
   await fill(t('newReceipt.donor.label'), '9876543210');
   await press('₹501');
+  await press(getFirstPurpose(language));
   await page.getByLabel(t('newReceipt.upi.uploadQr')).waitFor({state: 'detached'});
   await capture('11-filled');
   await press(t('common.modes.upi'));
@@ -128,11 +135,15 @@ async function captureFreeLimit({t, press, capture, waitForText, page}: Driver):
 }
 
 export async function captureScreens(driver: Driver, backend: Backend): Promise<void> {
-  const owner = await addOrganization(backend, {language: driver.language});
+  const owner = await addOrganization(backend, {
+    language: driver.language,
+    addressLines: ['1204, Tilak Road', 'Sadashiv Peth', 'Pune 411030'],
+    regNo: 'F-00000/Pune',
+  });
   const {orgId} = owner;
   const donorId = await addDonor(backend, owner, {mobile: '9876543210'});
   const pledgedDonorId = await addDonor(backend, owner, {name: 'श्रीकांत पाटील', mobile: '9876501234'});
-  await addPendingItem(backend, owner, {donorId: pledgedDonorId});
+  await addPendingItem(backend, owner, {donorId: pledgedDonorId, purpose: getFirstPurpose(driver.language)});
   await addReceipt(backend, await addMember(backend, orgId), {
     donorId,
     mode: 'upi',

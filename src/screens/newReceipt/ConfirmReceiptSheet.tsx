@@ -1,13 +1,20 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {ScrollView} from 'react-native-gesture-handler';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RESTRICTED_CASH_PAISE} from '../../../domain/limits';
 import {parseAmountPaise} from '../../../domain/money';
 import {Checkbox} from '../../components/Checkbox';
 import {Banner, Button, Sheet} from '../../components/ui';
 import type {Draft} from '../../services/drafts/draft';
+import {spacing} from '../../theme';
 import {DraftPreview} from './DraftPreview';
 import {UpiVerificationBanner} from './UpiBanners';
+
+/** The handle, the title, the button and their margins. */
+const SHEET_CONTROLS_HEIGHT = 180;
 
 interface ConfirmReceiptSheetProps {
   draft: Draft;
@@ -28,6 +35,8 @@ function SheetContent({
 }: ConfirmReceiptSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const {amount, mode, isPaymentVerified} = draft.values;
+  const {height} = useWindowDimensions();
+  const {top, bottom} = useSafeAreaInsets();
   const [isCashAccepted, setIsCashAccepted] = useState(false);
   const isCashRestricted = mode === 'cash' && (parseAmountPaise(amount) ?? 0) >= RESTRICTED_CASH_PAISE;
   const isUpiUnverified = mode === 'upi' && !isPaymentVerified;
@@ -44,7 +53,13 @@ function SheetContent({
           />
         </>
       )}
-      <DraftPreview draft={draft} />
+      {/* A tall receipt scrolls by itself, so that Issue stays on the screen. */}
+      <ScrollView
+        nestedScrollEnabled
+        style={[styles.preview, {maxHeight: height - top - bottom - SHEET_CONTROLS_HEIGHT}]}
+        contentContainerStyle={styles.previewContent}>
+        <DraftPreview draft={draft} />
+      </ScrollView>
       {hasSaveFailed && <Banner tone="error" message={t('sync.storageError')} />}
       <Button
         label={t('newReceipt.issue')}
@@ -68,3 +83,9 @@ export function ConfirmReceiptSheet(props: ConfirmReceiptSheetProps): React.JSX.
     </Sheet>
   );
 }
+
+// The padding inside the scroll view keeps the card's shadow from being clipped.
+const styles = StyleSheet.create({
+  preview: {marginHorizontal: -spacing.lg, marginVertical: -spacing.sm},
+  previewContent: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md},
+});
