@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useImperativeHandle, useState} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
@@ -17,13 +17,18 @@ export function padAddressLines(addressLines: string[]): string[] {
 function TypeField(): React.JSX.Element {
   const {t} = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const {field, fieldState} = useController<DetailsInput, 'type'>({name: 'type'});
+  const {
+    field: {ref, value, onChange},
+    fieldState,
+  } = useController<DetailsInput, 'type'>({name: 'type'});
+  // The form focuses its first invalid field, which can be scrolled out of view.
+  useImperativeHandle(ref, () => ({focus: () => setIsSheetOpen(true)}), []);
   return (
     <>
       <SelectField
         label={t('onboarding.type')}
         placeholder={t('onboarding.typePlaceholder')}
-        value={field.value && t(`onboarding.types.${field.value}`)}
+        value={value && t(`onboarding.types.${value}`)}
         error={useValidationMessage(fieldState.error?.message)}
         onPress={() => setIsSheetOpen(true)}
       />
@@ -31,8 +36,8 @@ function TypeField(): React.JSX.Element {
         isOpen={isSheetOpen}
         title={t('onboarding.type')}
         options={ORGANIZATION_TYPES.map(type => ({value: type, label: t(`onboarding.types.${type}`)}))}
-        selectedValue={field.value}
-        onSelect={field.onChange}
+        selectedValue={value}
+        onSelect={onChange}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

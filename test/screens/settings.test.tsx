@@ -67,6 +67,15 @@ describe('Create organization', () => {
     expect((await firestore.collection('organizations').where('ownerUid', '==', uid).get()).size).toBe(1);
   });
 
+  test('opens the list of types when only the type is missing', async () => {
+    await phone.launchAsUser((await addAccount(backend, {name: 'Sunil Kale'})).uid);
+    await enterText('Organization name', 'Jai Hind Club');
+
+    await pressControl('Create organization');
+
+    expect(await screen.findByLabelText('Housing society')).toBeOnTheScreen();
+  });
+
   test('shows an invited person the number and e-mail to give to the owner', async () => {
     const {uid, email} = await addAccount(backend, {phone: '+919000012345'});
     await phone.launchAsUser(uid);
@@ -79,7 +88,7 @@ describe('Create organization', () => {
 
   test('opens a second organization that is created from the switcher', async () => {
     await phone.launchAsUser((await addOrganization(backend)).uid);
-    await pressControl('New invite');
+    await pressControl('Switch organization');
     await pressControl('Create another organization');
     await fillForm();
 
@@ -91,7 +100,7 @@ describe('Create organization', () => {
   test('explains to a collector account why it cannot create one', async () => {
     await phone.launchAsUser((await addMember(backend, (await addOrganization(backend)).orgId)).uid);
 
-    await pressControl('New invite');
+    await pressControl('Switch organization');
     await pressControl('Create another organization');
 
     expect(await screen.findByText('This is a collector’s account')).toBeOnTheScreen();

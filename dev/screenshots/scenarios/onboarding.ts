@@ -9,7 +9,7 @@ export async function captureScreens(
 ): Promise<void> {
   const collector = await addMember(backend, (await addOrganization(backend)).orgId);
   await signIn(collector.uid);
-  await press(t('members.switcher.newInvite'));
+  await press(t('members.switcher.open'));
   await press(t('members.switcher.create'));
   await capture('collector');
 

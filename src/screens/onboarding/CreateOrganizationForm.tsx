@@ -9,7 +9,7 @@ import {AccountHeader} from '../../components/AccountHeader';
 import {ImageField} from '../../components/ImageField';
 import {LanguageChips} from '../../components/LanguageChips';
 import {OrganizationFields, padAddressLines} from '../../components/OrganizationFields';
-import {Button, ErrorBanner, Field, FormTextField, Screen} from '../../components/ui';
+import {Button, DiscardGuard, ErrorBanner, Field, FormTextField, Screen} from '../../components/ui';
 import {useCreateOrganization} from '../../hooks/useCreateOrganization';
 import {useChangeLanguage, useLanguage, useMemberships} from '../../hooks/useSession';
 import {buildDataUri} from '../../services/media/dataUri';
@@ -65,6 +65,7 @@ export function CreateOrganizationForm({account}: {account: Account}): React.JSX
         onPick={setLogoBase64}
         onRemove={() => setLogoBase64(null)}
       />
+      {hasOrganization && <DiscardGuard hasChanges={form.formState.isDirty || logoBase64 !== null} />}
     </Screen>
   );
 }

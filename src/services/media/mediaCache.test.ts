@@ -52,3 +52,12 @@ test('purging the workspace removes the copy', async () => {
 
   expect(platform.files.contents.size).toBe(0);
 });
+
+test('a download that ends after the purge leaves no copy', async () => {
+  const {platform, workspace} = await createPhoneWithStoredLogo();
+  platform.mediaStore.delayMs = 20;
+
+  await Promise.all([loadMediaUri(platform, workspace, PATH), workspace.purge()]);
+
+  expect(platform.files.contents.size).toBe(0);
+});

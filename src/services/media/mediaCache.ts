@@ -6,27 +6,29 @@ import {buildDataUri} from './dataUri';
 import {downloadMedia} from './downloadMedia';
 
 type MediaServices = Pick<PlatformServices, 'files' | 'mediaStore'>;
-type MediaDirectories = Pick<Workspace, 'cacheDirectory' | 'documentDirectory'>;
 
 // The system can empty the cache directory, and the QR must still show offline.
-function getFilePath({documentDirectory}: MediaDirectories, path: string): string {
+function getFilePath({documentDirectory}: Workspace, path: string): string {
   return `${documentDirectory}/media/${parseMediaPath(path).mediaId}`;
 }
 
 /** Writes through a temporary file: a cached file is never revalidated, so it must never be partial. */
 export async function cacheMedia(
   {files}: MediaServices,
-  workspace: MediaDirectories,
+  workspace: Workspace,
   path: string,
   base64: string,
 ): Promise<void> {
+  if (workspace.isPurged()) {
+    return;
+  }
   const temporaryPath = `${workspace.cacheDirectory}/${createId()}`;
   await files.writeFile(temporaryPath, base64, 'base64');
   await files.moveFile(temporaryPath, getFilePath(workspace, path));
 }
 
 /** Returns the content at `path` as base64. It is downloaded only if the phone has no copy. */
-export async function loadMedia(platform: MediaServices, workspace: MediaDirectories, path: string): Promise<string> {
+export async function loadMedia(platform: MediaServices, workspace: Workspace, path: string): Promise<string> {
   const filePath = getFilePath(workspace, path);
   if (await platform.files.exists(filePath)) {
     return platform.files.readFile(filePath, 'base64');
@@ -36,10 +38,6 @@ export async function loadMedia(platform: MediaServices, workspace: MediaDirecto
   return base64;
 }
 
-export async function loadMediaUri(
-  platform: MediaServices,
-  workspace: MediaDirectories,
-  path: string,
-): Promise<string> {
+export async function loadMediaUri(platform: MediaServices, workspace: Workspace, path: string): Promise<string> {
   return buildDataUri(await loadMedia(platform, workspace, path));
 }
