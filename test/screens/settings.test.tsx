@@ -98,10 +98,9 @@ describe('Create organization', () => {
   });
 
   test('explains to a collector account why it cannot create one', async () => {
-    await phone.launchAsUser((await addMember(backend, (await addOrganization(backend)).orgId)).uid);
+    await openSettings(await addMember(backend, (await addOrganization(backend)).orgId));
 
-    await pressControl('Switch organization');
-    await pressControl('Create another organization');
+    await pressControl('Create organization');
 
     expect(await screen.findByText('This is a collector’s account')).toBeOnTheScreen();
   });

@@ -9,8 +9,8 @@ export async function captureScreens(
 ): Promise<void> {
   const collector = await addMember(backend, (await addOrganization(backend)).orgId);
   await signIn(collector.uid);
-  await press(t('members.switcher.open'));
-  await press(t('members.switcher.create'));
+  await press(t('home.settings'));
+  await press(t('onboarding.title'));
   await capture('collector');
 
   await signIn((await addAccount(backend, {email: 'sunil.kale@example.com'})).uid);

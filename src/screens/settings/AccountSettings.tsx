@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Languages from 'lucide-react-native/icons/languages';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -38,6 +39,14 @@ export function AccountSettings(): React.JSX.Element {
           subtitle={LANGUAGE_NAMES[language]}
           onPress={() => setOpenSheet('language')}
         />
+        {/* A collector account has no switcher, which offers this to every other account. */}
+        {member.accountKind === 'collector' && (
+          <ListRow
+            icon={Plus}
+            title={t('onboarding.title')}
+            onPress={() => navigation.navigate('CreateOrganization')}
+          />
+        )}
         <ListRow
           icon={ShieldCheck}
           title={t('settings.privacy')}
