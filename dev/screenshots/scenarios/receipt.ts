@@ -110,13 +110,17 @@ async function captureStatement({t, page, press, capture, waitForText, setOnline
   await capture('statement-empty');
   await setOnline(false);
   await capture('statement-offline');
+  await setOnline(true);
 }
 
-/** Starts offline, on the statement screen. */
 async function captureMissingLogo({t, page, language, press, capture, waitForText}: Driver): Promise<void> {
   await press(t('common.back'));
   await press(t('common.back'));
-  await page.evaluate(() => window.preview.platform.files.remove(window.preview.platform.files.documentDirectory));
+  await page.evaluate(async () => {
+    const {files, mediaStore} = window.preview.platform;
+    mediaStore.getUrl = () => Promise.reject(new Error('The scenario fails every download'));
+    await files.remove(files.documentDirectory);
+  });
   await press(LANGUAGE_NAMES[language === 'hi' ? 'mr' : 'hi']);
   await waitForText(t('receipt.pdf.incomplete'));
   await capture('pdf-incomplete');
@@ -149,7 +153,6 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
   await captureCorrectedReceipt(driver);
   await captureStatement(driver);
   await captureMissingLogo(driver);
-  await driver.setOnline(true);
   await captureVerificationPage(driver, 'valid', replacement.verificationToken);
   await captureVerificationPage(driver, 'cancelled', cancelledReceipt.verificationToken);
   await captureVerificationPage(driver, 'unknown', 'unknown');
