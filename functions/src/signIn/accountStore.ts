@@ -30,14 +30,13 @@ export async function requirePersonalAccount(firestore: Firestore, uid: string):
   return account;
 }
 
-/** A caller that goes on to assign `identity` passes its `transaction`, which keeps the identity unique. */
+/** A caller that goes on to assign `identity` holds the phone's lock, which keeps the identity unique. */
 export async function findAccount(
   firestore: Firestore,
   {phone, email, orgId}: AccountIdentity,
-  transaction?: Transaction,
 ): Promise<Account | null> {
   const query = queryAccountsByPhone(firestore, phone).where('email', '==', email).where('orgId', '==', orgId).limit(1);
-  const {docs} = await (transaction ? transaction.get(query) : query.get());
+  const {docs} = await query.get();
   return parseDocument(accountSchema, docs[0]);
 }
 

@@ -4,6 +4,7 @@ import {createCallableError} from '../common/errors';
 import type {FunctionDependencies} from '../dependencies';
 import {findAccount, requirePersonalAccount} from './accountStore';
 import {addChallenges, consumeChallenge, generateCode} from './challenges';
+import {runWithPhoneLock} from './phoneLock';
 import {countRequest} from './throttle';
 
 export async function requestEmailChangeCode(
@@ -31,8 +32,8 @@ export async function changeEmail(
   const {email} = await consumeChallenge(dependencies, callerUid, code);
 
   // The conflict is checked after the code, so only the address's owner learns that it has an account.
-  await firestore.runTransaction(async transaction => {
-    const existingAccount = await findAccount(firestore, {phone, email, orgId: null}, transaction);
+  await runWithPhoneLock(dependencies, phone, async transaction => {
+    const existingAccount = await findAccount(firestore, {phone, email, orgId: null});
     if (existingAccount && existingAccount.uid !== callerUid) {
       throw createCallableError('already-exists', 'EMAIL_IN_USE', 'Another account has the same phone and email');
     }

@@ -1,16 +1,16 @@
 import type {CallableRequest, CallableResponse} from '../../../domain/callables';
 import {getAccountPath} from '../../../domain/paths';
 import {createCallableError} from '../common/errors';
-import type {FunctionDependencies, StoreDependencies} from '../dependencies';
+import type {FunctionDependencies} from '../dependencies';
 import {type AccountIdentity, createAccount, findAccount, getAccount} from './accountStore';
 import {consumeChallenge} from './challenges';
+import {runWithPhoneLock} from './phoneLock';
 import {createSignInToken} from './signInToken';
 import {countRequest, refundRequest} from './throttle';
 
-function findOrCreateAccount(dependencies: StoreDependencies, identity: AccountIdentity): Promise<string> {
-  const {firestore} = dependencies;
-  return firestore.runTransaction(async transaction => {
-    const account = await findAccount(firestore, identity, transaction);
+function findOrCreateAccount(dependencies: FunctionDependencies, identity: AccountIdentity): Promise<string> {
+  return runWithPhoneLock(dependencies, identity.phone, async transaction => {
+    const account = await findAccount(dependencies.firestore, identity);
     return account?.uid ?? createAccount(dependencies, transaction, identity);
   });
 }
