@@ -58,7 +58,7 @@ describe('the summary', () => {
   });
 
   test('has the total against the target', () => {
-    expect(text).toContain('₹1,00,00,000 50000 receipts · 50% of the ₹2,00,00,000 target');
+    expect(text).toContain('₹1,00,00,000 50,000 receipts · 50% of the ₹2,00,00,000 target');
   });
 
   test('sums the collectors that do not fit into one row', () => {

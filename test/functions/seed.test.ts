@@ -5,6 +5,9 @@ import {createRandomLogins} from '../../dev/seed/testLogins';
 import {convertToE164} from '../../domain/mobileNumber';
 import {readReceipts, readStoredTotals, recountTotals} from '../support/recount';
 
+// The seed runs about 300 transactions in sequence, beside the other tests.
+const SEED_TIMEOUT_MS = 300_000;
+
 const backend = createBackend();
 const logins = createRandomLogins();
 
@@ -17,7 +20,7 @@ beforeAll(async () => {
   await signUpOwner(backend, logins.owner, {name: 'Interrupted run', type: 'festival', addressLines: []});
   await seedDevelopmentData(logins);
   await seedDevelopmentData(logins);
-});
+}, SEED_TIMEOUT_MS);
 
 test('after an interrupted run and two complete ones, the owner has one organization', async () => {
   expect(await readMemberships(logins.owner)).toMatchObject([{orgName: 'Navjeevan Mitra Mandal'}]);

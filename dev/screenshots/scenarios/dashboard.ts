@@ -6,7 +6,8 @@ import type {Driver} from '../driver';
 // Every variant shows the same organization, so the scenario saves no change to it.
 const seededOrganization = seedPaidOrganization(createSeedBackend(), createRandomLogins());
 
-async function captureOwnerHome({t, page, press, capture, waitForText, setOnline}: Driver): Promise<void> {
+async function captureOwnerHome({t, page, press, capture, waitForText}: Driver): Promise<void> {
+  await waitForText('Ganeshotsav');
   await waitForText(t('common.donorCount', {count: 5}));
   await page.locator('img').first().waitFor({state: 'attached'});
   await capture('home');
@@ -14,10 +15,6 @@ async function captureOwnerHome({t, page, press, capture, waitForText, setOnline
   await page.getByText(t('home.eventsHint')).evaluate(element => element.scrollIntoView());
   await capture('home-day');
   await press(t('home.showRecentDays'));
-  await page.mouse.wheel(0, -2000);
-  await setOnline(false);
-  await capture('home-offline');
-  await setOnline(true);
 }
 
 async function captureReports({t, press, capture, waitForText}: Driver): Promise<void> {
@@ -27,10 +24,6 @@ async function captureReports({t, press, capture, waitForText}: Driver): Promise
     await press(t(`reports.groupings.${grouping}`));
     await capture(`reports-${grouping}`);
   }
-  await press(t('reports.summary.open'));
-  await waitForText(t('reports.summary.title'));
-  await capture('reports-summary');
-  await press(t('common.back'));
   await press(t('common.back'));
 }
 
@@ -73,13 +66,16 @@ async function captureCash({t, press, fill, capture, waitForText}: Driver): Prom
   await capture('cash-record-refused');
 }
 
-async function captureCollectorHome({t, press, capture, waitForText}: Driver): Promise<void> {
+async function captureCollectorHome({t, press, capture, waitForText, setOnline}: Driver): Promise<void> {
   await waitForText(t('common.donorCount', {count: 3}));
   await waitForText(t('cash.notHandedOver'));
   await capture('home-collector');
   await press(new RegExp(`^${t('cash.title')},`));
   await waitForText('First three weeks');
   await capture('cash-own');
+  await press(t('common.back'));
+  await setOnline(false);
+  await capture('home-offline');
 }
 
 export async function captureScreens(driver: Driver): Promise<void> {

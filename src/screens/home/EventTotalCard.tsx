@@ -79,7 +79,7 @@ export function EventTotalCard({total: {totalPaise, receiptCount}}: {total: Subt
           trackColor={colors.onPrimaryTrack}
         />
       )}
-      <TargetCaption totalPaise={totalPaise} targetPaise={targetPaise} />
+      {event && <TargetCaption totalPaise={totalPaise} targetPaise={targetPaise} />}
     </View>
   );
 }
