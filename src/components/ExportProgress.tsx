@@ -13,9 +13,7 @@ export function ExportProgress({exportedCount, totals, onCancel}: ExportProgress
   const {t} = useTranslation();
   // Receipts that are issued during the export are included before the totals count them.
   const totalCount = totals && Math.max(exportedCount, totals.receiptCount + totals.cancelledCount);
-  const label = totalCount
-    ? t('history.export.progress', {done: exportedCount, total: totalCount})
-    : t('common.loading');
+  const label = totalCount ? t('history.export.progress', {exportedCount, totalCount}) : t('common.loading');
   return (
     <>
       <ProgressBar fraction={totalCount ? exportedCount / totalCount : 0} label={label} />

@@ -23,7 +23,7 @@ export function ReceiptTotalsCard({query}: {query: UseQueryResult<ReceiptTotals>
   const {totalPaise, receiptCount, cancelledCount} = query.data;
   const countLabels = [t('common.receiptCount', {count: receiptCount})];
   if (cancelledCount > 0) {
-    countLabels.push(t('history.cancelledCount', {total: cancelledCount}));
+    countLabels.push(t('history.cancelledCount', {cancelledCount}));
   }
   return (
     <Card variant="soft" style={styles.card}>

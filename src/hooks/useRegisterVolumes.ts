@@ -3,7 +3,8 @@ import {useEffect} from 'react';
 import type {ReceiptFilter} from '../../domain/receiptFilter';
 import {iterateReceiptPages} from '../services/api/receipts';
 import {buildExportPath} from '../services/documents/exportPath';
-import {printRegisterVolume, type RegisterVolume} from '../services/documents/printRegisterVolume';
+import {printRegisterVolume, type RegisterJob, type RegisterVolume} from '../services/documents/printRegisterVolume';
+import {removeIfPurged} from '../services/storage/removeIfPurged';
 import {useEventsQuery} from './useEvents';
 import {useMediaUri} from './useMedia';
 import {useOrganization} from './useOrganization';
@@ -25,7 +26,7 @@ interface RegisterVolumes {
 /** Prints the register of `filter` one volume at a time, for as long as the caller is mounted. */
 export function useRegisterVolumes(filter: ReceiptFilter): RegisterVolumes {
   const platform = usePlatform();
-  const {orgId, cacheDirectory} = useWorkspace();
+  const workspace = useWorkspace();
   const {organization} = useOrganization();
   const language = useLanguage();
   const logoUri = useMediaUri(organization.logoPath) ?? null;
@@ -33,22 +34,24 @@ export function useRegisterVolumes(filter: ReceiptFilter): RegisterVolumes {
   const periodLabel = usePeriodLabel(filter.period);
   const eventLabel = useEventsQuery().data?.find(({id}) => id === criteria.eventId)?.name ?? periodLabel;
 
+  async function printNextVolume(previousVolume: RegisterVolume | null): Promise<RegisterVolume> {
+    const job: RegisterJob = {
+      organization,
+      logoUri,
+      language,
+      criteria,
+      eventLabel,
+      basePath: buildExportPath(workspace.cacheDirectory, `${organization.receiptPrefix} register`, criteria),
+      iteratePages: cursor => iterateReceiptPages(platform.firebase, workspace.orgId, criteria, cursor),
+    };
+    const volume = await printRegisterVolume(platform, job, previousVolume);
+    await removeIfPurged(platform.files, workspace, volume.filePath);
+    return volume;
+  }
+
   const {data, error, hasNextPage, isFetching, fetchNextPage} = useInfiniteQuery({
     queryKey: ['register', criteria],
-    queryFn: ({pageParam: previousVolume}) =>
-      printRegisterVolume(
-        platform,
-        {
-          organization,
-          logoUri,
-          language,
-          criteria,
-          eventLabel,
-          basePath: buildExportPath(cacheDirectory, `${organization.receiptPrefix} register`, criteria),
-          iteratePages: cursor => iterateReceiptPages(platform.firebase, orgId, criteria, cursor),
-        },
-        previousVolume,
-      ),
+    queryFn: ({pageParam}) => printNextVolume(pageParam),
     initialPageParam: null as RegisterVolume | null,
     getNextPageParam: volume => (volume.nextCursor ? volume : null),
     networkMode: 'always',

@@ -28,8 +28,13 @@ afterAll(() => browser.close());
 
 async function printVolume(job, previousVolume = null) {
   const platform = createChromiumPrinting(browser);
+  const generatePdf = jest.spyOn(platform.pdfGenerator, 'generatePdf');
   const volume = await printRegisterVolume(platform, {...JOB_DEFAULTS, ...job}, previousVolume);
-  return {volume, ...(await readPdf(platform.files.readBytes(volume.filePath)))};
+  return {
+    volume,
+    html: generatePdf.mock.calls[0][0].html,
+    ...(await readPdf(platform.files.readBytes(volume.filePath))),
+  };
 }
 
 function buildReceipts(receiptCount) {
@@ -93,6 +98,23 @@ test('every page of the table is A4 and repeats its header', async () => {
   expect(pages.filter(({text}) => text.includes('NMM-'))).toMatchObject([expectedPage, expectedPage, expectedPage]);
 });
 
+test.each([
+  {donorName: 'Anjali Deshpande'},
+  {donorName: 'SHRI MAHALAXMI WHOLESALE GRAIN MERCHANTS', purpose: 'Maintenance April to June'},
+  {donorName: 'શ્રી કૃષ્ણ ચેરિટેબલ ટ્રસ્ટ અમદાવાદ', collectorName: 'ज्ञानेश्वर गायकवाड', reference: '612345678901'},
+  {
+    number: 'NMM-50000',
+    status: 'cancelled',
+    cancelledAt: 1,
+    cancelledByName: 'Sunil Kale',
+    cancelReason: 'Wrong amount',
+  },
+])('each page has a table of its own, for rows such as %j', async fields => {
+  const {html, pages} = await printReceipts(Array(70).fill(buildReceipt(fields)));
+
+  expect(pages.filter(({text}) => text.includes('NMM-'))).toHaveLength(html.match(/<thead>/g).length);
+});
+
 test('receipts are printed in number order whatever the order of their times', async () => {
   const {text} = await printReceipts(buildReceipts(3).reverse());
 
@@ -132,5 +154,5 @@ test('1,001 receipts make two volumes, and the second brings the total forward',
   expect(first.text.match(/NMM-\d+/g)).toHaveLength(1000);
   expect(second.volume).toMatchObject({firstNumber: 'NMM-1001', nextCursor: null});
   expect(second.text).toContain('Receipt register · Volume 2');
-  expect(second.text).toContain('Brought forward 1000 ₹5,01,000 Grand total 1001 ₹5,01,501');
+  expect(second.text).toContain('Brought forward 1,000 ₹5,01,000 Grand total 1,001 ₹5,01,501');
 });

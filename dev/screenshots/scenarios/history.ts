@@ -64,7 +64,7 @@ async function captureExports({page, t, press, capture, waitForText}: Driver): P
     window.preview.platform.files.appendFile = () => (++pageCount < 3 ? Promise.resolve() : new Promise(() => {}));
   });
   await press(t('history.export.csv'));
-  await waitForText(t('history.export.progress', {done: 500, total: 1100}));
+  await waitForText(t('history.export.progress', {exportedCount: 500, totalCount: 1100}));
   await capture('export-progress');
   await press(t('common.cancel'));
   await page.evaluate(() => {
@@ -94,7 +94,7 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
     .update({status: 'removed'});
   await signIn(owner.uid);
   await press(t('common.tabs.History'));
-  await waitForText(t('history.cancelledCount', {total: 22}));
+  await waitForText(t('history.cancelledCount', {cancelledCount: 22}));
   await waitForText(/^NMM-1100/);
   await capture('list');
   await captureScrolling(driver);

@@ -5,10 +5,10 @@ import type {ReceiptCursor, ReceiptPage} from '../api/receipts';
 import {printDocument} from './printDocument';
 import {type Register, renderRegisterVolume, sumReceipts} from './registerDocument';
 
-// The WebView of a cheap phone runs out of memory on a much longer table. It is a multiple of the export page size.
+// Bounds the document that a cheap phone has to lay out. It must be a multiple of the export page size.
 const VOLUME_RECEIPT_COUNT = 1000;
 
-interface RegisterJob extends Register {
+export interface RegisterJob extends Register {
   /** The path of each volume's file, before the volume number and the extension. */
   basePath: string;
   iteratePages(startCursor: ReceiptCursor | null): AsyncIterable<ReceiptPage>;

@@ -1,14 +1,14 @@
 import type {TFunction} from 'i18next';
 import {formatIstDate, getDayStartMs, getIstDateParts} from '../../../domain/istDate';
 import type {Language} from '../../../domain/language';
-import {formatRupees} from '../../../domain/money';
+import {formatRupees, groupDigits} from '../../../domain/money';
 import type {Organization} from '../../../domain/organization';
 import {PAYMENT_MODES, type Receipt} from '../../../domain/receipt';
 import {matchesCriteria, type ReceiptCriteria} from '../../../domain/receiptFilter';
 import type {Subtotal} from '../../../domain/summary';
 import {getTranslator} from '../../i18n';
 import type {HtmlDocument} from './printDocument';
-import {REGISTER_TEMPLATE} from './registerTemplate';
+import {paginateRows, REGISTER_TEMPLATE, type RegisterRow} from './registerTemplate';
 import {renderReportPage} from './reportPage';
 
 export interface Register {
@@ -62,7 +62,7 @@ function formatCriteria({criteria, eventLabel}: Register, lastReceipt: Receipt |
   return labels.filter(Boolean).join(' · ') || t('history.periods.allTime');
 }
 
-function buildReceiptRow(receipt: Receipt, t: TFunction): object {
+function buildReceiptRow(receipt: Receipt, t: TFunction): RegisterRow {
   const {cancelledAt, cancelledByName: name, cancelReason: reason, replacedBy, replaces} = receipt;
   const notes = [
     cancelledAt && t('history.register.cancellation', {name, date: formatDateAndTime(cancelledAt), reason}),
@@ -80,7 +80,7 @@ function buildReceiptRow(receipt: Receipt, t: TFunction): object {
 }
 
 function buildTotalRow(label: string, {totalPaise, receiptCount}: Subtotal, className = ''): object {
-  return {label, receiptCount, amount: formatRupees(totalPaise), className};
+  return {label, receiptCount: groupDigits(receiptCount), amount: formatRupees(totalPaise), className};
 }
 
 function buildTotalRows({receipts, broughtForward, isLastVolume}: VolumeContent, t: TFunction): object[] {
@@ -123,7 +123,7 @@ export function renderRegisterVolume(register: Register, content: VolumeContent)
         receipts: t('history.register.receipts'),
         totalsByMode: t('history.register.totalsByMode'),
       },
-      rows: receipts.map(receipt => buildReceiptRow(receipt, t)),
+      pages: paginateRows(receipts.map(receipt => buildReceiptRow(receipt, t))),
       totalRows: buildTotalRows(content, t),
       signatories: [t('history.register.treasurer'), t('history.register.president'), t('history.register.auditor')],
     },
