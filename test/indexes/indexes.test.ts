@@ -58,7 +58,7 @@ test.each([
   expect(configuration.fieldOverrides).toContainEqual({collectionGroup, fieldPath, indexes: []});
 });
 
-test.each(['signInChallenges', 'signInThrottles'])('the documents of %s expire', collectionGroup => {
+test.each(['phoneLocks', 'signInChallenges', 'signInThrottles'])('the documents of %s expire', collectionGroup => {
   expect(configuration.fieldOverrides).toContainEqual({
     collectionGroup,
     fieldPath: 'expiresAt',

@@ -1,6 +1,7 @@
 import {createBackend} from '../../dev/backend';
 import {addMember, addOrganization, addReceipt} from '../../dev/fixtures';
 import {connectAsUser, disconnectClients} from '../../dev/nodeClients';
+import {readFirstValue} from '../../dev/readFirstValue';
 import {getDocumentPath} from '../../domain/paths';
 import {watchRecentReceipts} from '../../src/services/api/receiptChanges';
 import {fetchLookupCandidates} from '../../src/services/api/receiptLookups';
@@ -32,13 +33,6 @@ beforeAll(async () => {
   }
 });
 afterAll(() => Promise.all(Object.values(clients).map(disconnectClients)));
-
-function readFirstValue(source) {
-  let unsubscribe;
-  return new Promise((next, error) => {
-    unsubscribe = source.subscribe({next, error});
-  }).finally(() => unsubscribe());
-}
 
 describe.each([
   ['a page', (firebase, scope) => fetchReceiptPage(firebase, orgId, scope, LIST_PAGING, null), {receipts: [{seq: 2}]}],

@@ -1,4 +1,4 @@
-import {type ReactNode, useMemo, useState} from 'react';
+import {type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import type {Receipt} from '../../../domain/receipt';
@@ -7,6 +7,7 @@ import {ReceiptRow} from '../../components/ReceiptRow';
 import {ReceiptTotalsCard} from '../../components/ReceiptTotalsCard';
 import {List, ListSkeleton, NoDataState} from '../../components/ui';
 import {useIsOnline} from '../../hooks/usePlatform';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useReceiptCriteria} from '../../hooks/useReceiptCriteria';
 import {useReceiptList} from '../../hooks/useReceipts';
 import {useReceiptTotalsQuery} from '../../hooks/useReceiptTotals';
@@ -30,16 +31,10 @@ export function HistoryList({filter, onClearFilters, children}: HistoryListProps
   const criteria = useReceiptCriteria(filter);
   const totalsQuery = useReceiptTotalsQuery(criteria);
   const {data: receipts, error, isConfirmed, hasNextPage, isFetching, fetchNextPage, refetch} = useReceiptList(filter);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(refetch);
   const items = useMemo(() => groupByDay(receipts ?? [], hasNextPage), [receipts, hasNextPage]);
   const isLoadingMore = items.length > 0 && isOnline && (isConfirmed ? hasNextPage : isFetching);
   const hasChipFilter = Object.values({...filter, donorId: undefined}).some(Boolean);
-
-  async function handleRefresh(): Promise<void> {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
 
   function renderItem({item}: {item: ReceiptDay | Receipt}): React.JSX.Element {
     return 'dateKey' in item ? (
@@ -78,8 +73,7 @@ export function HistoryList({filter, onClearFilters, children}: HistoryListProps
         // The list reports its end only once, so it must not report it while another request is running.
         onEndReached={isConfirmed && !isFetching ? fetchNextPage : undefined}
         onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
-        refreshing={isRefreshing}
-        onRefresh={handleRefresh}
+        {...refreshProps}
       />
     </>
   );

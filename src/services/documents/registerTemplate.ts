@@ -4,7 +4,8 @@ const PAGE_HEIGHT_POINTS = 700;
 const LETTERHEAD_HEIGHT_POINTS = 190;
 const LINE_HEIGHT_POINTS = 13.5;
 const CELL_PADDING_POINTS = 7;
-const LINE_LENGTHS = {number: 9, donorName: 24, purpose: 15, collectorName: 15, note: 100};
+const LINE_LENGTHS = {number: 11, donorName: 24, purpose: 15, collectorName: 15, note: 100};
+const CAPITAL_EXTRA_WIDTH = 0.5;
 
 export interface RegisterRow extends Record<keyof typeof LINE_LENGTHS | 'date' | 'mode' | 'amount', string> {
   reference: string | null;
@@ -55,7 +56,8 @@ export const REGISTER_TEMPLATE = `{{#pages}}
 
 function estimateHeightPoints(row: RegisterRow): number {
   function countLines(field: keyof typeof LINE_LENGTHS): number {
-    return Math.ceil(row[field].length / LINE_LENGTHS[field]);
+    const capitalCount = row[field].match(/[A-Z]/g)?.length ?? 0;
+    return Math.ceil((row[field].length + capitalCount * CAPITAL_EXTRA_WIDTH) / LINE_LENGTHS[field]);
   }
 
   const cellLineCounts = (['number', 'donorName', 'purpose', 'collectorName'] as const).map(countLines);
