@@ -81,7 +81,7 @@ describe('events', () => {
     await pressControl('Start event');
 
     await pressControl('Unnamed event');
-    await findControl('This event · 1 receipt, ₹501');
+    await findControl('Earlier event · 1 receipt, ₹501');
     await pressControl('Back');
     await pressControl('Back');
     expect(await findControl('Navratri · 0 receipts, ₹0')).toBeOnTheScreen();
