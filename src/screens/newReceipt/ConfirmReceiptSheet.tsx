@@ -42,22 +42,22 @@ function SheetContent({
   const isUpiUnverified = mode === 'upi' && !isPaymentVerified;
   return (
     <>
-      {isUpiUnverified && <UpiVerificationBanner isVerified={false} onShowQr={onShowQr} />}
-      {isCashRestricted && (
-        <>
-          <Banner tone="error" icon={TriangleAlert} message={t('newReceipt.restrictedCash')} />
-          <Checkbox
-            label={t('newReceipt.acceptRestrictedCash')}
-            isChecked={isCashAccepted}
-            onChange={setIsCashAccepted}
-          />
-        </>
-      )}
       {/* A tall receipt scrolls by itself, so that Issue stays on the screen. */}
       <ScrollView
         nestedScrollEnabled
         style={[styles.preview, {maxHeight: height - top - bottom - SHEET_CONTROLS_HEIGHT}]}
         contentContainerStyle={styles.previewContent}>
+        {isUpiUnverified && <UpiVerificationBanner isVerified={false} onShowQr={onShowQr} />}
+        {isCashRestricted && (
+          <>
+            <Banner tone="error" icon={TriangleAlert} message={t('newReceipt.restrictedCash')} />
+            <Checkbox
+              label={t('newReceipt.acceptRestrictedCash')}
+              isChecked={isCashAccepted}
+              onChange={setIsCashAccepted}
+            />
+          </>
+        )}
         <DraftPreview draft={draft} />
       </ScrollView>
       {hasSaveFailed && <Banner tone="error" message={t('sync.storageError')} />}
@@ -87,5 +87,5 @@ export function ConfirmReceiptSheet(props: ConfirmReceiptSheetProps): React.JSX.
 // The padding inside the scroll view keeps the card's shadow from being clipped.
 const styles = StyleSheet.create({
   preview: {marginHorizontal: -spacing.lg, marginVertical: -spacing.sm},
-  previewContent: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md},
+  previewContent: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md},
 });

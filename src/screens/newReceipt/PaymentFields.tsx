@@ -17,7 +17,7 @@ interface PaymentFieldsProps {
 export function PaymentFields({draftForm, onShowQr}: PaymentFieldsProps): React.JSX.Element {
   const {t} = useTranslation();
   const {form, draft, changeValues} = draftForm;
-  const {mode, reference, isPaymentVerified} = draft.values;
+  const {mode, isPaymentVerified} = draft.values;
   // A draft or a correction can already be a UPI payment when the QR is removed.
   const isUpiDisabled = useOrganization().organization.upiQrPath === null && mode !== 'upi';
 
