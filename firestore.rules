@@ -46,8 +46,14 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/organizations/$(orgId)/members/$(request.auth.uid)).data;
       }
 
+      // An ID token outlives its revocation by up to an hour, and a lost phone must stay out if its collector rejoins.
+      function isSessionCurrent(member) {
+        return !('removedAt' in member) || member.accountKind == 'personal'
+          || request.auth.token.get('signedInAtMs', request.auth.token.auth_time * 1000) >= member.removedAt.toMillis();
+      }
+
       function isMember() {
-        return request.auth != null && getCallerMember().status == 'active';
+        return request.auth != null && getCallerMember().status == 'active' && isSessionCurrent(getCallerMember());
       }
 
       function isOwner() {

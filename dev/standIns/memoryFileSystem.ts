@@ -9,7 +9,7 @@ export interface MemoryFileSystem extends FileSystem {
 export function createMemoryFileSystem(system: Pick<FileSystem, 'readFontBase64' | 'pickFile'>): MemoryFileSystem {
   const contents = new Map<string, Uint8Array>();
   const encoder = new TextEncoder();
-  const decoder = new TextDecoder('utf-8', {fatal: true, ignoreBOM: true});
+  const decoder = new TextDecoder('utf-8', {ignoreBOM: true});
 
   function readBytes(path: string): Uint8Array {
     const bytes = contents.get(path);

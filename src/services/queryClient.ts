@@ -1,19 +1,16 @@
 import {MutationCache, QueryCache, QueryClient} from '@tanstack/react-query';
 import type {CrashReporter} from '../platform/device';
-import {ConnectionError, RejectedError} from './api/apiError';
+import {ConnectionError} from './api/apiError';
+import {reportUnexpectedError} from './expectedError';
 
 const STALE_TIME_MS = 30_000;
 
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {
-  function reportUnexpectedError(error: unknown): void {
-    if (!(error instanceof ConnectionError || error instanceof RejectedError)) {
-      crashReporter.reportError(error);
-    }
-  }
+  const onError = (error: unknown): void => reportUnexpectedError(crashReporter, error);
 
   return new QueryClient({
-    queryCache: new QueryCache({onError: reportUnexpectedError}),
-    mutationCache: new MutationCache({onError: reportUnexpectedError}),
+    queryCache: new QueryCache({onError}),
+    mutationCache: new MutationCache({onError}),
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,

@@ -115,3 +115,18 @@ test('removal revokes the tokens of a collector account and not of a personal ac
 
   expect(revokeRefreshTokens.mock.calls).toEqual([[collectorUid]]);
 });
+
+test("a collector's old session stays refused after they rejoin on another phone", async () => {
+  const phone = createRandomPhone();
+  const uid = await inviteMember(phone);
+  const oldClients = await connectWithOwnerCode(phone, uid);
+  await backend.call(ownerUid, 'removeMember', {orgId, uid});
+  await inviteMember(phone);
+
+  await callFunction(await connectWithOwnerCode(phone, uid), 'acceptInvite', {orgId});
+
+  await expect(fetchOrganization(oldClients, orgId)).rejects.toMatchObject({reason: 'PERMISSION_DENIED'});
+  await expect(
+    callFunction(oldClients, 'saveDonor', {orgId, donorId: createId(), name: 'Meera', mobile: null}),
+  ).rejects.toMatchObject({reason: 'NOT_A_MEMBER'});
+});

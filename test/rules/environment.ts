@@ -11,6 +11,7 @@ export const ORG = 'organizations/first';
 export const COLLECTOR_SCOPED_COLLECTIONS = ['receipts', 'summaries', 'cashBalances', 'handovers'];
 export const SERVER_ONLY_COLLECTIONS = [
   'deletionRequests',
+  'phoneLocks',
   'purchases',
   'signInChallenges',
   'signInThrottles',

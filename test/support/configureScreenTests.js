@@ -1,4 +1,5 @@
 const {configure} = require('@testing-library/react-native');
+const {format} = require('node:util');
 
 // The Functions emulator starts a process for the first call of each function.
 configure({asyncUtilTimeout: 30_000});
@@ -9,13 +10,19 @@ const LIBRARY_MESSAGES = [
   // The bottom sheet causes these two.
   'Dependencies should only be used on the web',
   "Couldn't find the scrollable node handle id",
+  // Firestore logs each lost connection.
+  '@firebase/firestore',
 ];
 
-for (const method of ['error', 'warn']) {
-  const printMessage = console[method].bind(console);
-  console[method] = (message, ...values) => {
-    if (!LIBRARY_MESSAGES.some(libraryMessage => String(message).includes(libraryMessage))) {
-      printMessage(message, ...values);
-    }
-  };
-}
+const unexpectedMessages = [];
+
+console.error = console.warn = (...values) => {
+  const message = format(...values);
+  if (!LIBRARY_MESSAGES.some(libraryMessage => message.includes(libraryMessage))) {
+    unexpectedMessages.push(message);
+  }
+};
+
+afterEach(() => {
+  expect(unexpectedMessages.splice(0)).toEqual([]);
+});

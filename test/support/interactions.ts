@@ -1,4 +1,5 @@
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {expectAccessibleControls} from './accessibility';
 
 /** Returns the topmost control with this accessibility label, once it is enabled. */
 export function findControl(label) {
@@ -9,8 +10,11 @@ export function findControl(label) {
   });
 }
 
+/** Also checks the screen's controls, so every state that a test passes through is checked. */
 export async function pressControl(label) {
-  await userEvent.press(await findControl(label));
+  const control = await findControl(label);
+  expectAccessibleControls();
+  await userEvent.press(control);
 }
 
 export async function enterText(label, text) {

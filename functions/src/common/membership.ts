@@ -1,6 +1,8 @@
+import type {DecodedIdToken} from 'firebase-admin/auth';
 import type {DocumentSnapshot, Firestore} from 'firebase-admin/firestore';
 import {type Member, memberSchema} from '../../../domain/member';
 import {getDocumentPath} from '../../../domain/paths';
+import {getSignInTimeMs} from '../signIn/signInToken';
 import {parseDocument} from './documents';
 import {createCallableError} from './errors';
 
@@ -10,7 +12,7 @@ export function getMemberSnapshot(firestore: Firestore, orgId: string, uid: stri
   return firestore.doc(getDocumentPath(orgId, 'members', uid)).get();
 }
 
-export function requireActiveMember(snapshot: DocumentSnapshot | undefined): Member {
+function parseActiveMember(snapshot: DocumentSnapshot | undefined): Member {
   const member = parseDocument(memberSchema, snapshot);
   if (member?.status !== 'active') {
     throw createCallableError(
@@ -22,8 +24,22 @@ export function requireActiveMember(snapshot: DocumentSnapshot | undefined): Mem
   return member;
 }
 
+/** Also refuses a collector's session from before their removal, so a lost phone stays out after they rejoin. */
+export function requireActiveMember(snapshot: DocumentSnapshot | undefined, idToken: DecodedIdToken): Member {
+  const member = parseActiveMember(snapshot);
+  const signInTimeMs = getSignInTimeMs(idToken);
+  if (member.accountKind === 'collector' && signInTimeMs < (member.removedAt ?? 0)) {
+    throw createCallableError(
+      'permission-denied',
+      'NOT_A_MEMBER',
+      `signInTimeMs must be at least removedAt ${member.removedAt}; received ${signInTimeMs}`,
+    );
+  }
+  return member;
+}
+
 export function requireOwner(snapshot: DocumentSnapshot | undefined): Member {
-  const member = requireActiveMember(snapshot);
+  const member = parseActiveMember(snapshot);
   if (member.role !== 'owner') {
     throw createCallableError(
       'permission-denied',

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {groupDigits} from '../../../domain/money';
 import {Text, Touchable} from '../../components/ui';
 import type {ImportPlan} from '../../services/donorImport/planImport';
 import {colors, radii, spacing, tones} from '../../theme';
@@ -32,7 +33,7 @@ export function GroupTabs({plan, selectedGroup, onSelect}: GroupTabsProps): Reac
             onPress={() => onSelect(group)}
             style={[styles.tab, isSelected && {borderColor: foreground, backgroundColor: background}]}>
             <Text variant="title" weight="Bold" color={foreground}>
-              {String(plan[group].length)}
+              {groupDigits(plan[group].length)}
             </Text>
             <Text variant="small" color={colors.label}>
               {name}

@@ -2,13 +2,14 @@ import {FirebaseError} from 'firebase/app';
 import pTimeout from 'p-timeout';
 import {z} from 'zod';
 import {ERROR_REASONS, type ErrorReason} from '../../../domain/callables';
+import {ExpectedError} from '../expectedError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 const errorDetailsSchema = z.object({details: z.looseObject({reason: z.enum(ERROR_REASONS)})});
 
 /** The server refused the request and changed nothing. Repeating it gives the same result. */
-export class RejectedError extends Error {
+export class RejectedError extends ExpectedError {
   constructor(
     readonly reason: ErrorReason,
     /** Placeholders of the reason's translation. */
@@ -20,7 +21,7 @@ export class RejectedError extends Error {
 }
 
 /** No usable response arrived. The server may or may not have applied the request. */
-export class ConnectionError extends Error {
+export class ConnectionError extends ExpectedError {
   constructor(
     message: string,
     readonly isTimeout = false,

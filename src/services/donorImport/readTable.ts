@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import type {FileSystem, PickedFile} from '../../platform/files';
+import {ExpectedError} from '../expectedError';
 import {type ColumnMapping, completeMapping, hasMobileCell, HEADER_SEARCH_ROW_COUNT, matchHeadings} from './columns';
 
 const MAX_ROW_COUNT = 20_000;
@@ -8,7 +9,7 @@ const DELIMITERS = [',', ';', '\t'];
 
 type FileProblem = 'tooLarge' | 'tooManyRows' | 'notUtf8' | 'empty' | 'unbalancedQuote';
 
-export class ImportFileError extends Error {
+export class ImportFileError extends ExpectedError {
   constructor(
     readonly problem: FileProblem,
     readonly rowNumber?: number,
@@ -124,8 +125,5 @@ export async function readTable(files: FileSystem, {path, sizeBytes}: PickedFile
   if (sizeBytes > MAX_FILE_BYTES) {
     throw new ImportFileError('tooLarge');
   }
-  const text = await files.readFile(path, 'utf8').catch(() => {
-    throw new ImportFileError('notUtf8');
-  });
-  return parseTable(text);
+  return parseTable(await files.readFile(path, 'utf8'));
 }

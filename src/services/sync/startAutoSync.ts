@@ -1,6 +1,6 @@
 import type {Unsubscribe} from '../../platform/device';
 import type {PlatformServices} from '../../platform/services';
-import {ConnectionError, RejectedError} from '../api/apiError';
+import {reportUnexpectedError} from '../expectedError';
 import type {Sync} from './createSync';
 
 const MIN_RETRY_DELAY_MS = 1000;
@@ -24,9 +24,7 @@ export function startAutoSync(
   let isStopped = false;
 
   function handleFailure(error: unknown): void {
-    if (!(error instanceof ConnectionError || error instanceof RejectedError)) {
-      crashReporter.reportError(error);
-    }
+    reportUnexpectedError(crashReporter, error);
     if (!isStopped && retryTimeout === undefined) {
       retryTimeout = setTimeout(syncNow, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
