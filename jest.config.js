@@ -26,6 +26,8 @@ function createPhoneProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Workers mostly wait for the emulators, so the default of one fewer than the cores leaves a small machine idle.
+  maxWorkers: 3,
   // The Firestore SDK keeps timers for up to a minute after its app is deleted.
   forceExit: true,
   projects: [

@@ -32,3 +32,8 @@ export function formatAmount(amountPaise: number): string {
 export function formatRupees(amountPaise: number): string {
   return `${amountPaise < 0 ? '-' : ''}₹${formatAmount(amountPaise)}`;
 }
+
+/** Omits the group separators: deleting a digit of `1,001` would leave an ambiguous amount. */
+export function formatAmountInput(amountPaise: number): string {
+  return formatAmount(amountPaise).replaceAll(',', '');
+}

@@ -1,7 +1,6 @@
-import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import type {Member} from '../../domain/member';
 import type {Organization} from '../../domain/organization';
-import {type OrganizationProfile, updateOrganization, watchOrganization} from '../services/api/organizations';
+import {watchOrganization} from '../services/api/organizations';
 import {createRequiredContext} from './createRequiredContext';
 import {type LiveQuery, useLiveQuery} from './useLiveQuery';
 import {usePlatform} from './usePlatform';
@@ -17,10 +16,4 @@ export const [OrganizationContext, useOrganization] = createRequiredContext<Curr
 
 export function useOrganizationQuery(): LiveQuery<Organization | null> {
   return useLiveQuery('organization', watchOrganization(usePlatform().firebase, useWorkspace().orgId));
-}
-
-export function useUpdateOrganization(): UseMutationResult<void, Error, Partial<OrganizationProfile>> {
-  const {firebase} = usePlatform();
-  const {orgId} = useWorkspace();
-  return useMutation({mutationFn: fields => updateOrganization(firebase, orgId, fields)});
 }

@@ -7,11 +7,8 @@ const {presets, plugins} = require('../../babel.config');
 const CACHE_DIRECTORY = join(__dirname, '../../node_modules/.cache/babel-jest');
 const babelTransformer = createTransformer();
 
-// Jest caches per project, so the android and ios projects would each compile every React Native library.
+// Jest caches per project, so each of the three projects would compile the same files again.
 function processWithSharedCache(source, filePath, options) {
-  if (!filePath.includes('node_modules')) {
-    return babelTransformer.process(source, filePath, options);
-  }
   const cacheKey = createHash('sha1')
     .update(JSON.stringify([{presets, plugins}, filePath, source]))
     .digest('hex');

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {calculateCashInHandPaise, handoverAmountSchema} from '../../../domain/cashBalance';
 import {optionalNoteSchema} from '../../../domain/fields';
-import {formatAmount, formatRupees, parseAmountPaise} from '../../../domain/money';
+import {formatAmountInput, formatRupees, parseAmountPaise} from '../../../domain/money';
 import {Button, DiscardGuard, ErrorBanner, FormTextField, Header, Screen, useToast} from '../../components/ui';
 import {useCashBalanceQuery, useRecordHandover} from '../../hooks/useCash';
 import type {StackScreenProps} from '../../navigation/types';
@@ -30,7 +30,7 @@ export default function RecordHandoverScreen({route}: StackScreenProps<'RecordHa
   const record = useRecordHandover();
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: {amountPaise: formatAmount(cashInHandPaise), note: ''},
+    defaultValues: {amountPaise: formatAmountInput(cashInHandPaise), note: ''},
   });
 
   const submitForm = form.handleSubmit(({amountPaise, note}) =>

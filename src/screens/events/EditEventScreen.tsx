@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {shortTextSchema} from '../../../domain/fields';
-import {formatAmount} from '../../../domain/money';
+import {formatAmountInput} from '../../../domain/money';
 import {Button, DiscardGuard, ErrorBanner, Header, Screen, useToast} from '../../components/ui';
 import {useUpdateEvent} from '../../hooks/useEvents';
 import type {StackScreenProps} from '../../navigation/types';
@@ -20,7 +20,7 @@ export default function EditEventScreen({route}: StackScreenProps<'EditEvent'>):
     resolver: zodResolver(formSchema),
     defaultValues: {
       name: event.name ?? '',
-      targetPaise: event.targetPaise === null ? '' : formatAmount(event.targetPaise),
+      targetPaise: event.targetPaise === null ? '' : formatAmountInput(event.targetPaise),
     },
   });
   const submitForm = form.handleSubmit(details =>

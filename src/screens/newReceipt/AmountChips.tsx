@@ -1,7 +1,6 @@
-import {formatRupees, parseAmountPaise} from '../../../domain/money';
+import {formatAmountInput, formatRupees, parseAmountPaise} from '../../../domain/money';
 import {Chip, ChipRow} from '../../components/ui';
 import {useDonor} from '../../hooks/useDonors';
-import {formatAmountInput} from '../../services/drafts/editDraft';
 
 const USUAL_AMOUNTS_PAISE = [10_100, 25_100, 50_100, 100_100, 210_000];
 

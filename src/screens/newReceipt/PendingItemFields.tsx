@@ -1,11 +1,10 @@
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
-import {formatRupees, parseAmountPaise} from '../../../domain/money';
+import {formatAmountInput, formatRupees, parseAmountPaise} from '../../../domain/money';
 import {Checkbox} from '../../components/Checkbox';
 import {Banner} from '../../components/ui';
 import {useDonor} from '../../hooks/useDonors';
 import {type LocalPendingItem, usePendingItems} from '../../hooks/usePendingItems';
-import {formatAmountInput} from '../../services/drafts/editDraft';
 import type {DraftForm} from './useDraftForm';
 
 function getPlaceholders({amountPaise, purpose}: LocalPendingItem): {amount: string; purpose: string} {

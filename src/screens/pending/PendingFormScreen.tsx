@@ -4,7 +4,7 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {amountTextSchema, dateKeySchema, nameSchema} from '../../../domain/fields';
-import {formatAmount} from '../../../domain/money';
+import {formatAmountInput} from '../../../domain/money';
 import {DonorPicker} from '../../components/DonorPicker';
 import {PurposePicker} from '../../components/PurposePicker';
 import {StorageErrorBanner} from '../../components/StorageErrorBanner';
@@ -44,7 +44,7 @@ export default function PendingFormScreen({route}: StackScreenProps<'PendingForm
     resolver: zodResolver(formSchema),
     defaultValues: {
       donorId: initialDonor?.id ?? null,
-      amountPaise: initialFields ? formatAmount(initialFields.amountPaise) : '',
+      amountPaise: initialFields ? formatAmountInput(initialFields.amountPaise) : '',
       purpose: initialFields?.purpose ?? purposes[0] ?? '',
       dueDate: initialFields?.dueDate ?? null,
     },

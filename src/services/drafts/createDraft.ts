@@ -1,7 +1,7 @@
+import {formatAmountInput} from '../../../domain/money';
 import type {PendingItem} from '../../../domain/pendingItem';
 import {createId} from '../createId';
 import {type Correction, type Draft, type DraftValues, EMPTY_DONOR_ENTRY} from './draft';
-import {formatAmountInput} from './editDraft';
 
 export function createDraft(values: Partial<DraftValues>): Draft {
   return {

@@ -1,10 +1,5 @@
-import {formatAmount, parseAmountPaise} from '../../../domain/money';
+import {parseAmountPaise} from '../../../domain/money';
 import type {Draft, DraftValues} from './draft';
-
-/** Omits the group separators: deleting a digit of `1,001` would leave an ambiguous amount. */
-export function formatAmountInput(amountPaise: number): string {
-  return formatAmount(amountPaise).replaceAll(',', '');
-}
 
 /** Applies `changes` and clears the values that held only for the previous donor, amount or mode. */
 export function applyValueChanges(values: DraftValues, changes: Partial<DraftValues>): DraftValues {
