@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {idSchema} from '../fields';
 
-export interface CallableContract {
+interface CallableContract {
   request: z.ZodType;
   response: z.ZodType;
   /** The values of `details.reason` that the callable adds to COMMON_REASONS. */

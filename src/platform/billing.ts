@@ -12,7 +12,7 @@ export interface StorePurchase {
   proof: string;
 }
 
-export type PurchaseResult = {status: 'purchased'; purchase: StorePurchase} | {status: 'pending' | 'cancelled'};
+type PurchaseResult = {status: 'purchased'; purchase: StorePurchase} | {status: 'pending' | 'cancelled'};
 
 /** Each method rejects if the store fails or is unavailable. */
 export interface Billing {

@@ -1,4 +1,4 @@
-export type FileEncoding = 'utf8' | 'base64';
+type FileEncoding = 'utf8' | 'base64';
 
 export interface PickedFile {
   path: string;
