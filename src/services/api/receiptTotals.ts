@@ -63,7 +63,6 @@ function findSummaryKey({eventId, range, collectorUid, ...otherFields}: ReceiptC
   return range && range.startKey === range.endKey ? {period: 'day', periodKey: range.startKey, ...scope} : null;
 }
 
-/** A query, because the SDK answers a read by path from Home's listener, which can lag behind a callable's response. */
 export function describeSummary(orgId: string, key: SummaryKey): QueryDescriptor {
   return {
     orgId,
@@ -80,7 +79,8 @@ export async function fetchReceiptTotals(
 ): Promise<ReceiptTotals> {
   const summaryKey = findSummaryKey(criteria);
   if (summaryKey) {
-    const [totals] = await fetchDocuments(firebase, describeSummary(orgId, summaryKey), totalsSchema);
+    // Without the limit, the SDK would answer from Home's identical listener, which can lag behind a new receipt.
+    const [totals] = await fetchDocuments(firebase, {...describeSummary(orgId, summaryKey), limit: 1}, totalsSchema);
     return totals ?? EMPTY_TOTALS;
   }
   const [issued, cancelled] = await Promise.all([
