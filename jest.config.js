@@ -5,7 +5,11 @@ const ESM_PACKAGES = 'p-limit|p-timeout|yocto-queue';
 const REACT_NATIVE_PACKAGES =
   'react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@shopify/flash-list|color[^/]*|gifted-charts-core';
 
+// These tests call the Functions emulator, which serves only the main project.
+const HTTP_TEST_PATTERN = 'test/((browser|sync)/.+|functions/(media|memberSecurity|verification))\\.test\\.ts$';
+
 const commonSettings = {
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES})/)`],
   transform: {'^.+\\.(js|ts|tsx)$': '<rootDir>/test/support/transformer.js'},
   roots: ['domain', 'src', 'functions/src', 'test'].map(directory => `<rootDir>/${directory}`),
 };
@@ -35,8 +39,10 @@ module.exports = {
       ...commonSettings,
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
-      transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES})/)`],
+      testPathIgnorePatterns: [HTTP_TEST_PATTERN],
+      setupFiles: ['<rootDir>/test/support/isolateProject.js'],
     },
+    {...commonSettings, displayName: 'http', testRegex: HTTP_TEST_PATTERN},
     createPhoneProject('android', ['**/*.test.tsx']),
     createPhoneProject('ios', ['<rootDir>/test/acceptance/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.tsx']),
   ],

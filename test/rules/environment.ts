@@ -1,8 +1,7 @@
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
 import {doc, setLogLevel, writeBatch} from 'firebase/firestore';
 import {readFileSync} from 'node:fs';
-import {FIRESTORE_PORT, LOOPBACK_HOST} from '../../dev/emulatorSettings';
-import {createId} from '../../src/services/createId';
+import {FIRESTORE_PORT, LOOPBACK_HOST, PROJECT_ID} from '../../dev/emulatorSettings';
 
 /** Each signed-in user's uid is its role's name. */
 const ROLES = ['owner', 'member', 'invited', 'removed', 'otherOwner', 'signedOut'];
@@ -67,7 +66,7 @@ let firestoresByRole;
 beforeAll(async () => {
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
-    projectId: `demo-rules-${createId().toLowerCase()}`,
+    projectId: PROJECT_ID,
     firestore: {host: LOOPBACK_HOST, port: FIRESTORE_PORT, rules: readFileSync('firestore.rules', 'utf8')},
   });
   firestoresByRole = Object.fromEntries(

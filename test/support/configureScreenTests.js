@@ -4,6 +4,10 @@ const {format} = require('node:util');
 // The Functions emulator starts a process for the first call of each function.
 configure({asyncUtilTimeout: 30_000});
 
+// React records a stack for each element that it creates, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
+console.createTask = undefined;
+
 const LIBRARY_MESSAGES = [
   // Firestore listeners deliver between two awaited steps.
   'not wrapped in act',

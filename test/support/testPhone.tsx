@@ -1,4 +1,5 @@
 import {act, cleanup, render, screen} from '@testing-library/react-native';
+import {onLog} from 'firebase/app';
 import {disableNetwork, enableNetwork} from 'firebase/firestore';
 import App from '../../App';
 import {createEmulatorClients, signInAsUser} from '../../dev/emulatorClients';
@@ -13,6 +14,14 @@ import {createFakeConnectivity} from '../fakes/connectivity';
 
 const realFetch = global.fetch;
 let runningClients = null;
+
+// The emulator occasionally corrupts a gRPC frame, after which the SDK would back off for a minute.
+onLog(({message}) => {
+  if (message.includes('larger than max') && runningClients) {
+    disableNetwork(runningClients.firestore);
+    enableNetwork(runningClients.firestore);
+  }
+});
 
 async function stopApp() {
   if (runningClients) {
