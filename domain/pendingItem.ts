@@ -15,6 +15,8 @@ export const pendingItemSchema = z.object({
   collectorName: z.string(),
   status: z.enum(['open', 'collected', 'dropped']),
   receiptId: z.string().nullable(),
+  /** The item that holds what the receipt left unpaid. */
+  remainderItemId: z.string().nullish(),
   createdAt: timestampSchema,
 });
 export type PendingItem = z.infer<typeof pendingItemSchema>;

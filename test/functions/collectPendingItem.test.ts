@@ -73,12 +73,24 @@ test('a replacement inherits the item', async () => {
 
 test.each([
   [30_000, [10_000, 30_000, 60_000]],
-  [70_000, [40_000, 60_000]],
+  [70_000, [30_000, 70_000]],
+  [150_000, [100_000]],
 ])('correcting ₹400 of ₹1,000 to %d paise and cancelling that reopens ₹1,000 in all', async (amountPaise, expected) => {
   const original = await addReceipt(backend, owner, {...item, amountPaise: 40_000, shouldKeepRemainder: true});
   const replacement = await correctReceipt(backend, owner, original, {amountPaise, shouldKeepRemainder: true});
 
   await cancelReceipt(backend, owner, replacement);
+
+  expect(await readOpenAmounts(backend, owner.orgId)).toEqual(expected);
+});
+
+test.each([
+  [70_000, [30_000]],
+  [100_000, []],
+])('correcting ₹400 of ₹1,000 to %d paise leaves %j open', async (amountPaise, expected) => {
+  const original = await addReceipt(backend, owner, {...item, amountPaise: 40_000, shouldKeepRemainder: true});
+
+  await correctReceipt(backend, owner, original, {amountPaise});
 
   expect(await readOpenAmounts(backend, owner.orgId)).toEqual(expected);
 });

@@ -6,7 +6,7 @@ import {readDonorLastReceipt, requireReceipt, writeCancellation} from './cancell
 import {buildReceipt, writeIssuance} from './issuance';
 import {checkUpiPayment, requireDonor, requireOrganizationWithinLimit} from './issueChecks';
 import {readEvent, readIssueDocuments} from './issueDocuments';
-import {closeItem, readCoveredItem} from './pendingItems';
+import {closeCorrectedItem, readCoveredItem} from './pendingItems';
 import {findReplayedReceipt} from './replay';
 import type {TransactionContext} from './transactionQueues';
 
@@ -50,11 +50,11 @@ export async function correctReceipt(
     replaces: {id: original.id, number: original.number},
   };
   const replacedBy = {id: receipt.id, number: receipt.number};
+  if (coveredItem) {
+    await closeCorrectedItem(context, coveredItem, payload);
+  }
   // Writes apply in order, so the replacement becomes `lastReceipt` when the donor is unchanged.
   writeCancellation(context, original, {owner, reason, replacedBy, donorLastReceipt});
   writeIssuance(context, receipt);
-  if (coveredItem) {
-    closeItem(context, coveredItem, payload);
-  }
   return {receipt};
 }

@@ -34,9 +34,14 @@ export function closeItem(
   {receiptId, amountPaise, shouldKeepRemainder}: ReceiptPayload,
 ): void {
   const items = getCollection('pendingItems');
-  transaction.update(items.doc(item.id), {status: 'collected', receiptId, amountPaise: item.amountPaise});
-  if (shouldKeepRemainder && amountPaise < item.amountPaise) {
-    const remainderReference = items.doc();
+  const remainderReference = shouldKeepRemainder && amountPaise < item.amountPaise ? items.doc() : null;
+  transaction.update(items.doc(item.id), {
+    status: 'collected',
+    receiptId,
+    amountPaise: item.amountPaise,
+    remainderItemId: remainderReference?.id ?? item.remainderItemId ?? null,
+  });
+  if (remainderReference) {
     const remainder: Stored<PendingItem> = {
       ...item,
       id: remainderReference.id,
@@ -49,19 +54,41 @@ export function closeItem(
   }
 }
 
+async function readItem(
+  {transaction, getCollection}: TransactionContext,
+  itemId: string | null | undefined,
+): Promise<PendingItem | null> {
+  return itemId
+    ? parseDocument(pendingItemSchema, await transaction.get(getCollection('pendingItems').doc(itemId)))
+    : null;
+}
+
 /** Returns the item that `receipt` closed, with `amountPaise` reduced to the part that the receipt covered. */
 export async function readCoveredItem(
-  {transaction, getCollection}: TransactionContext,
+  context: TransactionContext,
   {pendingItemId, amountPaise}: Receipt,
 ): Promise<PendingItem | null> {
-  if (pendingItemId === null) {
-    return null;
-  }
-  const item = parseDocument(
-    pendingItemSchema,
-    await transaction.get(getCollection('pendingItems').doc(pendingItemId)),
-  );
+  const item = await readItem(context, pendingItemId);
   return item && {...item, amountPaise: Math.min(item.amountPaise, amountPaise)};
+}
+
+/** Closes `item` for a replacement receipt. What that receipt pays beyond `item` reduces its open remainder. */
+export async function closeCorrectedItem(
+  context: TransactionContext,
+  item: PendingItem,
+  payload: ReceiptPayload,
+): Promise<void> {
+  const excessPaise = payload.amountPaise - item.amountPaise;
+  const remainder = excessPaise > 0 ? await readItem(context, item.remainderItemId) : null;
+  if (remainder?.status !== 'open') {
+    closeItem(context, item, payload);
+    return;
+  }
+  context.transaction.update(
+    context.getCollection('pendingItems').doc(remainder.id),
+    excessPaise < remainder.amountPaise ? {amountPaise: remainder.amountPaise - excessPaise} : {status: 'dropped'},
+  );
+  closeItem(context, {...item, amountPaise: item.amountPaise + Math.min(excessPaise, remainder.amountPaise)}, payload);
 }
 
 export function reopenItem({transaction, getCollection}: TransactionContext, {id, amountPaise}: PendingItem): void {
