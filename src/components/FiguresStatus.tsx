@@ -22,14 +22,14 @@ function useIsResponseOverdue(updatedAtMs: number): boolean {
 
 /** States the time of figures that may be out of date. It renders nothing while they are current. */
 export function FiguresStatus({
-  query: {data, updatedAtMs = 0, error, refetch},
+  query: {data, updatedAtMs = 0, isDisconnected, error, refetch},
 }: {
   query: LiveQuery<unknown>;
 }): React.JSX.Element | null {
   const {t} = useTranslation();
   const {formatDateTime} = useDateFormat();
   const isOnline = useIsOnline();
-  const isCurrent = !useIsResponseOverdue(updatedAtMs) && isOnline && !error;
+  const isCurrent = !useIsResponseOverdue(updatedAtMs) && isOnline && !isDisconnected && !error;
   if (data === undefined || isCurrent) {
     return null;
   }

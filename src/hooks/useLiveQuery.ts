@@ -11,6 +11,8 @@ export interface LiveQuery<Value> {
   data: Value | undefined;
   /** When the server last sent `data`. */
   updatedAtMs: number | undefined;
+  /** True while a connection that delivered `data` is lost, even if the phone still reports a network. */
+  isDisconnected: boolean;
   error: unknown;
   refetch(): void;
 }
@@ -21,6 +23,7 @@ export function useLiveQuery<Value>(storageKey: string, source: LiveSource<Value
   const {storage} = useWorkspace();
   const queryClient = useQueryClient();
   const [error, setError] = useState<unknown>(null);
+  const [isDisconnected, setIsDisconnected] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
   const key = `live/${storageKey}`;
 
@@ -39,9 +42,11 @@ export function useLiveQuery<Value>(storageKey: string, source: LiveSource<Value
         void queryClient.cancelQueries({queryKey: [key]});
         queryClient.setQueryData([key], liveEntry);
         setError(null);
+        setIsDisconnected(false);
         writeStoredValue(storage, key, liveEntry).catch(crashReporter.reportError);
       },
       error: setError,
+      disconnect: () => setIsDisconnected(true),
     }),
   );
   useEffect(() => subscribe(), [source.key, attemptCount]);
@@ -51,5 +56,5 @@ export function useLiveQuery<Value>(storageKey: string, source: LiveSource<Value
     setAttemptCount(count => count + 1);
   }
 
-  return {data: entry?.data, updatedAtMs: entry?.updatedAtMs, error, refetch};
+  return {data: entry?.data, updatedAtMs: entry?.updatedAtMs, isDisconnected, error, refetch};
 }

@@ -40,7 +40,7 @@ export function useHomeFiguresQuery(): LiveQuery<HomeFigures> {
     daysQuery.refetch();
   }
 
-  return {data, updatedAtMs: daysQuery.updatedAtMs, error: eventQuery.error ?? daysQuery.error, refetch};
+  return {...daysQuery, data, error: eventQuery.error ?? daysQuery.error, refetch};
 }
 
 /** Owner only. It refetches when its screen regains focus, because a receipt can be cancelled from a later screen. */

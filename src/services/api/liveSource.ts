@@ -8,6 +8,8 @@ import {buildQuery, type QueryDescriptor} from './queryDescriptor';
 interface Observer<Value> {
   next(value: Value): void;
   error(error: unknown): void;
+  /** Called when the connection is lost after a value. `next` follows once it is restored. */
+  disconnect?(): void;
 }
 
 /** A listener that has not been started. It reports only values that the server has confirmed. */
@@ -25,11 +27,16 @@ function createSnapshotObserver<Snapshot extends {metadata: SnapshotMetadata}, V
   observer: Observer<Value>,
   parseSnapshot: (snapshot: Snapshot) => z.ZodSafeParseResult<Value>,
 ): Observer<Snapshot> {
+  let hasConnected = false;
   return {
     next(snapshot) {
       if (snapshot.metadata.fromCache) {
+        if (hasConnected) {
+          observer.disconnect?.();
+        }
         return;
       }
+      hasConnected = true;
       const result = parseSnapshot(snapshot);
       if (result.success) {
         observer.next(result.data);
