@@ -8,6 +8,7 @@ import {createFunctionMediaStore} from '../../src/services/api/mediaStore';
 import {createFakeBilling} from '../../test/fakes/billing';
 import {watchDeliveredCodes} from '../deliveredCodes';
 import {createEmulatorClients, signInAsUser} from '../emulatorClients';
+import {disconnectClients} from '../nodeClients';
 import {registerFonts} from './fonts';
 import {showNotice} from './notice';
 import {browserStandIns} from './standIns';
@@ -23,7 +24,11 @@ const platform = {
   billing: createFakeBilling(),
 };
 watchSignedInUid(firebase, () => showNotice(''));
-window.preview = {platform, signInAsUser: uid => signInAsUser(firebase, uid)};
+window.preview = {
+  platform,
+  signInAsUser: uid => signInAsUser(firebase, uid),
+  disconnect: () => disconnectClients(firebase),
+};
 
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {rootTag: document.getElementById('root'), initialProps: {platform}});

@@ -1,6 +1,9 @@
+import assert from 'node:assert/strict';
 import {readdirSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import {join, parse} from 'node:path';
 import {parseArgs} from 'node:util';
+import pLimit from 'p-limit';
 import {LANGUAGES} from '../../domain/language';
 import {type Backend, createBackend} from '../backend';
 import {launchChromium} from '../chromium';
@@ -36,22 +39,24 @@ async function captureScreenshots(): Promise<void> {
   const {server, url} = await startPreviewServer(browser, {port: 5200, hmr: false, watch: null});
   let failureCount = 0;
 
-  for (const scenarioName of scenarioNames) {
+  async function runScenario(scenarioName: string, variant: Variant): Promise<void> {
     const scenario = (await import(join(SCENARIO_DIRECTORY, `${scenarioName}.ts`))) as Scenario;
-    for (const variant of variants) {
-      const outputPrefix = `screenshots/${getVariantName(variant)}/${scenarioName}`;
-      const driver = await createDriver(browser, url, variant, outputPrefix);
-      try {
-        await scenario.captureScreens(driver, backend);
-        console.log(`Captured ${outputPrefix}-*.png`);
-      } catch (error) {
-        failureCount += 1;
-        console.error(`Failed; see ${outputPrefix}-failure.png`, error);
-        await driver.capture('failure');
-      }
-      await driver.page.close();
+    const outputPrefix = `screenshots/${getVariantName(variant)}/${scenarioName}`;
+    const driver = await createDriver(browser, url, variant, outputPrefix);
+    try {
+      await scenario.captureScreens(driver, backend);
+      assert.deepEqual(driver.loggedErrors, []);
+      console.log(`Captured ${outputPrefix}-*.png`);
+    } catch (error) {
+      failureCount += 1;
+      console.error(`Failed; see ${outputPrefix}-failure.png`, error);
+      await driver.capture('failure');
     }
+    await driver.close();
   }
+
+  const limit = pLimit(Math.max(1, availableParallelism() - 1));
+  await Promise.all(variants.flatMap(variant => scenarioNames.map(name => limit(runScenario, name, variant))));
   await Promise.all([server.close(), browser.close()]);
   process.exit(failureCount === 0 ? 0 : 1);
 }

@@ -8,6 +8,9 @@ import {createDevDependencies} from '../functions/dependencies';
 const ANIMATION_TIMEOUT_MS = 400;
 const ACTION_TIMEOUT_MS = 40_000;
 const LOAD_TIMEOUT_MS = 180_000;
+// What the browser and the libraries log about lost connections and about running on react-native-web.
+const LIBRARY_MESSAGE_PATTERN =
+  /Failed to load resource|@firebase\/firestore|WebSocket|\[vite\]|deprecated|scrollable ref|useNativeDriver/;
 
 export interface Variant {
   language: Language;
@@ -19,6 +22,8 @@ export interface Driver {
   page: Page;
   language: Language;
   t: TFunction;
+  /** The errors and warnings that the app has logged. */
+  loggedErrors: string[];
   signIn(uid: string): Promise<void>;
   /** Presses the topmost visible control with this accessibility label. */
   press(label: string | RegExp): Promise<void>;
@@ -26,6 +31,7 @@ export interface Driver {
   waitForText(text: string | RegExp): Promise<void>;
   setOnline(isOnline: boolean): Promise<void>;
   capture(name: string): Promise<void>;
+  close(): Promise<void>;
 }
 
 export async function createDriver(
@@ -41,13 +47,11 @@ export async function createDriver(
     deviceScaleFactor: 2,
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  page.on('pageerror', error => console.error(`${outputPrefix}: ${error.stack}`));
+  const loggedErrors: string[] = [];
+  page.on('pageerror', error => loggedErrors.push(String(error.stack)));
   page.on('console', message => {
-    if (
-      ['error', 'warning'].includes(message.type()) &&
-      !/Failed to load resource|@firebase\/firestore|deprecated|scrollable ref|WebSocket|\[vite\]/.test(message.text())
-    ) {
-      console.error(`${outputPrefix}: ${message.text()}`);
+    if (['error', 'warning'].includes(message.type()) && !LIBRARY_MESSAGE_PATTERN.test(message.text())) {
+      loggedErrors.push(message.text());
     }
   });
   // tsx wraps named functions in a __name helper, which page.evaluate does not send to the page.
@@ -67,6 +71,7 @@ export async function createDriver(
     page,
     language,
     t: getTranslator(language),
+    loggedErrors,
     async signIn(uid) {
       // The app adopts the account's language at sign-in.
       await createDevDependencies().firestore.doc(getAccountPath(uid)).update({language});
@@ -81,6 +86,13 @@ export async function createDriver(
     waitForText: text =>
       page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({visible: true}).first().waitFor(),
     setOnline: isOnline => page.context().setOffline(!isOnline),
+    async close() {
+      // The emulator keeps evaluating the listeners of a page that closes without ending them.
+      await page.context().setOffline(false);
+      await page.evaluate(() => window.preview?.disconnect());
+      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      await page.close();
+    },
     async capture(name) {
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
       await page.screenshot({path: `${outputPrefix}-${name}.png`, style: '#notice {display: none}'});

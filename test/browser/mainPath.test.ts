@@ -30,7 +30,7 @@ async function openPreview() {
 test(
   'a new owner signs in, issues a cash receipt, downloads its PDF and finds it in History',
   async () => {
-    const {page, press, fill, waitForText} = await openPreview();
+    const {page, press, fill, waitForText, loggedErrors, close} = await openPreview();
 
     await fill('Mobile number', createRandomMobile());
     await press('Continue');
@@ -63,6 +63,8 @@ test(
     await page.reload();
     await press('History');
     await waitForText(/^NMM-1 · Contribution/);
+    expect(loggedErrors).toEqual([]);
+    await close();
   },
   TEST_TIMEOUT_MS,
 );
