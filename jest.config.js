@@ -32,6 +32,7 @@ module.exports = {
   testTimeout: 120_000,
   // Workers mostly wait for the emulators, so the default of one fewer than the cores leaves a small machine idle.
   maxWorkers: 3,
+  workerIdleMemoryLimit: '1200MB',
   // The Firestore SDK keeps timers for up to a minute after its app is deleted.
   forceExit: true,
   projects: [

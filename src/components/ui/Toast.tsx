@@ -1,13 +1,17 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {type ReactNode, useCallback, useEffect, useState} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import Animated, {type CSSAnimationProperties} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createRequiredContext} from '../../hooks/createRequiredContext';
-import {radii, shadows, spacing} from '../../theme';
-import {Banner} from './Banner';
+import {colors, radii, shadows, spacing} from '../../theme';
+import {Text} from './Text';
 
 const TOAST_DURATION_MS = 3500;
+// Clears the raised tab and a footer of two buttons.
+const BOTTOM_OFFSET = 144;
 const FADE_IN: CSSAnimationProperties = {animationName: {from: {opacity: 0}}, animationDuration: 150};
 
 type ToastType = 'success' | 'error';
@@ -16,10 +20,28 @@ type ShowToast = (message: string, type?: ToastType) => void;
 const [ToastContext, useToast] = createRequiredContext<ShowToast>('ToastContext');
 export {useToast};
 
-/** Shows toasts at the top, where no footer, tab bar or keyboard covers them. */
+interface ToastProps {
+  message: string;
+  type: ToastType;
+}
+
+function Toast({message, type}: ToastProps): React.JSX.Element {
+  const {bottom} = useSafeAreaInsets();
+  const Icon = type === 'error' ? CircleAlert : CircleCheck;
+  return (
+    <KeyboardStickyView style={[styles.container, {bottom: bottom + BOTTOM_OFFSET}]}>
+      <Animated.View style={[styles.toast, type === 'error' && styles.error, FADE_IN]}>
+        <Icon size={20} color={colors.onPrimary} />
+        <Text weight="Medium" color={colors.onPrimary} style={styles.message}>
+          {message}
+        </Text>
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
 export function ToastProvider({children}: {children: ReactNode}): React.JSX.Element {
-  const {top} = useSafeAreaInsets();
-  const [toast, setToast] = useState<{message: string; type: ToastType} | null>(null);
+  const [toast, setToast] = useState<ToastProps | null>(null);
   const showToast = useCallback<ShowToast>((message, type = 'success') => setToast({message, type}), []);
 
   useEffect(() => {
@@ -34,26 +56,24 @@ export function ToastProvider({children}: {children: ReactNode}): React.JSX.Elem
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <Animated.View style={[styles.toast, {top: top + spacing.sm}, FADE_IN]}>
-          {toast.type === 'error' ? (
-            <Banner tone="error" message={toast.message} />
-          ) : (
-            <Banner tone="inverse" icon={CircleCheck} message={toast.message} />
-          )}
-        </Animated.View>
-      )}
+      {toast && <Toast {...toast} />}
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
+  container: {position: 'absolute', left: spacing.xl, right: spacing.xl, alignItems: 'center', pointerEvents: 'none'},
   toast: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    borderRadius: radii.control,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.text,
     boxShadow: shadows.card,
-    pointerEvents: 'none',
   },
+  error: {backgroundColor: colors.error},
+  message: {flexShrink: 1},
 });
