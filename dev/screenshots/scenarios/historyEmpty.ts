@@ -13,11 +13,11 @@ export async function captureScreens(
   await waitForText(t('history.emptyMessage'));
   await capture('list');
 
-  // A document that is not a receipt makes the page fail.
-  await backend.firestore.doc(getDocumentPath(orgId, 'receipts', 'invalid')).set({seq: 1, issuedAt: new Date()});
   await page.evaluate(() => {
     window.preview.platform.crashReporter.reportError = () => {};
   });
+  // A document that is not a receipt makes the page fail.
+  await backend.firestore.doc(getDocumentPath(orgId, 'receipts', 'invalid')).set({seq: 1, issuedAt: new Date()});
   await press(t('history.periods.thisEvent'));
   await press(t('history.periods.today'));
   await waitForText(t('common.errorTitle'));

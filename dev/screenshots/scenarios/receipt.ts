@@ -7,7 +7,6 @@ import type {Backend} from '../../backend';
 import {FUNCTIONS_URL} from '../../emulatorSettings';
 import {addDonor, addMember, addOrganization, addReceipt} from '../../fixtures';
 import {configureReceiptBook} from '../../seed/receiptBook';
-import {createNodeFileSystem} from '../../standIns/nodeFileSystem';
 import type {Driver} from '../driver';
 
 // Chromium's PDF viewer raises no event when it has drawn the page.
@@ -128,21 +127,6 @@ async function captureMissingLogo({t, page, language, press, capture, waitForTex
 
 async function captureVerificationPage({page, capture}: Driver, name: string, token: string): Promise<void> {
   await page.goto(buildVerificationUrl(FUNCTIONS_URL, token));
-  // The page uses system fonts. Every phone has Indic ones, but a Linux machine may not.
-  for (const fontFamily of ['Mukta-Regular', 'NotoSansGujarati-Regular']) {
-    await page.evaluate(
-      ({family, base64}) => {
-        document.fonts.add(
-          new FontFace(
-            family,
-            Uint8Array.from(atob(base64), character => character.charCodeAt(0)),
-          ),
-        );
-        document.body.style.fontFamily = `${getComputedStyle(document.body).fontFamily}, ${family}`;
-      },
-      {family: fontFamily, base64: await createNodeFileSystem().readFontBase64(fontFamily)},
-    );
-  }
   await capture(`verification-${name}`);
 }
 
