@@ -24,7 +24,7 @@ function useIsResponseOverdue(updatedAtMs: number): boolean {
 export function FiguresStatus({
   query: {data, updatedAtMs = 0, isDisconnected, error, refetch},
 }: {
-  query: LiveQuery<unknown>;
+  query: Omit<LiveQuery<unknown>, 'isDisconnected'> & {isDisconnected?: boolean};
 }): React.JSX.Element | null {
   const {t} = useTranslation();
   const {formatDateTime} = useDateFormat();
