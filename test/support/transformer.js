@@ -1,22 +1,40 @@
 const {createTransformer} = require('babel-jest');
+const {transformSync} = require('esbuild');
 const {createHash} = require('node:crypto');
 const {existsSync, mkdirSync, readFileSync, renameSync, writeFileSync} = require('node:fs');
-const {join} = require('node:path');
-const {presets, plugins} = require('../../babel.config');
+const {extname, join} = require('node:path');
+const babelConfig = require('../../babel.config');
 
-const CACHE_DIRECTORY = join(__dirname, '../../node_modules/.cache/babel-jest');
+const CACHE_DIRECTORY = join(__dirname, '../../node_modules/.cache/jest-transformer');
+const ESBUILD_LOADERS = {'.js': 'jsx', '.ts': 'ts', '.tsx': 'tsx'};
+const FLOW_PATH_PATTERN = /node_modules\/(react-native|@react-native|react-native-linear-gradient)\//;
+const BABEL_SOURCE_PATTERN = /['"]worklet['"]|useAnimated|useDerivedValue|@flow|codegenNative|jest\.mock/;
+
 const babelTransformer = createTransformer();
 
-// Jest caches per project, so each of the three projects would compile the same files again.
+// Babel is many times slower than esbuild, so a library file gets it only for Flow, worklets, codegen or mocks.
+function compileFile(source, filePath, options) {
+  if (!filePath.includes('node_modules') || FLOW_PATH_PATTERN.test(filePath) || BABEL_SOURCE_PATTERN.test(source)) {
+    return babelTransformer.process(source, filePath, options).code;
+  }
+  return transformSync(source, {
+    loader: ESBUILD_LOADERS[extname(filePath)],
+    format: 'cjs',
+    jsx: 'automatic',
+    tsconfigRaw: {compilerOptions: {useDefineForClassFields: false}},
+  }).code;
+}
+
+// Jest caches per project, so each project would compile the same files again.
 function processWithSharedCache(source, filePath, options) {
   const cacheKey = createHash('sha1')
-    .update(JSON.stringify([{presets, plugins}, filePath, source]))
+    .update(JSON.stringify([babelConfig, filePath, source]))
     .digest('hex');
   const cachePath = join(CACHE_DIRECTORY, cacheKey);
   if (!existsSync(cachePath)) {
     const temporaryPath = `${cachePath}.${process.pid}`;
     mkdirSync(CACHE_DIRECTORY, {recursive: true});
-    writeFileSync(temporaryPath, babelTransformer.process(source, filePath, options).code);
+    writeFileSync(temporaryPath, compileFile(source, filePath, options));
     renameSync(temporaryPath, cachePath);
   }
   return {code: readFileSync(cachePath, 'utf8')};
