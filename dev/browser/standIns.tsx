@@ -1,13 +1,13 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {fromByteArray} from 'base64-js';
 import {useMemo} from 'react';
-import type {Connectivity} from '../../src/platform/device';
 import type {PickedFile} from '../../src/platform/files';
 import type {ImagePicker} from '../../src/platform/media';
 import type {PdfGenerator, PdfViewerProps} from '../../src/platform/pdf';
 import type {PlatformServices} from '../../src/platform/services';
 import type {SharedFile, Sharing} from '../../src/platform/sharing';
 import {createId} from '../../src/services/createId';
+import {createFakeConnectivity} from '../../test/fakes/connectivity';
 import {createMemoryFileSystem} from '../standIns/memoryFileSystem';
 import {FONT_URLS} from './fonts';
 import {showNotice} from './notice';
@@ -102,14 +102,10 @@ function PdfViewer({filePath}: PdfViewerProps): React.JSX.Element {
   return <iframe title="PDF" src={`${url}#toolbar=0&view=FitH`} style={{flex: 1, border: 0}} />;
 }
 
-const connectivity: Connectivity = {
-  isOnline: () => navigator.onLine,
-  subscribe(onChange) {
-    const eventNames = ['online', 'offline'];
-    eventNames.forEach(name => window.addEventListener(name, onChange));
-    return () => eventNames.forEach(name => window.removeEventListener(name, onChange));
-  },
-};
+// Starts online whatever navigator.onLine says: the emulators are reachable on a computer with no network.
+const connectivity = createFakeConnectivity();
+window.addEventListener('online', () => connectivity.setOnline(true));
+window.addEventListener('offline', () => connectivity.setOnline(false));
 
 export const browserStandIns: Omit<PlatformServices, 'firebase' | 'mediaStore' | 'billing'> = {
   storage: createAsyncStorage('saabhar'),
