@@ -6,10 +6,11 @@ import {formatRupees} from '../../domain/money';
 import {useTodayKey} from '../hooks/useClock';
 import {useDateFormat} from '../hooks/useDateFormat';
 import {useDonor} from '../hooks/useDonors';
-import {type LocalPendingItem, useSendReminder} from '../hooks/usePendingItems';
+import type {LocalPendingItem} from '../hooks/usePendingItems';
 import {spacing} from '../theme';
+import {RemindButton} from './RemindButton';
 import {SyncBadge} from './SyncBadge';
-import {Amount, Avatar, Badge, Button, Card, ListRow, useToast} from './ui';
+import {Amount, Avatar, Badge, Button, Card, ListRow} from './ui';
 
 function DueDateBadge({dueDate}: {dueDate: DateKey}): React.JSX.Element {
   const {t} = useTranslation();
@@ -25,16 +26,8 @@ function DueDateBadge({dueDate}: {dueDate: DateKey}): React.JSX.Element {
 export function PendingItemCard({item, onPress}: {item: LocalPendingItem; onPress(): void}): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const sendReminder = useSendReminder();
   const donor = useDonor(item.donorId);
   const donorName = donor?.name ?? t('donors.donor');
-
-  function handleRemind(): void {
-    if (donor) {
-      sendReminder.mutate({item, donor}, {onError: () => showToast(t('donors.appNotOpened'), 'error')});
-    }
-  }
 
   return (
     <Card style={styles.card}>
@@ -54,13 +47,7 @@ export function PendingItemCard({item, onPress}: {item: LocalPendingItem; onPres
       <View style={styles.footer}>
         {item.dueDate !== null && <DueDateBadge dueDate={item.dueDate} />}
         <View style={styles.actions}>
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('pending.remind')}
-            isDisabled={!donor}
-            onPress={handleRemind}
-          />
+          <RemindButton item={item} donor={donor} />
           <Button
             isCompact
             label={t('pending.collect')}

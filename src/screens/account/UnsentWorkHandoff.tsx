@@ -2,9 +2,9 @@ import type {UseMutationResult} from '@tanstack/react-query';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, ConfirmSheet, ErrorBanner, Screen, Text} from '../../components/ui';
+import {Banner, Button, ConfirmSheet, Screen, Text} from '../../components/ui';
 import {UnsentWorkList} from '../../components/UnsentWorkList';
-import {useShareText} from '../../hooks/useSharing';
+import {useSharing} from '../../components/useSharing';
 import type {UnsentItemText} from '../../hooks/useUnsentWork';
 
 interface UnsentWorkHandoffProps {
@@ -17,12 +17,12 @@ interface UnsentWorkHandoffProps {
 /** Lets a former member pass their unsent work to the owner before it is erased. */
 export function UnsentWorkHandoff({header, orgName, items, leave}: UnsentWorkHandoffProps): React.JSX.Element {
   const {t} = useTranslation();
-  const share = useShareText();
+  const {shareText} = useSharing();
   const [isEraseOpen, setIsEraseOpen] = useState(false);
 
   function shareItems(): void {
     const paragraphs = items.map(({title, details}, index) => `${index + 1}. ${title}\n${details}`.trim());
-    share.mutate([t('members.accessEnded.shareHeading', {orgName}), ...paragraphs].join('\n\n'));
+    shareText([t('members.accessEnded.shareHeading', {orgName}), ...paragraphs].join('\n\n'));
   }
 
   return (
@@ -30,7 +30,6 @@ export function UnsentWorkHandoff({header, orgName, items, leave}: UnsentWorkHan
       header={header}
       footer={
         <>
-          <ErrorBanner error={share.error} />
           <Button icon={Share2} label={t('members.accessEnded.share')} onPress={shareItems} />
           <Button variant="secondary" label={t('members.accessEnded.erase')} onPress={() => setIsEraseOpen(true)} />
         </>

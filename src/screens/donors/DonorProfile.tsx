@@ -8,12 +8,11 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {convertToE164, formatMobileNumber} from '../../../domain/mobileNumber';
-import {buildWhatsAppUrl} from '../../../domain/whatsApp';
 import {SyncBadge} from '../../components/SyncBadge';
-import {Amount, Avatar, Card, Text, Touchable, useToast} from '../../components/ui';
+import {Amount, Avatar, Card, Text, Touchable} from '../../components/ui';
+import {useSharing} from '../../components/useSharing';
 import type {LocalDonor} from '../../hooks/useDonors';
 import {useOrganization} from '../../hooks/useOrganization';
-import {usePlatform} from '../../hooks/usePlatform';
 import {colors, radii, spacing} from '../../theme';
 
 function ActionTile({
@@ -50,13 +49,8 @@ export function DonorProfile({donor}: {donor: LocalDonor}): React.JSX.Element {
   const {id, name, mobile, address, notes} = donor;
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const {device} = usePlatform();
+  const {openUrl, sendMessage} = useSharing();
   const hasStatement = useOrganization().isOwner && donor.receiptCount > 0;
-
-  function openUrl(url: string): void {
-    device.openUrl(url).catch(() => showToast(t('donors.appNotOpened'), 'error'));
-  }
 
   return (
     <>
@@ -83,11 +77,7 @@ export function DonorProfile({donor}: {donor: LocalDonor}): React.JSX.Element {
                 label={t('donors.call')}
                 onPress={() => openUrl(`tel:${convertToE164(mobile)}`)}
               />
-              <ActionTile
-                icon={MessageCircle}
-                label={t('donors.whatsApp')}
-                onPress={() => openUrl(buildWhatsAppUrl(mobile, ''))}
-              />
+              <ActionTile icon={MessageCircle} label={t('donors.whatsApp')} onPress={() => sendMessage(mobile, '')} />
             </>
           )}
           {hasStatement && (

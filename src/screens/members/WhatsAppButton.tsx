@@ -1,9 +1,7 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import {buildWhatsAppUrl} from '../../../domain/whatsApp';
-import {Button, ErrorBanner} from '../../components/ui';
-import {useOpenUrl} from '../../hooks/useSharing';
-
-const MOBILE_DIGIT_COUNT = 10;
+import {parseMobileNumber} from '../../../domain/mobileNumber';
+import {Button} from '../../components/ui';
+import {useSharing} from '../../components/useSharing';
 
 interface WhatsAppButtonProps {
   label: string;
@@ -12,12 +10,7 @@ interface WhatsAppButtonProps {
 }
 
 export function WhatsAppButton({label, phone, message}: WhatsAppButtonProps): React.JSX.Element {
-  const {mutate: openUrl, error} = useOpenUrl();
-  const url = buildWhatsAppUrl(phone.slice(-MOBILE_DIGIT_COUNT), message);
-  return (
-    <>
-      <ErrorBanner error={error} />
-      <Button variant="success" icon={MessageCircle} label={label} onPress={() => openUrl(url)} />
-    </>
-  );
+  const {sendMessage} = useSharing();
+  const mobile = parseMobileNumber(phone);
+  return <Button variant="success" icon={MessageCircle} label={label} onPress={() => sendMessage(mobile, message)} />;
 }

@@ -3,21 +3,16 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/ui';
+import {useSharing} from '../../components/useSharing';
 import {useOrganization} from '../../hooks/useOrganization';
-import {usePlatform} from '../../hooks/usePlatform';
 
 /** Says why UPI is disabled. The owner can upload the QR, and a member can send the owner a request. */
 export function UpiSetupBanner(): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {sharing, crashReporter} = usePlatform();
+  const {shareText} = useSharing();
   const {organization, isOwner} = useOrganization();
-
-  function shareRequest(): void {
-    sharing
-      .shareText(t('newReceipt.upi.askOwnerMessage', {orgName: organization.name}))
-      .catch(crashReporter.reportError);
-  }
+  const requestText = t('newReceipt.upi.askOwnerMessage', {orgName: organization.name});
 
   return (
     <Banner
@@ -25,7 +20,7 @@ export function UpiSetupBanner(): React.JSX.Element {
       icon={QrCode}
       message={t(isOwner ? 'newReceipt.upi.disabledForOwner' : 'newReceipt.upi.disabledForMember')}
       actionLabel={t(isOwner ? 'newReceipt.upi.uploadQr' : 'newReceipt.upi.askOwner')}
-      onPress={isOwner ? () => navigation.navigate('UpiSettings') : shareRequest}
+      onPress={() => (isOwner ? navigation.navigate('UpiSettings') : shareText(requestText))}
     />
   );
 }

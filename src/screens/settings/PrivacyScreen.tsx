@@ -1,23 +1,18 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import {useTranslation} from 'react-i18next';
 import {PRIVACY_POLICIES} from '../../../domain/privacyPolicy';
-import {Button, Card, Header, Screen, SectionHeader, Text, useToast} from '../../components/ui';
+import {Button, Card, Header, Screen, SectionHeader, Text} from '../../components/ui';
+import {useSharing} from '../../components/useSharing';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useLanguage} from '../../hooks/useSession';
 import {colors} from '../../theme';
 
 export default function PrivacyScreen(): React.JSX.Element {
   const {t} = useTranslation();
-  const showToast = useToast();
+  const {openUrl} = useSharing();
   const language = useLanguage();
-  const {device, firebase} = usePlatform();
+  const contactUrl = `${usePlatform().firebase.functionsUrl}/privacy?language=${language}#contact`;
   const {summary, sections} = PRIVACY_POLICIES[language];
-
-  function openContactPage(): void {
-    device
-      .openUrl(`${firebase.functionsUrl}/privacy?language=${language}#contact`)
-      .catch(() => showToast(t('common.unexpectedError'), 'error'));
-  }
 
   return (
     <Screen header={<Header title={t('settings.privacy')} />}>
@@ -34,7 +29,12 @@ export default function PrivacyScreen(): React.JSX.Element {
           ))}
         </Card>
       ))}
-      <Button variant="secondary" icon={ExternalLink} label={t('settings.contact')} onPress={openContactPage} />
+      <Button
+        variant="secondary"
+        icon={ExternalLink}
+        label={t('settings.contact')}
+        onPress={() => openUrl(contactUrl)}
+      />
     </Screen>
   );
 }

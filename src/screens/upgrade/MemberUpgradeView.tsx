@@ -2,21 +2,15 @@ import Crown from 'lucide-react-native/icons/crown';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useTranslation} from 'react-i18next';
 import {PlanCard} from '../../components/PlanCard';
-import {EmptyState, Header, Screen, useToast} from '../../components/ui';
+import {EmptyState, Header, Screen} from '../../components/ui';
+import {useSharing} from '../../components/useSharing';
 import {useOrganization} from '../../hooks/useOrganization';
-import {usePlatform} from '../../hooks/usePlatform';
 
 export function MemberUpgradeView(): React.JSX.Element {
   const {t} = useTranslation();
-  const {sharing} = usePlatform();
+  const {shareText} = useSharing();
   const {organization} = useOrganization();
-  const showToast = useToast();
-
-  function shareRequest(): void {
-    sharing
-      .shareText(t('upgrade.askOwnerText', {organization: organization.name}))
-      .catch(() => showToast(t('common.unexpectedError'), 'error'));
-  }
+  const requestText = t('upgrade.askOwnerText', {organization: organization.name});
 
   return (
     <Screen header={<Header title={t('upgrade.title')} />}>
@@ -25,7 +19,7 @@ export function MemberUpgradeView(): React.JSX.Element {
         icon={Crown}
         title={t('upgrade.askOwnerTitle')}
         message={t('upgrade.askOwnerMessage')}
-        action={{label: t('upgrade.askOwner'), icon: MessageCircle, onPress: shareRequest}}
+        action={{label: t('upgrade.askOwner'), icon: MessageCircle, onPress: () => shareText(requestText)}}
       />
     </Screen>
   );
