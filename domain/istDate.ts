@@ -1,6 +1,8 @@
-// IST has no daylight saving, and Hermes does not report time-zone offsets reliably.
-const IST_OFFSET_MS = 330 * 60_000;
+export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
+
+// IST has no daylight saving, and Hermes does not report time-zone offsets reliably.
+const IST_OFFSET_MS = 330 * MINUTE_MS;
 
 /** An IST calendar day as `YYYY-MM-DD`. Keys sort chronologically. */
 export type DateKey = string;

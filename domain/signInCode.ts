@@ -1,9 +1,10 @@
 import {z} from 'zod';
+import {MINUTE_MS} from './istDate';
 import {normalizeDigits} from './text';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 5;
-export const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * 60_000;
+export const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * MINUTE_MS;
 
 const CODE_PATTERN = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
 

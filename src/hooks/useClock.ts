@@ -1,9 +1,7 @@
 import {useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
-import {type DateKey, getIstDateKey} from '../../domain/istDate';
+import {type DateKey, getIstDateKey, MINUTE_MS} from '../../domain/istDate';
 import type {Unsubscribe} from '../platform/device';
-
-const MINUTE_MS = 60_000;
 
 function subscribeToClock(onChange: () => void): Unsubscribe {
   const interval = setInterval(onChange, MINUTE_MS);

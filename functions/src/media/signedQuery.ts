@@ -1,11 +1,12 @@
 import {createHmac, timingSafeEqual} from 'node:crypto';
 import {z} from 'zod';
+import {MINUTE_MS} from '../../../domain/istDate';
 import {mediaPathSchema} from '../../../domain/media';
 import type {FunctionDependencies} from '../dependencies';
 
 type SigningDependencies = Pick<FunctionDependencies, 'clock' | 'getSigningSecret'>;
 
-const URL_LIFETIME_MS = 5 * 60_000;
+const URL_LIFETIME_MS = 5 * MINUTE_MS;
 
 const signedQuerySchema = z.object({
   path: mediaPathSchema,

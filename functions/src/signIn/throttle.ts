@@ -1,14 +1,13 @@
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {timestampSchema} from '../../../domain/fields';
-import {DAY_MS} from '../../../domain/istDate';
+import {DAY_MS, MINUTE_MS} from '../../../domain/istDate';
 import {parseDocument} from '../common/documents';
 import {createCallableError} from '../common/errors';
 import type {FunctionDependencies} from '../dependencies';
 import {computeKeyedHash} from './keyedHash';
 
 const COLLECTION = 'signInThrottles';
-const MINUTE_MS = 60_000;
 const INITIAL_DELAY_MS = 5_000;
 const MAX_DELAY_MS = 15 * MINUTE_MS;
 
