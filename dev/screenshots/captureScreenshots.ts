@@ -10,20 +10,22 @@ import {launchChromium} from '../chromium';
 import {startPreviewServer} from '../previewServer';
 import {createDriver, type Driver, type Variant} from './driver';
 
-// Usage: npm run screenshots -- [scenario ...] [--variant en-390] [--variant mr-360]
+// Usage: npm run screenshots -- [scenario ...] [--variant en-390] [--variant mr-360] [--variant mr-360-large]
 
 interface Scenario {
   captureScreens(driver: Driver, backend: Backend): Promise<void>;
 }
 
 const SCENARIO_DIRECTORY = join(__dirname, 'scenarios');
+const SMALL_VIEWPORT = {width: 360, height: 640};
 const VARIANTS: Variant[] = [
   {language: 'en', viewport: {width: 390, height: 844}},
-  ...LANGUAGES.map(language => ({language, viewport: {width: 360, height: 640}})),
+  ...LANGUAGES.map(language => ({language, viewport: SMALL_VIEWPORT})),
+  {language: 'mr', viewport: SMALL_VIEWPORT, fontScale: 1.3, reducedMotion: 'reduce'},
 ];
 
-function getVariantName({language, viewport}: Variant): string {
-  return `${language}-${viewport.width}`;
+function getVariantName({language, viewport, fontScale}: Variant): string {
+  return `${language}-${viewport.width}${fontScale ? '-large' : ''}`;
 }
 
 async function captureScreenshots(): Promise<void> {

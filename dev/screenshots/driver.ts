@@ -4,17 +4,20 @@ import type {Language} from '../../domain/language';
 import {getAccountPath} from '../../domain/paths';
 import {getTranslator} from '../../src/i18n';
 import {createDevDependencies} from '../functions/dependencies';
+import {applyFontScale} from './fontScale';
 
 const ANIMATION_TIMEOUT_MS = 400;
 const ACTION_TIMEOUT_MS = 40_000;
 const LOAD_TIMEOUT_MS = 180_000;
-// What the browser and the libraries log about lost connections and about running on react-native-web.
+// What the browser and the libraries log about lost connections, reduced motion and running on react-native-web.
 const LIBRARY_MESSAGE_PATTERN =
-  /Failed to load resource|@firebase\/firestore|WebSocket|\[vite\]|deprecated|scrollable ref|useNativeDriver/;
+  /Failed to load resource|@firebase\/firestore|WebSocket|\[vite\]|deprecated|scrollable ref|useNativeDriver|Reduced motion/;
 
 export interface Variant {
   language: Language;
   viewport: ViewportSize;
+  fontScale?: number;
+  reducedMotion?: 'reduce';
 }
 
 /** Drives one freshly installed app in the browser preview. */
@@ -37,11 +40,12 @@ export interface Driver {
 export async function createDriver(
   browser: Browser,
   url: string,
-  {language, viewport}: Variant,
+  {language, viewport, fontScale, reducedMotion}: Variant,
   outputPrefix: string,
 ): Promise<Driver> {
   const page = await browser.newPage({
     viewport,
+    reducedMotion,
     locale: language,
     timezoneId: 'America/New_York',
     deviceScaleFactor: 2,
@@ -58,6 +62,9 @@ export async function createDriver(
   await page.addInitScript('window.__name = target => target;');
   await page.goto(url, {timeout: LOAD_TIMEOUT_MS});
   await page.getByRole('button').first().waitFor();
+  if (fontScale) {
+    await applyFontScale(page, fontScale);
+  }
 
   function findControl(label: string | RegExp): Locator {
     return page
