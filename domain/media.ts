@@ -10,8 +10,12 @@ const MAGIC_BYTES_BY_MIME = {
   'application/pdf': [0x25, 0x50, 0x44, 0x46, 0x2d],
 };
 
-/** The longest side of a picked image. Every PDF embeds the logo and the signature, so they are small. */
-export const IMAGE_SIZE_PIXELS = {logo: 192, signature: 240, upiQr: 1280};
+/** The box that a picked image must fit. A PNG photo adds up to 3 bytes a pixel to every receipt's PDF. */
+export const IMAGE_SIZE_PIXELS = {
+  logo: {width: 160, height: 160},
+  signature: {width: 240, height: 96},
+  upiQr: {width: 1280, height: 1280},
+};
 export type ImageKind = keyof typeof IMAGE_SIZE_PIXELS;
 
 export const mediaPathSchema = z

@@ -2,7 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {fromByteArray} from 'base64-js';
 import {useMemo} from 'react';
 import type {PickedFile} from '../../src/platform/files';
-import type {ImagePicker} from '../../src/platform/media';
+import type {ImagePicker, ImageSize} from '../../src/platform/media';
 import type {PdfGenerator, PdfViewerProps} from '../../src/platform/pdf';
 import type {PlatformServices} from '../../src/platform/services';
 import type {SharedFile, Sharing} from '../../src/platform/sharing';
@@ -53,9 +53,9 @@ const imagePicker: ImagePicker = {
   },
 };
 
-async function scaleImage(file: File, maxSizePixels: number): Promise<Blob> {
+async function scaleImage(file: File, maxSizePixels: ImageSize): Promise<Blob> {
   const bitmap = await createImageBitmap(file);
-  const scale = Math.min(1, maxSizePixels / Math.max(bitmap.width, bitmap.height));
+  const scale = Math.min(1, maxSizePixels.width / bitmap.width, maxSizePixels.height / bitmap.height);
   const canvas = new OffscreenCanvas(bitmap.width * scale, bitmap.height * scale);
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   return canvas.convertToBlob({type: file.type, quality: 0.9});

@@ -1,8 +1,13 @@
 export type ImagePickResult = {status: 'picked'; base64: string} | {status: 'cancelled'} | {status: 'denied'};
 
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
 export interface ImagePicker {
-  /** Scales the chosen image down to fit a square of `maxSizePixels`. */
-  pickImage(options: {maxSizePixels: number}): Promise<ImagePickResult>;
+  /** Scales the chosen image down to fit `maxSizePixels`. A PNG stays a PNG. */
+  pickImage(options: {maxSizePixels: ImageSize}): Promise<ImagePickResult>;
 }
 
 /** A path is `organizations/{orgId}/media/{mediaId}`, and its content never changes. */

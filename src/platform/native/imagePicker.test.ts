@@ -5,16 +5,16 @@ jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
 
 function pickWithResponse(response) {
   launchImageLibrary.mockResolvedValue(response);
-  return nativeImagePicker.pickImage({maxSizePixels: 192});
+  return nativeImagePicker.pickImage({maxSizePixels: {width: 240, height: 96}});
 }
 
-test('pickImage asks for a scaled, re-encoded photo', async () => {
+test('pickImage requests a scaled, re-encoded photo', async () => {
   await pickWithResponse({didCancel: true});
 
   expect(launchImageLibrary).toHaveBeenLastCalledWith({
     mediaType: 'photo',
-    maxWidth: 192,
-    maxHeight: 192,
+    maxWidth: 240,
+    maxHeight: 96,
     quality: 0.9,
     includeBase64: true,
   });

@@ -6,8 +6,8 @@ export const nativeImagePicker: ImagePicker = {
     // The library resolves with an errorCode and never rejects.
     const {didCancel, errorCode, errorMessage, assets} = await launchImageLibrary({
       mediaType: 'photo',
-      maxWidth: maxSizePixels,
-      maxHeight: maxSizePixels,
+      maxWidth: maxSizePixels.width,
+      maxHeight: maxSizePixels.height,
       // A quality below 1 makes both platforms re-encode HEIC and WebP as JPEG, also when no scaling is needed.
       quality: 0.9,
       includeBase64: true,
