@@ -48,6 +48,7 @@ export async function startGooglePlayApi() {
       productId = 'saabhar_plan_1_year',
       purchaseState = 'PURCHASED',
       refundableQuantity = 1,
+      testPurchaseContext,
     }) {
       const token = createId();
       const consumptionState = 'CONSUMPTION_STATE_YET_TO_BE_CONSUMED';
@@ -55,6 +56,7 @@ export async function startGooglePlayApi() {
         orderId: `GPA.${createId()}`,
         obfuscatedExternalAccountId: accountToken,
         purchaseStateContext: {purchaseState},
+        testPurchaseContext,
         productLineItem: [{productId, productOfferDetails: {quantity: 1, refundableQuantity, consumptionState}}],
       });
       return token;
