@@ -4,7 +4,7 @@ export interface SharedFile {
   mime: string;
 }
 
-/** `dismissed` if the user closed the share sheet without choosing an app. Nothing can confirm delivery. */
+/** `dismissed` if the user chose no app in the share sheet, which only iOS reports. Nothing can confirm delivery. */
 export type ShareResult = 'dismissed' | void;
 
 export interface Sharing {

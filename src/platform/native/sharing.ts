@@ -33,7 +33,8 @@ async function openShareSheet({path, mime}: SharedFile, message?: string): Promi
     ...(message && {message}),
     failOnCancel: false,
   });
-  return dismissedAction ? 'dismissed' : undefined;
+  // On Android the library also sets dismissedAction after a share, because the chosen app returns no result.
+  return dismissedAction && Platform.OS === 'ios' ? 'dismissed' : undefined;
 }
 
 export const nativeSharing: Sharing = {
