@@ -1,21 +1,32 @@
 import type {Donor} from '../../domain/donor';
 import {addDays, getDayStartMs, getIstDateKey} from '../../domain/istDate';
 import {memberSchema} from '../../domain/member';
-import {organizationSchema} from '../../domain/organization';
+import {type Organization, organizationSchema} from '../../domain/organization';
 import {getCollectionPath, getDocumentPath, getOrganizationPath, type OrganizationCollection} from '../../domain/paths';
 import type {Receipt} from '../../domain/receipt';
 import {getSummaryId} from '../../domain/summary';
 import type {Backend} from '../backend';
 import {activatePlan, addMember, addOrganization, type FixtureMember} from '../fixtures';
+import {getItem} from '../seed/selectItem';
 import {buildBulkData} from './buildBulkData';
+import {buildPendingItem} from './buildPendingItem';
 import {summarizeReceipts} from './summarizeReceipts';
 
 const COLLECTOR_NAMES = ['Rohan Jadhav', 'Sneha Kulkarni', 'Imran Shaikh'];
 const BATCH_SIZE = 500;
 
-export interface BulkOrganization {
+interface BulkCounts {
+  receiptCount: number;
+  donorCount: number;
+  pendingItemCount?: number;
+  dayCount: number;
+}
+
+interface BulkOrganization {
   owner: FixtureMember;
   collectors: FixtureMember[];
+  /** As it was before its first receipt. */
+  organization: Organization;
   eventId: string;
   donors: Donor[];
   /** In number order. */
@@ -61,7 +72,7 @@ async function commitWrites({firestore}: Backend, orgId: string, writes: Write[]
  */
 export async function addBulkOrganization(
   backend: Backend,
-  {receiptCount, donorCount, dayCount}: {receiptCount: number; donorCount: number; dayCount: number},
+  {receiptCount, donorCount, pendingItemCount = 0, dayCount}: BulkCounts,
 ): Promise<BulkOrganization> {
   const {firestore, clock} = backend;
   const owner = await addOrganization(backend);
@@ -78,7 +89,14 @@ export async function addBulkOrganization(
   const startedAt = getDayStartMs(addDays(getIstDateKey(endMs), 1 - dayCount));
   const event = {id: eventId, orgId, name: 'Ganeshotsav', targetPaise: null, startedAt, endedAt: null};
   const {donors, receipts} = buildBulkData({organization, event, endMs, members}, receiptCount, donorCount);
-  await commitWrites(backend, orgId, [['events', eventId, event], ...listWrites(donors, receipts)]);
+  const items = donors
+    .slice(0, pendingItemCount)
+    .map((donor, index) => buildPendingItem(donor, getItem(members, index)));
+  await commitWrites(backend, orgId, [
+    ['events', eventId, event],
+    ...items.map<Write>(item => ['pendingItems', item.id, item]),
+    ...listWrites(donors, receipts),
+  ]);
   await organizationReference.update({nextReceiptNo: receiptCount + 1, receiptsIssued: receiptCount});
-  return {owner, collectors, eventId, donors, receipts};
+  return {owner, collectors, organization, eventId, donors, receipts};
 }

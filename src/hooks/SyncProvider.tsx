@@ -2,7 +2,7 @@ import {type ReactNode, useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {useStore} from 'zustand';
 import {createDonorApi} from '../services/api/donors';
-import {startIndexingDonors} from '../services/search/searchDonors';
+import {indexDonors} from '../services/search/searchDonors';
 import {createSync} from '../services/sync/createSync';
 import {startAutoSync} from '../services/sync/startAutoSync';
 import {useOrganization} from './useOrganization';
@@ -16,10 +16,10 @@ export function SyncProvider({children}: {children: ReactNode}): React.JSX.Eleme
   const {storage, orgId} = useWorkspace();
   const {member} = useOrganization();
   const [sync] = useState(() => createSync(storage, createDonorApi(platform.firebase, orgId), member));
-  const donors = useStore(sync.store, state => state.donors);
+  const changedDonors = useStore(sync.store, state => state.changedDonors);
 
   useEffect(() => {
-    const {syncNow, stop} = startAutoSync(sync, platform);
+    const {syncNow, stopSync} = startAutoSync(sync, platform);
     const appStateSubscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         syncNow();
@@ -27,10 +27,10 @@ export function SyncProvider({children}: {children: ReactNode}): React.JSX.Eleme
     });
     return () => {
       appStateSubscription.remove();
-      stop();
+      stopSync();
     };
   }, [sync, platform]);
-  useEffect(() => startIndexingDonors(donors), [donors]);
+  useEffect(() => void indexDonors(changedDonors), [changedDonors]);
 
   return <SyncContext value={sync}>{children}</SyncContext>;
 }

@@ -44,8 +44,8 @@ export function useDescribeUnsentChange(): (unsentChange: UnsentChange) => strin
 
 /** Sends the outbox and downloads changes. */
 export function useSyncNow(): UseMutationResult<unknown, Error, void> {
-  const {push, pull} = useSync();
-  return useMutation({mutationFn: () => Promise.all([push(), pull()])});
+  const {pushChanges, pullChanges} = useSync();
+  return useMutation({mutationFn: () => Promise.all([pushChanges(), pullChanges()])});
 }
 
 /** Tells a list that is empty from one whose first download has not finished. */

@@ -40,7 +40,7 @@ describe('storage', () => {
 
   test('a sent change is in the cache after a restart with no download', async () => {
     await queueItem(phone, await phone.sync.saveDonor({name: 'Anjali', mobile: MOBILE}));
-    await phone.sync.push();
+    await phone.sync.pushChanges();
 
     await phone.restartApp();
 
@@ -56,7 +56,7 @@ describe('storage', () => {
     await phone.restartApp();
 
     await phone.sync.saveDonor({name: 'Anjali', mobile: MOBILE});
-    await phone.sync.push();
+    await phone.sync.pushChanges();
 
     expect(phone.getState().unsentChanges).toEqual([{id: '0000000001-a', change: null}]);
     expect(await phone.storage.getItem('outbox/0000000001-a')).toBe('{"version":2}');
@@ -64,12 +64,12 @@ describe('storage', () => {
 
   test('a suspended sync sends nothing', async () => {
     await phone.sync.saveDonor({name: 'Anjali', mobile: MOBILE});
-    jest.spyOn(phone.api, 'call');
+    jest.spyOn(phone.api, 'callFunction');
 
     phone.sync.setSuspended(true);
 
-    await expect(phone.sync.push()).rejects.toThrow(ConnectionError);
-    expect(phone.api.call).not.toHaveBeenCalled();
+    await expect(phone.sync.pushChanges()).rejects.toThrow(ConnectionError);
+    expect(phone.api.callFunction).not.toHaveBeenCalled();
   });
 });
 
@@ -80,9 +80,9 @@ describe('duplicate mobile numbers', () => {
     await queueItem(otherPhone, donorId);
     await queueItem(phone, await phone.sync.saveDonor({name: 'S. Patil', mobile: parseMobileNumber('9123456789')}));
 
-    await otherPhone.sync.push();
+    await otherPhone.sync.pushChanges();
     await phone.pushAndPull();
-    await otherPhone.sync.pull();
+    await otherPhone.sync.pullChanges();
 
     const expectedState = {
       donors: [{id: donorId, mobile: '9123456789'}],
@@ -96,7 +96,7 @@ describe('duplicate mobile numbers', () => {
   test('a merged id resolves to the existing donor after a restart', async () => {
     const donorId = await addDonor(backend, owner, {mobile: MOBILE});
     const localId = await phone.sync.saveDonor({name: 'Suresh', mobile: MOBILE});
-    await phone.sync.push();
+    await phone.sync.pushChanges();
 
     await phone.restartApp();
 
@@ -107,7 +107,7 @@ describe('duplicate mobile numbers', () => {
     await addDonor(backend, owner, {name: 'Suresh Patil', mobile: MOBILE});
     await phone.sync.saveDonor({name: 'Suresh', mobile: MOBILE, address: '12 Laxmi Road'});
 
-    await phone.sync.push();
+    await phone.sync.pushChanges();
 
     expect(phone.getState()).toMatchObject({
       donors: [{name: 'Suresh Patil'}],
@@ -131,12 +131,12 @@ describe('duplicate mobile numbers', () => {
 describe('rejected entries', () => {
   test("a rejected edit keeps its reason after a restart and does not block the donor's item", async () => {
     const donorId = await phone.sync.saveDonor({name: 'Suresh', mobile: '9123456780'});
-    await phone.sync.push();
+    await phone.sync.pushChanges();
     await addDonor(backend, owner, {mobile: MOBILE});
     await phone.sync.saveDonor({donorId, name: 'Suresh', mobile: MOBILE});
     await queueItem(phone, donorId);
 
-    await phone.sync.push();
+    await phone.sync.pushChanges();
     await phone.restartApp();
 
     expect(phone.getState()).toMatchObject({
@@ -147,13 +147,13 @@ describe('rejected entries', () => {
 
   test('a new donor waits for the rejected edit that was to release its number', async () => {
     const donorId = await phone.sync.saveDonor({name: 'Suresh', mobile: '9123456780'});
-    await phone.sync.push();
+    await phone.sync.pushChanges();
     await addDonor(backend, owner, {mobile: MOBILE});
     await phone.sync.saveDonor({donorId, name: 'Suresh', mobile: MOBILE});
     await phone.sync.saveDonor({name: 'Meera', mobile: '9123456780'});
     await phone.sync.saveDonor({name: 'Unrelated', mobile: null});
 
-    await phone.sync.push();
+    await phone.sync.pushChanges();
 
     expect(phone.getState().unsentChanges).toMatchObject([
       {donorName: 'Suresh', rejectionReason: 'MOBILE_IN_USE'},
@@ -164,7 +164,7 @@ describe('rejected entries', () => {
   test('an edit of an item that was collected meanwhile is not counted as pending', async () => {
     const donorId = await addDonor(backend, member);
     const pendingItemId = await addPendingItem(backend, member, {donorId, amountPaise: 50_100});
-    await phone.sync.pull();
+    await phone.sync.pullChanges();
     await queueItem(phone, donorId, pendingItemId);
     await addReceipt(backend, owner, {donorId, pendingItemId});
 
@@ -190,7 +190,7 @@ describe('sendDependencies', () => {
 
   test("first sends the edit that releases the donor's number", async () => {
     const previousId = await phone.sync.saveDonor({name: 'Suresh', mobile: MOBILE});
-    await phone.sync.push();
+    await phone.sync.pushChanges();
     await phone.sync.saveDonor({donorId: previousId, name: 'Suresh', mobile: '9123456780'});
     const donorId = await phone.sync.saveDonor({name: 'Meera', mobile: MOBILE});
 

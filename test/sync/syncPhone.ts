@@ -32,7 +32,7 @@ export async function createSyncPhone(backend, {orgId, uid}) {
     };
   }
 
-  async function call(name, input) {
+  async function callFunction(name, input) {
     const fault = faults.calls.shift();
     if (fault === 'dropRequest') {
       throw new ConnectionError('The request was dropped');
@@ -56,18 +56,18 @@ export async function createSyncPhone(backend, {orgId, uid}) {
     uid,
     storage,
     faults,
-    api: {...createDonorApi(clients, orgId), call},
+    api: {...createDonorApi(clients, orgId), callFunction},
     sync: null,
     getState: () => phone.sync.store.getState(),
     getDonorNames: () => phone.getState().donors.map(({name}) => name),
     async restartApp() {
       phone.sync?.setSuspended(true);
       phone.sync = createSync(storage, phone.api, {orgId, uid, name: 'Collector'});
-      await phone.sync.load();
+      await phone.sync.loadFromStorage();
     },
     async pushAndPull() {
-      await phone.sync.push();
-      await phone.sync.pull();
+      await phone.sync.pushChanges();
+      await phone.sync.pullChanges();
     },
   };
   await phone.restartApp();

@@ -57,8 +57,8 @@ const ACTIONS = {
       delete expected.items[item.id];
     }
   },
-  push: ({sync}) => sync.push(),
-  pull: ({sync}) => sync.pull(),
+  push: ({sync}) => sync.pushChanges(),
+  pull: ({sync}) => sync.pullChanges(),
 };
 
 const ACTION_WEIGHTS = {addDonorWithItem: 5, editDonor: 2, editItem: 2, dropItem: 1, push: 6, pull: 1};
@@ -100,21 +100,21 @@ async function checkSteps(steps) {
   for (const [stepIndex, step] of steps.entries()) {
     await runStep(phones[step.phoneIndex], {...step, stepIndex}, expected);
   }
-  await ownerPhone.sync.push();
+  await ownerPhone.sync.pushChanges();
   await memberPhone.pushAndPull();
-  await ownerPhone.sync.pull();
+  await ownerPhone.sync.pullChanges();
 
   const newPhone = await createSyncPhone(backend, owner);
-  await newPhone.sync.pull();
-  const {donors, donorsById, pendingItems} = newPhone.getState();
+  await newPhone.sync.pullChanges();
+  const {donors, pendingItems} = newPhone.getState();
   const storedItems = pendingItems.map(({id, donorId, amountPaise}) => [
     id,
-    {donorKey: getDonorKey(donorsById.get(donorId)), amountPaise},
+    {donorKey: getDonorKey(newPhone.sync.findDonor(donorId)), amountPaise},
   ]);
   expect(donors.map(getDonorKey).sort()).toEqual([...expected.donorKeys].sort());
   expect(Object.fromEntries(storedItems)).toEqual(expected.items);
   for (const [donorId, notesByUid] of Object.entries(expected.lastNotesByUid)) {
-    expect(Object.values(notesByUid)).toContain(donorsById.get(donorId).notes);
+    expect(Object.values(notesByUid)).toContain(newPhone.sync.findDonor(donorId).notes);
   }
   for (const phone of phones) {
     await phone.restartApp();

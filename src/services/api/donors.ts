@@ -25,7 +25,7 @@ const donorRowSchema = donorSchema
 
 /** The server's side of one organization's donors and pending items. */
 export interface DonorApi {
-  call<Name extends CallableName>(name: Name, input: CallableInput<Name>): Promise<CallableResponse<Name>>;
+  callFunction<Name extends CallableName>(name: Name, input: CallableInput<Name>): Promise<CallableResponse<Name>>;
   /** Returns up to DONOR_PAGE_SIZE donors and tombstones that changed after `cursor`, oldest change first. */
   fetchDonorPage(cursor: DonorCursor | null): Promise<{donor: Donor; cursor: DonorCursor}[]>;
   fetchOpenItems(): Promise<PendingItem[]>;
@@ -63,7 +63,7 @@ export function createDonorApi(firebase: FirebaseClients, orgId: string): DonorA
     filters: [{field: 'status', operator: '==', value: 'open'}],
   };
   return {
-    call: (name, input) => callFunction(firebase, name, input),
+    callFunction: (name, input) => callFunction(firebase, name, input),
     fetchDonorPage: cursor => fetchDocuments(firebase, describeDonorPage(orgId, cursor), donorRowSchema),
     fetchOpenItems: () => fetchDocuments(firebase, openItemsQuery, pendingItemSchema),
     latestDonorSource: watchDocuments(firebase, latestDonorQuery, z.unknown()),

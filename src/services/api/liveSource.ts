@@ -20,16 +20,20 @@ export interface LiveSource<Value> {
   subscribe(observer: Observer<Value>): Unsubscribe;
 }
 
+type ParseResult<Value> = {success: true; data: Value} | {success: false; error: unknown};
+
 // Without metadata changes, the server's confirmation of a cached snapshot raises no event.
 const LISTEN_OPTIONS = {includeMetadataChanges: true};
 
 function createSnapshotObserver<Snapshot extends {metadata: SnapshotMetadata}, Value>(
   observer: Observer<Value>,
-  parseSnapshot: (snapshot: Snapshot) => z.ZodSafeParseResult<Value>,
+  parseSnapshot: (snapshot: Snapshot) => ParseResult<Value>,
 ): Observer<Snapshot> {
   let hasConnected = false;
   return {
     next(snapshot) {
+      // A cached snapshot is parsed too, because the next snapshot lists only its changes since this one.
+      const result = parseSnapshot(snapshot);
       if (snapshot.metadata.fromCache) {
         if (hasConnected) {
           observer.disconnect?.();
@@ -37,7 +41,6 @@ function createSnapshotObserver<Snapshot extends {metadata: SnapshotMetadata}, V
         return;
       }
       hasConnected = true;
-      const result = parseSnapshot(snapshot);
       if (result.success) {
         observer.next(result.data);
       } else {
@@ -67,22 +70,35 @@ export function watchDocument<Value>(
   };
 }
 
+/** Returns a parser of one listener's successive snapshots. An unchanged document is not parsed again. */
+function createQueryParser<Value>(documentSchema: z.ZodType<Value>): (snapshot: QuerySnapshot) => ParseResult<Value[]> {
+  const results: z.ZodSafeParseResult<Value>[] = [];
+  return snapshot => {
+    for (const change of snapshot.docChanges()) {
+      if (change.type !== 'added') {
+        results.splice(change.oldIndex, 1);
+      }
+      if (change.type !== 'removed') {
+        results.splice(change.newIndex, 0, documentSchema.safeParse(change.doc.data()));
+      }
+    }
+    return results.find(result => !result.success) ?? {success: true, data: results.map(({data}) => data as Value)};
+  };
+}
+
 export function watchDocuments<Value>(
   {firestore}: FirebaseClients,
   descriptor: QueryDescriptor,
   documentSchema: z.ZodType<Value>,
 ): LiveSource<Value[]> {
-  const schema = z.array(documentSchema);
   return {
     key: JSON.stringify(descriptor),
-    schema,
+    schema: z.array(documentSchema),
     subscribe: observer =>
       onSnapshot(
         buildQuery(firestore, descriptor),
         LISTEN_OPTIONS,
-        createSnapshotObserver(observer, (snapshot: QuerySnapshot) =>
-          schema.safeParse(snapshot.docs.map(document => document.data())),
-        ),
+        createSnapshotObserver(observer, createQueryParser(documentSchema)),
       ),
   };
 }

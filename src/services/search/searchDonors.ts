@@ -38,26 +38,23 @@ function indexDonor(donor: SearchableDonor, keysByWord: Map<string, string>): Se
     keysByWord.set(word, key);
     return key;
   });
+  // Unlike concatenation, join gives a contiguous string, which is faster to scan.
   const entry = {
-    words: ` ${words.join(' ')}`,
-    phoneticKeys: ` ${phoneticKeys.join(' ')}`,
+    words: ['', ...words].join(' '),
+    phoneticKeys: ['', ...phoneticKeys].join(' '),
     script: detectCommonScript(words),
   };
   entriesByDonor.set(donor, entry);
   return entry;
 }
 
-/** Indexes `donors` in short batches, so that the first keystroke does not. Returns a function that stops it. */
-export function startIndexingDonors(donors: readonly SearchableDonor[]): () => void {
-  const remainingDonors = donors.filter(donor => !entriesByDonor.has(donor));
+/** Indexes `donors` ahead of the first keystroke, in short batches between which the JavaScript thread is free. */
+export async function indexDonors(donors: readonly SearchableDonor[]): Promise<void> {
   const keysByWord = new Map<string, string>();
-  const interval = setInterval(() => {
-    remainingDonors.splice(-INDEXING_BATCH_SIZE).forEach(donor => indexDonor(donor, keysByWord));
-    if (remainingDonors.length === 0) {
-      clearInterval(interval);
-    }
-  }, 0);
-  return () => clearInterval(interval);
+  for (let startIndex = 0; startIndex < donors.length; startIndex += INDEXING_BATCH_SIZE) {
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    donors.slice(startIndex, startIndex + INDEXING_BATCH_SIZE).forEach(donor => indexDonor(donor, keysByWord));
+  }
 }
 
 function includesAll(text: string, patterns: string[]): boolean {

@@ -17,7 +17,7 @@ export async function readUnsentWork(storage: KeyValueStorage): Promise<UnsentIt
     return [];
   }
   const cache = createCache(storage);
-  await cache.load();
+  await cache.loadFromStorage();
   const unsentDonors = new Map<string, DonorContact>(
     unsentChanges.flatMap(({change}) => (change?.type === 'saveDonor' ? [[change.donorId, change]] : [])),
   );

@@ -23,6 +23,10 @@ export function readCachedValue<Value>(
   return readStoredValue(storage, key, schema).catch(() => null);
 }
 
+export async function listKeys(storage: KeyValueStorage, keyPrefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
+}
+
 export function writeStoredValue(storage: KeyValueStorage, key: string, data: unknown): Promise<void> {
   return storage.setItem(key, JSON.stringify({version: FORMAT_VERSION, data}));
 }

@@ -35,7 +35,8 @@ export interface Cache {
   /** Includes tombstones, so that a late response cannot restore a deleted donor. */
   donors: ShardedCollection<Donor>;
   pendingItems: ShardedCollection<PendingItem>;
-  load(): Promise<void>;
+  /** Awaits the storage before each shard, so that the JavaScript thread is free between two. */
+  loadFromStorage(onShardLoaded?: () => void): Promise<void>;
   getProgress(): Progress;
   updateProgress(fields: Partial<Progress>): void;
   /** Ignores a version that is older than the cached one. */
@@ -44,7 +45,7 @@ export interface Cache {
   /** Returns the id under which the server keeps a donor that this phone created as `donorId`. */
   resolveDonorId(donorId: string): string;
   recordMergedDonor(localId: string, serverId: string): Promise<void>;
-  persist(): Promise<void>;
+  persistChanges(): Promise<void>;
 }
 
 export function createCache(storage: KeyValueStorage): Cache {
@@ -68,11 +69,12 @@ export function createCache(storage: KeyValueStorage): Cache {
   return {
     donors,
     pendingItems,
-    async load() {
+    async loadFromStorage(onShardLoaded) {
       mergedDonorIds = (await readCachedValue(storage, MERGED_IDS_KEY, z.record(z.string(), z.string()))) ?? {};
       storedProgress = (await readCachedValue(storage, PROGRESS_KEY, progressSchema)) ?? INITIAL_PROGRESS;
-      const isIntact = (await Promise.all([donors.load(), pendingItems.load()])).every(Boolean);
-      if (!isIntact) {
+      const areDonorsIntact = await donors.loadShards(onShardLoaded);
+      const areItemsIntact = await pendingItems.loadShards(onShardLoaded);
+      if (!areDonorsIntact || !areItemsIntact) {
         // The cursor is reset before the unreadable shard is rewritten, so that a restart still downloads its donors.
         await writeProgress(INITIAL_PROGRESS);
       }
@@ -82,13 +84,13 @@ export function createCache(storage: KeyValueStorage): Cache {
     updateProgress,
     putDonor(donor) {
       if (donor.updatedAt >= (donors.items.get(donor.id)?.updatedAt ?? 0)) {
-        donors.put(donor);
+        donors.putItem(donor);
       }
     },
     replacePendingItems(openItems) {
       const openIds = new Set(openItems.map(({id}) => id));
-      [...pendingItems.items.keys()].filter(id => !openIds.has(id)).forEach(pendingItems.remove);
-      openItems.forEach(pendingItems.put);
+      [...pendingItems.items.keys()].filter(id => !openIds.has(id)).forEach(pendingItems.removeItem);
+      openItems.forEach(pendingItems.putItem);
       updateProgress({hasDownloadedPendingItems: true});
     },
     resolveDonorId: donorId => mergedDonorIds[donorId] ?? donorId,
@@ -97,9 +99,9 @@ export function createCache(storage: KeyValueStorage): Cache {
       await writeStoredValue(storage, MERGED_IDS_KEY, updatedIds);
       mergedDonorIds = updatedIds;
     },
-    async persist() {
-      await donors.persist();
-      await pendingItems.persist();
+    async persistChanges() {
+      await donors.persistShards();
+      await pendingItems.persistShards();
       // The cursor is written after the shards, so it never passes a donor that is not stored.
       await writeProgress(progress);
     },

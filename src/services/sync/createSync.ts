@@ -8,6 +8,7 @@ import {createCache} from './cache';
 import {getDocumentId} from './change';
 import {coalesceCalls} from './coalesceCalls';
 import {createLocalEdits, type LocalEdits} from './localEdits';
+import {createLocalView, type DonorLookups} from './localView';
 import {createOutbox} from './outbox';
 import type {Author} from './overlay';
 import {downloadChangedDonors, recheckRecentDonors, storeOpenItems} from './pull';
@@ -16,14 +17,14 @@ import type {SyncContext} from './syncContext';
 import {createSyncStore, type SyncState} from './syncStore';
 
 /** One member's donors and pending items on the phone: a cache of the server's, with an outbox applied on top. */
-export interface Sync extends LocalEdits {
+export interface Sync extends LocalEdits, DonorLookups {
   store: StoreApi<SyncState>;
   /** Reads storage, once. Every other asynchronous method does so itself. */
-  load(): Promise<void>;
+  loadFromStorage(): Promise<void>;
   /** Sends the outbox. */
-  push(): Promise<void>;
+  pushChanges(): Promise<void>;
   /** Downloads the changed donors and the open items. */
-  pull(): Promise<void>;
+  pullChanges(): Promise<void>;
   /** Finds donors whose write committed after a pull had passed its `updatedAt`. */
   recheckDonors(): Promise<void>;
   /** Sends the queued entries that a receipt refers to, and returns the donor's id on the server. */
@@ -37,7 +38,8 @@ export interface Sync extends LocalEdits {
 export function createSync(storage: KeyValueStorage, api: DonorApi, author: Author): Sync {
   const cache = createCache(storage);
   const outbox = createOutbox(storage);
-  const {store, publishState} = createSyncStore(cache, outbox, author);
+  const view = createLocalView(cache, outbox, author);
+  const {store, publishState} = createSyncStore(cache, outbox, view);
   const limitOperations = pLimit(1);
   let isSuspended = false;
 
@@ -47,8 +49,9 @@ export function createSync(storage: KeyValueStorage, api: DonorApi, author: Auth
         throw new ConnectionError(`The sync of orgId ${author.orgId} is suspended`);
       }
       if (!store.getState().isLoaded) {
-        await outbox.load();
-        await cache.load();
+        await outbox.loadEntries();
+        // Merging each shard into the view as it is read avoids one long sort of every donor.
+        await cache.loadFromStorage(view.applyChanges);
         publishState();
       }
       try {
@@ -65,10 +68,12 @@ export function createSync(storage: KeyValueStorage, api: DonorApi, author: Auth
   const pullDonors = coalesceCalls(() => downloadChangedDonors(context));
 
   return {
-    ...createLocalEdits(context, store),
+    ...createLocalEdits(context, view),
+    findDonor: view.findDonor,
+    findDonorByMobile: view.findDonorByMobile,
     store,
-    load: () => runExclusively(() => undefined),
-    async push() {
+    loadFromStorage: () => runExclusively(() => undefined),
+    async pushChanges() {
       try {
         await pushAllEntries();
         store.setState({hasPushFailed: false});
@@ -77,7 +82,7 @@ export function createSync(storage: KeyValueStorage, api: DonorApi, author: Auth
         throw error;
       }
     },
-    async pull() {
+    async pullChanges() {
       store.setState({pullError: null});
       try {
         await Promise.all([pullDonors(), api.fetchOpenItems().then(items => storeOpenItems(context, items))]);

@@ -1,11 +1,10 @@
-import type {StoreApi} from 'zustand/vanilla';
 import type {CallableInput} from '../../../domain/callables';
 import {createId} from '../createId';
 import type {Change} from './change';
+import type {DonorLookups} from './localView';
 import type {OutboxEntry} from './outbox';
-import type {LocalDonor, LocalPendingItem} from './overlay';
+import type {LocalPendingItem} from './overlay';
 import type {SyncContext} from './syncContext';
-import type {SyncState} from './syncStore';
 
 interface SaveOptions {
   /** A rejected entry that this save corrects. It is discarded once the save is stored. */
@@ -20,9 +19,6 @@ export type PendingItemInput = Omit<CallableInput<'savePendingItem'>, 'orgId' | 
 
 /** Each edit resolves once it is stored in the outbox, and rejects, changing nothing, if that write fails. */
 export interface LocalEdits {
-  /** Follows a merged id. Returns undefined for a deleted or unknown donor. */
-  findDonor(donorId: string): LocalDonor | undefined;
-  findDonorByMobile(mobile: string | null): LocalDonor | undefined;
   /** Returns the donor's id. A new donor with a known mobile queues nothing and returns the existing donor's id. */
   saveDonor(input: DonorInput): Promise<string>;
   deleteDonor(donorId: string): Promise<void>;
@@ -32,24 +28,18 @@ export interface LocalEdits {
   discardEntry(entryId: string): Promise<void>;
 }
 
-export function createLocalEdits({cache, outbox, runExclusively}: SyncContext, store: StoreApi<SyncState>): LocalEdits {
-  function findDonor(donorId: string): LocalDonor | undefined {
-    const donor = store.getState().donorsById.get(cache.resolveDonorId(donorId));
-    return donor?.isDeleted ? undefined : donor;
-  }
-
-  function findDonorByMobile(mobile: string | null): LocalDonor | undefined {
-    return mobile === null ? undefined : store.getState().donors.find(donor => donor.mobile === mobile);
-  }
-
+export function createLocalEdits(
+  {cache, outbox, runExclusively}: SyncContext,
+  {findDonor, findDonorByMobile}: DonorLookups,
+): LocalEdits {
   function appendChange(change: Change, donorId: string): Promise<void> {
-    return outbox.append(change, findDonor(donorId)?.name ?? '');
+    return outbox.appendChange(change, findDonor(donorId)?.name ?? '');
   }
 
   async function discardCorrectedEntry({rejectedEntryId}: SaveOptions): Promise<void> {
     if (rejectedEntryId) {
       // The save is already stored, so it must not fail here; the entry then stays listed for the user to discard.
-      await outbox.remove(rejectedEntryId).catch(() => undefined);
+      await outbox.removeEntry(rejectedEntryId).catch(() => undefined);
     }
   }
 
@@ -59,7 +49,7 @@ export function createLocalEdits({cache, outbox, runExclusively}: SyncContext, s
     const donorId = duplicate?.id ?? cache.resolveDonorId(input.donorId ?? createId());
     if (!duplicate) {
       const archived = input.archived ?? findDonor(donorId)?.archived ?? false;
-      await outbox.append({type: 'saveDonor', donorId, name, mobile, address, notes, archived}, name);
+      await outbox.appendChange({type: 'saveDonor', donorId, name, mobile, address, notes, archived}, name);
     }
     await discardCorrectedEntry(input);
     return donorId;
@@ -71,14 +61,12 @@ export function createLocalEdits({cache, outbox, runExclusively}: SyncContext, s
   }
 
   return {
-    findDonor,
-    findDonorByMobile,
     saveDonor: input => runExclusively(() => saveDonor(input)),
     deleteDonor: donorId => runExclusively(() => appendChange({type: 'deleteDonor', donorId}, donorId)),
     savePendingItem: input => runExclusively(() => savePendingItem(input)),
     dropPendingItem: ({id, donorId}) =>
       runExclusively(() => appendChange({type: 'dropPendingItem', pendingItemId: id}, donorId)),
     retryEntry: entry => runExclusively(() => outbox.setRejectionReason(entry, null)),
-    discardEntry: entryId => runExclusively(() => outbox.remove(entryId)),
+    discardEntry: entryId => runExclusively(() => outbox.removeEntry(entryId)),
   };
 }

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {ERROR_REASONS} from '../../../domain/callables';
 import type {KeyValueStorage} from '../../platform/storage';
 import {createId} from '../createId';
-import {readStoredValue, writeStoredValue} from '../storage/storedValue';
+import {listKeys, readStoredValue, writeStoredValue} from '../storage/storedValue';
 import {type Change, changeSchema} from './change';
 
 // Each entry has its own key, so the outbox has no size limit and an unreadable entry affects no other.
@@ -26,12 +26,14 @@ export type UnsentChange = OutboxEntry | {id: string; change: null};
 
 /** Every method writes to storage first, so a failed write changes nothing. Calls must not overlap. */
 export interface Outbox {
-  load(): Promise<void>;
+  loadEntries(): Promise<void>;
   /** Oldest first. The array is replaced on every change. */
   getUnsentChanges(): UnsentChange[];
-  append(change: Change, donorName: string): Promise<void>;
+  /** The readable entries, oldest first. */
+  getEntries(): OutboxEntry[];
+  appendChange(change: Change, donorName: string): Promise<void>;
   setRejectionReason(entry: OutboxEntry, rejectionReason: OutboxEntry['rejectionReason']): Promise<void>;
-  remove(entryId: string): Promise<void>;
+  removeEntry(entryId: string): Promise<void>;
 }
 
 export function isReadable(entry: UnsentChange): entry is OutboxEntry {
@@ -50,18 +52,19 @@ async function readEntry(storage: KeyValueStorage, key: string): Promise<UnsentC
 
 /** Oldest first. */
 export async function readUnsentChanges(storage: KeyValueStorage): Promise<UnsentChange[]> {
-  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
+  const keys = await listKeys(storage, KEY_PREFIX);
   return Promise.all(keys.sort().map(key => readEntry(storage, key)));
 }
 
 export function createOutbox(storage: KeyValueStorage): Outbox {
   let entries: UnsentChange[] = [];
   return {
-    async load() {
+    async loadEntries() {
       entries = await readUnsentChanges(storage);
     },
     getUnsentChanges: () => entries,
-    async append(change, donorName) {
+    getEntries: () => entries.filter(isReadable),
+    async appendChange(change, donorName) {
       const sequence = parseInt(entries.at(-1)?.id ?? '0', 10) + 1;
       const entry: OutboxEntry = {
         id: `${String(sequence).padStart(SEQUENCE_DIGIT_COUNT, '0')}-${createId()}`,
@@ -78,7 +81,7 @@ export function createOutbox(storage: KeyValueStorage): Outbox {
       await writeStoredValue(storage, KEY_PREFIX + entry.id, updatedEntry);
       entries = entries.map(other => (other.id === entry.id ? updatedEntry : other));
     },
-    async remove(entryId) {
+    async removeEntry(entryId) {
       await storage.removeMany([KEY_PREFIX + entryId]);
       entries = entries.filter(({id}) => id !== entryId);
     },

@@ -25,7 +25,7 @@ async function downloadDonorPages(
     await runExclusively(() => {
       rows.forEach(({donor}) => cache.putDonor(donor));
       onPage(cursor, isLastPage);
-      return cache.persist();
+      return cache.persistChanges();
     });
   }
 }
@@ -61,6 +61,6 @@ export async function recheckRecentDonors(context: SyncContext): Promise<void> {
 export function storeOpenItems({cache, runExclusively}: SyncContext, openItems: PendingItem[]): Promise<void> {
   return runExclusively(() => {
     cache.replacePendingItems(openItems);
-    return cache.persist();
+    return cache.persistChanges();
   });
 }

@@ -3,7 +3,7 @@ import type {Donor} from '../../../domain/donor';
 import type {PendingItem} from '../../../domain/pendingItem';
 import {RejectedError} from '../api/apiError';
 import {type Change, getDocumentId} from './change';
-import {isReadable, type OutboxEntry} from './outbox';
+import type {OutboxEntry} from './outbox';
 import {selectNextEntry} from './sendOrder';
 import type {SyncContext} from './syncContext';
 
@@ -29,13 +29,9 @@ export function createPush(context: SyncContext): (isRequested: EntryPredicate) 
   const {orgId, api, cache, outbox, runExclusively} = context;
   const limitRequests = pLimit(1);
 
-  function getEntries(): OutboxEntry[] {
-    return outbox.getUnsentChanges().filter(isReadable);
-  }
-
   /** A save carries every field, so a later entry for the same document replaces one that did not take effect. */
   function isSuperseded({id, change}: OutboxEntry): boolean {
-    return getEntries().some(other => other.id > id && getDocumentId(other.change) === getDocumentId(change));
+    return outbox.getEntries().some(other => other.id > id && getDocumentId(other.change) === getDocumentId(change));
   }
 
   async function acknowledgeEntry(entry: OutboxEntry, {donor, pendingItem}: ChangeResponse): Promise<void> {
@@ -43,12 +39,12 @@ export function createPush(context: SyncContext): (isRequested: EntryPredicate) 
     if (donor) {
       cache.putDonor(donor);
     } else if (pendingItem) {
-      cache.pendingItems.put(pendingItem);
+      cache.pendingItems.putItem(pendingItem);
     } else {
-      cache.pendingItems.remove(documentId);
+      cache.pendingItems.removeItem(documentId);
     }
     // The entry is removed last, so that after a restart the change is in the cache or still in the outbox.
-    await cache.persist();
+    await cache.persistChanges();
 
     // A later entry may correct the number that matched the other donor.
     const isMerged = donor && donor.id !== documentId && !isSuperseded(entry);
@@ -58,7 +54,7 @@ export function createPush(context: SyncContext): (isRequested: EntryPredicate) 
     if (isMerged && hasUnsavedDetails(entry.change, donor)) {
       await outbox.setRejectionReason(entry, 'DONOR_MERGED');
     } else {
-      await outbox.remove(entry.id);
+      await outbox.removeEntry(entry.id);
     }
   }
 
@@ -68,19 +64,24 @@ export function createPush(context: SyncContext): (isRequested: EntryPredicate) 
         // A merged donor is still queued only if the last write of its acknowledgement failed.
         const serverId = cache.resolveDonorId(change.donorId);
         return serverId === change.donorId
-          ? api.call('saveDonor', {...change, orgId, changeId})
+          ? api.callFunction('saveDonor', {...change, orgId, changeId})
           : {donor: cache.donors.items.get(serverId)};
       }
       case 'savePendingItem':
-        return api.call('savePendingItem', {...change, orgId, changeId, donorId: cache.resolveDonorId(change.donorId)});
+        return api.callFunction('savePendingItem', {
+          ...change,
+          orgId,
+          changeId,
+          donorId: cache.resolveDonorId(change.donorId),
+        });
       case 'deleteDonor':
       case 'dropPendingItem':
-        return api.call(change.type, {...change, orgId});
+        return api.callFunction(change.type, {...change, orgId});
     }
   }
 
   async function pushNextEntry(isRequested: EntryPredicate): Promise<void> {
-    const entry = await runExclusively(() => selectNextEntry(getEntries(), cache, isRequested));
+    const entry = await runExclusively(() => selectNextEntry(outbox.getEntries(), cache, isRequested));
     if (!entry) {
       return;
     }
@@ -92,14 +93,14 @@ export function createPush(context: SyncContext): (isRequested: EntryPredicate) 
         throw error;
       }
       await runExclusively(() =>
-        isSuperseded(entry) ? outbox.remove(entry.id) : outbox.setRejectionReason(entry, error.reason),
+        isSuperseded(entry) ? outbox.removeEntry(entry.id) : outbox.setRejectionReason(entry, error.reason),
       );
     }
   }
 
   // The limit is taken per entry, so the entries that a receipt needs do not wait for the whole queue.
   return async isRequested => {
-    while (await runExclusively(() => selectNextEntry(getEntries(), cache, isRequested))) {
+    while (await runExclusively(() => selectNextEntry(outbox.getEntries(), cache, isRequested))) {
       await limitRequests(pushNextEntry, isRequested);
     }
   };

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import type {KeyValueStorage} from '../../platform/storage';
-import {readCachedValue, writeStoredValue} from '../storage/storedValue';
+import {listKeys, readCachedValue, writeStoredValue} from '../storage/storedValue';
 
 // The longest possible donor is about 2 KB of JSON, so a full shard stays well under Android's 1 MB.
 const SHARD_CAPACITY = 250;
@@ -8,21 +8,25 @@ const SHARD_CAPACITY = 250;
 /** Documents in memory, with a copy in storage that is split so that one change rewrites one shard. */
 export interface ShardedCollection<Item> {
   items: ReadonlyMap<string, Item>;
-  /** Increases whenever `items` changes. */
-  getRevision(): number;
+  /** Returns the ids of the items that were loaded, put or removed since the previous call. */
+  takeChangedIds(): string[];
   /** Returns false if a shard was unreadable; its items are then absent. */
-  load(): Promise<boolean>;
+  loadShards(onShardLoaded?: () => void): Promise<boolean>;
   /** Ignores an item that equals the current one, which keeps its identity. */
-  put(item: Item): void;
-  remove(id: string): void;
+  putItem(item: Item): void;
+  removeItem(id: string): void;
   /** Writes the changed shards. A shard whose write fails is written by the next call. */
-  persist(): Promise<void>;
+  persistShards(): Promise<void>;
 }
 
 interface Shard {
   key: string;
   ids: Set<string>;
   isDirty: boolean;
+}
+
+function hasCapacity({ids}: Shard): boolean {
+  return ids.size < SHARD_CAPACITY;
 }
 
 export function createShardedCollection<Item extends {id: string}>(
@@ -33,7 +37,7 @@ export function createShardedCollection<Item extends {id: string}>(
   const shardSchema = z.array(itemSchema);
   const items = new Map<string, Item>();
   const shards: Shard[] = [];
-  let revision = 0;
+  const changedIds: string[] = [];
 
   function addShard(): Shard {
     const shard = {key: keyPrefix + shards.length, ids: new Set<string>(), isDirty: false};
@@ -45,46 +49,52 @@ export function createShardedCollection<Item extends {id: string}>(
     return items.has(id) ? shards.find(({ids}) => ids.has(id)) : undefined;
   }
 
-  async function load(): Promise<boolean> {
-    const shardCount = (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix)).length;
+  /** Tries the last shard first, because a download fills the shards in order. */
+  function findFreeShard(): Shard | undefined {
+    return shards.slice(-1).find(hasCapacity) ?? shards.find(hasCapacity);
+  }
+
+  function setItem(shard: Shard, item: Item): void {
+    items.set(item.id, item);
+    shard.ids.add(item.id);
+    changedIds.push(item.id);
+  }
+
+  async function loadShards(onShardLoaded?: () => void): Promise<boolean> {
+    const shardCount = (await listKeys(storage, keyPrefix)).length;
     while (shards.length < shardCount) {
       const shard = addShard();
       const storedItems = await readCachedValue(storage, shard.key, shardSchema);
       shard.isDirty = storedItems === null;
       // An interrupted write can leave an item that was removed and added again in two shards.
-      for (const item of storedItems?.filter(({id}) => !items.has(id)) ?? []) {
-        items.set(item.id, item);
-        shard.ids.add(item.id);
-      }
+      storedItems?.filter(({id}) => !items.has(id)).forEach(item => setItem(shard, item));
+      onShardLoaded?.();
     }
-    revision += 1;
     return shards.every(({isDirty}) => !isDirty);
   }
 
-  function put(item: Item): void {
+  function putItem(item: Item): void {
     const currentItem = items.get(item.id);
-    if (currentItem && JSON.stringify(currentItem) === JSON.stringify(item)) {
+    if (currentItem && (currentItem === item || JSON.stringify(currentItem) === JSON.stringify(item))) {
       return;
     }
-    const shard = findShard(item.id) ?? shards.find(({ids}) => ids.size < SHARD_CAPACITY) ?? addShard();
-    items.set(item.id, item);
-    shard.ids.add(item.id);
+    const shard = findShard(item.id) ?? findFreeShard() ?? addShard();
+    setItem(shard, item);
     shard.isDirty = true;
-    revision += 1;
   }
 
-  function remove(id: string): void {
+  function removeItem(id: string): void {
     const shard = findShard(id);
     if (shard) {
       items.delete(id);
       shard.ids.delete(id);
+      changedIds.push(id);
       shard.isDirty = true;
-      revision += 1;
     }
   }
 
   // Shards are written in index order, so the stored indexes have no gap.
-  async function persist(): Promise<void> {
+  async function persistShards(): Promise<void> {
     for (const shard of shards.filter(({isDirty}) => isDirty)) {
       const shardItems = [...shard.ids].map(id => items.get(id));
       await writeStoredValue(storage, shard.key, shardItems);
@@ -92,5 +102,5 @@ export function createShardedCollection<Item extends {id: string}>(
     }
   }
 
-  return {items, getRevision: () => revision, load, put, remove, persist};
+  return {items, takeChangedIds: () => changedIds.splice(0), loadShards, putItem, removeItem, persistShards};
 }

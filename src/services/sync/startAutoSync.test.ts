@@ -10,7 +10,7 @@ afterEach(() => jest.useRealTimers());
 /** Starts the sync against a server that has no documents and answers no call. */
 async function startWithFailingCalls() {
   const api = {
-    call: jest.fn().mockRejectedValue(new ConnectionError('The request was dropped')),
+    callFunction: jest.fn().mockRejectedValue(new ConnectionError('The request was dropped')),
     fetchDonorPage: async () => [],
     fetchOpenItems: async () => [],
     latestDonorSource: {subscribe: () => () => {}},
@@ -18,9 +18,9 @@ async function startWithFailingCalls() {
   };
   const connectivity = createFakeConnectivity();
   const sync = createSync(createMemoryStorage(), api, {orgId: 'org', uid: 'rohan', name: 'Rohan'});
-  const {stop} = startAutoSync(sync, {connectivity, crashReporter: {reportError: jest.fn()}});
+  const {stopSync} = startAutoSync(sync, {connectivity, crashReporter: {reportError: jest.fn()}});
   await jest.advanceTimersByTimeAsync(0);
-  return {api, connectivity, stop, queueDonor: () => sync.saveDonor({name: 'Anjali', mobile: null})};
+  return {api, connectivity, stopSync, queueDonor: () => sync.saveDonor({name: 'Anjali', mobile: null})};
 }
 
 test('a failed send is retried after 1, 2 and 4 seconds', async () => {
@@ -29,7 +29,7 @@ test('a failed send is retried after 1, 2 and 4 seconds', async () => {
 
   await jest.advanceTimersByTimeAsync(7000);
 
-  expect(api.call).toHaveBeenCalledTimes(4);
+  expect(api.callFunction).toHaveBeenCalledTimes(4);
 });
 
 test('an edit made offline is first sent on reconnect', async () => {
@@ -41,7 +41,7 @@ test('an edit made offline is first sent on reconnect', async () => {
   connectivity.setOnline(true);
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(api.call).toHaveBeenCalledTimes(1);
+  expect(api.callFunction).toHaveBeenCalledTimes(1);
 });
 
 test('a listener that failed is started again', async () => {
@@ -54,13 +54,13 @@ test('a listener that failed is started again', async () => {
   expect(api.openItemsSource.subscribe).toHaveBeenCalledTimes(2);
 });
 
-test('stop cancels the scheduled retry', async () => {
-  const {api, stop, queueDonor} = await startWithFailingCalls();
+test('stopSync cancels the scheduled retry', async () => {
+  const {api, stopSync, queueDonor} = await startWithFailingCalls();
   await queueDonor();
   await jest.advanceTimersByTimeAsync(0);
 
-  stop();
+  stopSync();
   await jest.advanceTimersByTimeAsync(60_000);
 
-  expect(api.call).toHaveBeenCalledTimes(1);
+  expect(api.callFunction).toHaveBeenCalledTimes(1);
 });

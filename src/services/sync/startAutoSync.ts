@@ -10,7 +10,7 @@ const RECHECK_INTERVAL_MS = 60_000;
 interface AutoSync {
   /** Sends and downloads now, without waiting for a scheduled retry. */
   syncNow(): void;
-  stop(): void;
+  stopSync(): void;
 }
 
 /** Keeps `sync` current: at the start, after each edit, on reconnect, live, and with backoff after a failure. */
@@ -40,10 +40,10 @@ export function startAutoSync(
 
   async function exchangeChanges(): Promise<void> {
     if (connectivity.isOnline()) {
-      await Promise.all([sync.push(), sync.pull()]);
+      await Promise.all([sync.pushChanges(), sync.pullChanges()]);
       retryDelayMs = MIN_RETRY_DELAY_MS;
     } else {
-      await sync.load();
+      await sync.loadFromStorage();
     }
   }
 
@@ -57,7 +57,7 @@ export function startAutoSync(
   const stopWatchingConnectivity = connectivity.subscribe(syncNow);
   const stopWatchingOutbox = sync.store.subscribe((state, previousState) => {
     if (state.unsentChanges !== previousState.unsentChanges && connectivity.isOnline()) {
-      sync.push().catch(handleFailure);
+      sync.pushChanges().catch(handleFailure);
     }
   });
   const recheckInterval = setInterval(() => {
@@ -68,7 +68,7 @@ export function startAutoSync(
   sync.setSuspended(false);
   syncNow();
 
-  function stop(): void {
+  function stopSync(): void {
     isStopped = true;
     sync.setSuspended(true);
     clearTimeout(retryTimeout);
@@ -78,5 +78,5 @@ export function startAutoSync(
     stopWatchingOutbox();
   }
 
-  return {syncNow, stop};
+  return {syncNow, stopSync};
 }

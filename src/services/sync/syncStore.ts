@@ -1,18 +1,16 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import {shallow} from 'zustand/vanilla/shallow';
 import type {Cache} from './cache';
-import {isDonorChange} from './change';
-import {isReadable, type Outbox, type UnsentChange} from './outbox';
-import {type Author, type LocalDonor, type LocalPendingItem, overlayDonors, overlayPendingItems} from './overlay';
-import {comparePendingItems, updateSortedDonors} from './sorting';
+import type {LocalView} from './localView';
+import type {Outbox, UnsentChange} from './outbox';
+import type {LocalDonor, LocalPendingItem} from './overlay';
 
 export interface SyncState {
   /** Whether the outbox and the cache have been read from storage. */
   isLoaded: boolean;
   /** Sorted by name. Includes archived donors. */
   donors: LocalDonor[];
-  /** Includes tombstones. */
-  donorsById: ReadonlyMap<string, LocalDonor>;
+  /** The donors that the latest change of `donors` added or replaced. */
+  changedDonors: LocalDonor[];
   pendingItems: LocalPendingItem[];
   unsentChanges: UnsentChange[];
   hasDownloadedDonors: boolean;
@@ -25,15 +23,15 @@ export interface SyncState {
 
 interface SyncStore {
   store: StoreApi<SyncState>;
-  /** Rebuilds the state from the cache and the outbox. A list whose inputs are unchanged keeps its identity. */
+  /** Updates the state from the cache and the outbox. A list with no changed document keeps its identity. */
   publishState(): void;
 }
 
-export function createSyncStore(cache: Cache, outbox: Outbox, author: Author): SyncStore {
+export function createSyncStore(cache: Cache, outbox: Outbox, view: LocalView): SyncStore {
   const store = createStore<SyncState>(() => ({
     isLoaded: false,
     donors: [],
-    donorsById: new Map(),
+    changedDonors: [],
     pendingItems: [],
     unsentChanges: [],
     hasDownloadedDonors: false,
@@ -41,29 +39,20 @@ export function createSyncStore(cache: Cache, outbox: Outbox, author: Author): S
     pullError: null,
     hasPushFailed: false,
   }));
-  let previousDonorInputs: unknown[] = [];
-  let previousItemInputs: unknown[] = [];
 
   function publishState(): void {
+    view.applyChanges();
+    const donors = view.getDonors();
     const {hasDownloadedDonors, hasDownloadedPendingItems} = cache.getProgress();
-    const unsentChanges = outbox.getUnsentChanges();
-    const entries = unsentChanges.filter(isReadable);
-    const state = {...store.getState(), isLoaded: true, unsentChanges, hasDownloadedDonors, hasDownloadedPendingItems};
-
-    const donorInputs = [cache.donors.getRevision(), ...entries.filter(({change}) => isDonorChange(change))];
-    if (!shallow(donorInputs, previousDonorInputs)) {
-      const donorsById = overlayDonors(cache.donors.items, entries, author, cache.resolveDonorId);
-      state.donors = updateSortedDonors(state.donors, state.donorsById, donorsById);
-      state.donorsById = donorsById;
-      previousDonorInputs = donorInputs;
-    }
-    const itemInputs = [cache.pendingItems.getRevision(), unsentChanges];
-    if (!shallow(itemInputs, previousItemInputs)) {
-      const items = overlayPendingItems(cache.pendingItems.items, entries, author, cache.resolveDonorId);
-      state.pendingItems = items.sort(comparePendingItems);
-      previousItemInputs = itemInputs;
-    }
-    store.setState(state);
+    store.setState(state => ({
+      isLoaded: true,
+      donors,
+      changedDonors: donors === state.donors ? state.changedDonors : view.takeChangedDonors(),
+      pendingItems: view.getPendingItems(),
+      unsentChanges: outbox.getUnsentChanges(),
+      hasDownloadedDonors,
+      hasDownloadedPendingItems,
+    }));
   }
 
   return {store, publishState};
