@@ -22,6 +22,7 @@ test.each([
   ['CR line ends', CLEAN_FILE.replaceAll('\n', '\r')],
   ['semicolons', 'sep=;\nName;Mobile;Address\nAnjali Deshpande;9876543210;12, Sadashiv Peth\nसुरेश पाटील;9123456789;'],
   ['tabs', 'Name\tMobile\tAddress\nAnjali Deshpande\t9876543210\t12, Sadashiv Peth\nसुरेश पाटील\t9123456789\t'],
+  ['an unquoted comma in the last column', CLEAN_FILE.replaceAll('"', '')],
   ['title rows', `"Navjeevan Mandal, Pune",,\nDonor name list 2026,,\n\n${CLEAN_FILE}`],
   ['a contact number in a title row', `Treasurer,9000000001,\n${CLEAN_FILE}`],
   ['empty rows', CLEAN_FILE.replaceAll('\n', '\n\n , ,\n')],

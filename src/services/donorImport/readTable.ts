@@ -90,17 +90,27 @@ function findHeader(rows: TableRow[]): TableRow | undefined {
   return selectBest(candidates, countHeadings);
 }
 
+/** A typed file leaves the commas of an address or a note unquoted. In the last column, they are part of its text. */
+function joinSurplusCells(rows: TableRow[], headings: string[], delimiter: string | undefined): TableRow[] {
+  const {mobile, address, notes} = matchHeadings(headings);
+  const lastIndex = headings.length - 1;
+  if (mobile === undefined || ![address, notes].includes(lastIndex)) {
+    return rows;
+  }
+  return rows.map(({rowNumber, cells}) => {
+    const lastCells = cells.slice(lastIndex).filter(cell => cell.trim() !== '');
+    return {rowNumber, cells: [...cells.slice(0, lastIndex), lastCells.join(delimiter)]};
+  });
+}
+
 export function parseTable(fileText: string): DonorTable {
   // A workbook and UTF-16 text contain NUL, and bytes of any other encoding decode to U+FFFD.
   if (fileText.includes('\0') || fileText.includes('\uFFFD')) {
     throw new ImportFileError('notUtf8');
   }
   const text = fileText.replace(/\r\n?/g, '\n');
-  const {rows: allRows, malformedRowNumber} = parseRows(
-    text,
-    selectDelimiter(text),
-    HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1,
-  );
+  const delimiter = selectDelimiter(text);
+  const {rows: allRows, malformedRowNumber} = parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1);
   // An open quote swallows the rows after it, so no part of such a file can be trusted.
   if (malformedRowNumber !== undefined) {
     throw new ImportFileError('unbalancedQuote', malformedRowNumber);
@@ -113,7 +123,7 @@ export function parseTable(fileText: string): DonorTable {
   const headings = header?.cells ?? [];
   return {
     headings,
-    rows,
+    rows: joinSurplusCells(rows, headings, delimiter),
     mapping: completeMapping(
       matchHeadings(headings),
       rows.map(({cells}) => cells),
