@@ -40,7 +40,8 @@ export function hasReason(error: unknown, reason: ErrorReason): error is Rejecte
  * `resource-exhausted` and a failed token refresh as `unauthenticated`.
  */
 export function convertToApiError(error: unknown): unknown {
-  if (!(error instanceof FirebaseError)) {
+  // Firestore's failed-precondition is a missing index: a deployment fault, which must reach the crash reporter.
+  if (!(error instanceof FirebaseError) || error.code === 'failed-precondition') {
     return error;
   }
   const details = errorDetailsSchema.safeParse(error).data?.details;

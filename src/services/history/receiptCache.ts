@@ -4,8 +4,8 @@ import type {Receipt} from '../../../domain/receipt';
 import type {ReceiptCriteria} from '../../../domain/receiptFilter';
 import type {Unsubscribe} from '../../platform/device';
 import type {PlatformServices} from '../../platform/services';
-import {RejectedError} from '../api/apiError';
 import {RECENT_RECEIPT_COUNT, watchRecentReceipts} from '../api/receiptChanges';
+import {reportUnexpectedError} from '../expectedError';
 import type {Workspace} from '../storage/workspace';
 import {mergeReceipts} from './mergeReceipts';
 import {readStoredReceipts, readSyncedSeq, replaceStoredReceipts, writeSyncedSeq} from './storedReceipts';
@@ -24,14 +24,12 @@ export function createReceiptCache(
   {orgId, storage}: Pick<Workspace, 'orgId' | 'storage'>,
 ): ReceiptCache {
   const store = createStore<Receipt[]>(() => []);
-  const enqueue = pLimit(1);
+  const enqueueTask = pLimit(1);
   let storedReceipts: Receipt[] = [];
 
+  // The listeners of a removed member are rejected, which is expected; the session handles the removal.
   function reportError(error: unknown): void {
-    // The listeners of a removed member are rejected; the session handles the removal.
-    if (!(error instanceof RejectedError)) {
-      crashReporter.reportError(error);
-    }
+    reportUnexpectedError(crashReporter, error);
   }
 
   function mergeIntoStore(updates: Receipt[]): void {
@@ -54,7 +52,7 @@ export function createReceiptCache(
 
   function recordReceipts(receipts: Receipt[], syncedSeq?: number): Promise<void> {
     mergeIntoStore(receipts);
-    return enqueue(saveReceipts, syncedSeq).catch(reportError);
+    return enqueueTask(saveReceipts, syncedSeq).catch(reportError);
   }
 
   async function subscribeToChanges(scope: ReceiptCriteria): Promise<Unsubscribe[]> {
@@ -73,13 +71,13 @@ export function createReceiptCache(
     return subscriptions;
   }
 
-  enqueue(loadReceipts).catch(reportError);
+  enqueueTask(loadReceipts).catch(reportError);
 
   return {
     store,
     recordReceipt: receipt => recordReceipts([receipt]),
     startSync(scope) {
-      const subscriptions = enqueue(subscribeToChanges, scope);
+      const subscriptions = enqueueTask(subscribeToChanges, scope);
       return () => void subscriptions.then(unsubscribes => unsubscribes.forEach(unsubscribe => unsubscribe()));
     },
   };
