@@ -33,7 +33,7 @@ export default function App({platform}: {platform: PlatformServices}): React.JSX
   const [session] = useState(() => createSession(platform));
   const language = useStore(session.store, state => state.language);
 
-  useEffect(() => session.start(), [session]);
+  useEffect(() => session.startSession(), [session]);
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
 
   return (

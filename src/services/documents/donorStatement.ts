@@ -10,8 +10,8 @@ import {getTranslator} from '../../i18n';
 import type {DocumentImages} from './documentImages';
 import type {HtmlDocument} from './printDocument';
 import {formatPayment} from './receiptViewModel';
-import {sumReceipts} from './registerDocument';
 import {renderReportPage} from './reportPage';
+import {sumReceipts} from './sumReceipts';
 
 export interface DonorStatement {
   organization: Organization;

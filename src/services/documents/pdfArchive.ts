@@ -3,7 +3,7 @@ import {getReceiptPdfPath} from '../../../domain/media';
 import type {PlatformServices} from '../../platform/services';
 import {RejectedError} from '../api/apiError';
 import {removeIfPurged} from '../storage/removeIfPurged';
-import {writeStoredValue} from '../storage/storedValue';
+import {listKeys, writeStoredValue} from '../storage/storedValue';
 import type {Workspace} from '../storage/workspace';
 import {PDF_MIME} from './printDocument';
 
@@ -36,8 +36,7 @@ export async function enqueuePdfUpload(
 }
 
 export async function listQueuedReceiptIds({storage}: Workspace): Promise<string[]> {
-  const keys = await storage.getAllKeys();
-  return keys.filter(key => key.startsWith(KEY_PREFIX)).map(key => key.slice(KEY_PREFIX.length));
+  return (await listKeys(storage, KEY_PREFIX)).map(key => key.slice(KEY_PREFIX.length));
 }
 
 /** Uploads a queued PDF and dequeues it. If this throws, the PDF stays queued. */

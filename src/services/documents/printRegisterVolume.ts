@@ -3,7 +3,8 @@ import type {Subtotal} from '../../../domain/summary';
 import type {PlatformServices} from '../../platform/services';
 import type {ReceiptCursor, ReceiptPage} from '../api/receipts';
 import {printDocument} from './printDocument';
-import {type Register, renderRegisterVolume, sumReceipts} from './registerDocument';
+import {type Register, renderRegisterVolume} from './registerDocument';
+import {sumReceipts} from './sumReceipts';
 
 // Bounds the document that a cheap phone has to lay out. It must be a multiple of the export page size.
 const VOLUME_RECEIPT_COUNT = 1000;

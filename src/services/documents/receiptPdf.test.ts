@@ -66,7 +66,7 @@ test('a PDF that the system removed from the cache is made again', async () => {
 test('a conversion that ends after sign-out leaves no file', async () => {
   const {preparePdf, files, workspace} = await createPrinter();
 
-  await Promise.all([preparePdf(buildReceipt()), workspace.purge()]);
+  await Promise.all([preparePdf(buildReceipt()), workspace.purgeData()]);
 
   expect([...files.contents.keys()]).toEqual([]);
 });

@@ -1,15 +1,16 @@
 import type {TFunction} from 'i18next';
-import {formatIstDate, getDayStartMs, getIstDateParts} from '../../../domain/istDate';
+import {formatIstDate, getIstDateParts} from '../../../domain/istDate';
 import type {Language} from '../../../domain/language';
 import {formatRupees, groupDigits} from '../../../domain/money';
 import type {Organization} from '../../../domain/organization';
 import {PAYMENT_MODES, type Receipt} from '../../../domain/receipt';
-import {matchesCriteria, type ReceiptCriteria} from '../../../domain/receiptFilter';
+import type {ReceiptCriteria} from '../../../domain/receiptFilter';
 import type {Subtotal} from '../../../domain/summary';
 import {getTranslator} from '../../i18n';
 import type {HtmlDocument} from './printDocument';
 import {paginateRows, REGISTER_TEMPLATE, type RegisterRow} from './registerTemplate';
-import {renderReportPage} from './reportPage';
+import {formatDateRange, renderReportPage} from './reportPage';
+import {sumReceipts} from './sumReceipts';
 
 export interface Register {
   organization: Organization;
@@ -29,19 +30,6 @@ interface VolumeContent {
   broughtForward: Subtotal | undefined;
 }
 
-/** Adds the receipts that match `criteria` to `initialSubtotal`. */
-export function sumReceipts(
-  receipts: Receipt[],
-  criteria: ReceiptCriteria,
-  initialSubtotal: Subtotal = {totalPaise: 0, receiptCount: 0},
-): Subtotal {
-  const matchingReceipts = receipts.filter(receipt => matchesCriteria(receipt, criteria));
-  return {
-    totalPaise: matchingReceipts.reduce((sum, {amountPaise}) => sum + amountPaise, initialSubtotal.totalPaise),
-    receiptCount: initialSubtotal.receiptCount + matchingReceipts.length,
-  };
-}
-
 function formatDateAndTime(timeMs: number): string {
   const {hour, minute} = getIstDateParts(timeMs);
   return `${formatIstDate(timeMs)} ${[hour, minute].map(part => String(part).padStart(2, '0')).join(':')}`;
@@ -52,7 +40,7 @@ function formatCriteria({criteria, eventLabel}: Register, lastReceipt: Receipt |
   const {eventId, range, collectorUid, donorId, mode, purpose, status} = criteria;
   const labels = [
     eventId && eventLabel,
-    range && [range.startKey, range.endKey].map(dateKey => formatIstDate(getDayStartMs(dateKey))).join(' – '),
+    range && formatDateRange(range),
     collectorUid && `${t('history.filters.collector')}: ${lastReceipt?.collectorName ?? '–'}`,
     donorId && `${t('history.filters.donor')}: ${lastReceipt?.donorName ?? '–'}`,
     mode && `${t('history.filters.mode')}: ${t(`common.modes.${mode}`)}`,

@@ -1,4 +1,5 @@
 import Mustache from 'mustache';
+import {type DateRange, formatIstDate, getDayStartMs} from '../../../domain/istDate';
 import type {Language} from '../../../domain/language';
 import type {Organization} from '../../../domain/organization';
 import {getTranslator} from '../../i18n';
@@ -54,6 +55,11 @@ th { border-bottom-color: ${foreground}; font-weight: 600; color: ${foreground};
 .signatures { display: flex; justify-content: flex-end; padding-top: 48pt; }
 .signatures > * { width: 30%; margin-left: 5%; padding-top: 3pt; border-top: 0.75pt solid; text-align: center; }
 .signatures > :first-child { margin-left: 0; }`;
+}
+
+/** A range of one day is a single date. */
+export function formatDateRange({startKey, endKey}: DateRange): string {
+  return [...new Set([startKey, endKey])].map(dateKey => formatIstDate(getDayStartMs(dateKey))).join(' – ');
 }
 
 /** Lays out an A4 document of any length under the organization's letterhead. */

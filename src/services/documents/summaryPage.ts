@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 import {describeTargetProgress, type OrganizationEvent} from '../../../domain/event';
-import {type DateRange, formatIstDate, getDayStartMs} from '../../../domain/istDate';
+import {type DateRange, formatIstDate} from '../../../domain/istDate';
 import type {Language} from '../../../domain/language';
 import {formatRupees} from '../../../domain/money';
 import type {Organization} from '../../../domain/organization';
@@ -8,7 +8,7 @@ import {formatShare, type Report, sumSubtotals} from '../../../domain/report';
 import type {Subtotal} from '../../../domain/summary';
 import {getTranslator} from '../../i18n';
 import type {HtmlDocument} from './printDocument';
-import {renderReportPage} from './reportPage';
+import {formatDateRange, renderReportPage} from './reportPage';
 
 // With single-line rows, these counts fit on one page under the tallest letterhead.
 const MAX_PURPOSE_ROW_COUNT = 7;
@@ -82,7 +82,7 @@ function buildColumns(t: TFunction, {issued, byMode, byPurpose, byCollector}: Re
 export function renderSummaryPage({range, event, report, fetchedAtMs, ...letterhead}: SummaryPage): HtmlDocument {
   const t = getTranslator(letterhead.language);
   const {issued, cancelled} = report;
-  const dates = [...new Set([range.startKey, range.endKey])].map(key => formatIstDate(getDayStartMs(key))).join(' – ');
+  const dates = formatDateRange(range);
   return renderReportPage({
     ...letterhead,
     title: t('reports.summary.title'),

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {type Receipt, receiptSchema} from '../../../domain/receipt';
 import type {KeyValueStorage} from '../../platform/storage';
-import {readCachedValue, writeStoredValue} from '../storage/storedValue';
+import {listKeys, readCachedValue, writeStoredValue} from '../storage/storedValue';
 import {compareNewestFirst} from './mergeReceipts';
 
 // Each receipt has its own key: together they can exceed the 1 MB limit of a value, and a change rewrites only one.
@@ -14,11 +14,11 @@ function getReceiptKey({id}: Receipt): string {
 
 /** Newest first. */
 export async function readStoredReceipts(storage: KeyValueStorage): Promise<Receipt[]> {
-  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(RECEIPT_KEY_PREFIX));
+  const keys = await listKeys(storage, RECEIPT_KEY_PREFIX);
   const receipts = await Promise.all(keys.map(key => readCachedValue(storage, key, receiptSchema)));
   const unreadableKeys = keys.filter((_key, index) => receipts[index] === null);
   if (unreadableKeys.length > 0) {
-    // Without its position, the next sync downloads the recent receipts again.
+    // Without the synced seq, the next sync downloads the recent receipts again.
     await storage.removeMany([SYNCED_SEQ_KEY, ...unreadableKeys]);
   }
   return receipts.filter(receipt => receipt !== null).sort(compareNewestFirst);

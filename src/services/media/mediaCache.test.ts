@@ -48,7 +48,7 @@ test('purging the workspace removes the copy', async () => {
   const {platform, workspace} = await createPhoneWithStoredLogo();
   await loadMediaUri(platform, workspace, PATH);
 
-  await workspace.purge();
+  await workspace.purgeData();
 
   expect(platform.files.contents.size).toBe(0);
 });
@@ -57,7 +57,7 @@ test('a download that ends after the purge leaves no copy', async () => {
   const {platform, workspace} = await createPhoneWithStoredLogo();
   platform.mediaStore.delayMs = 20;
 
-  await Promise.all([loadMediaUri(platform, workspace, PATH), workspace.purge()]);
+  await Promise.all([loadMediaUri(platform, workspace, PATH), workspace.purgeData()]);
 
   expect(platform.files.contents.size).toBe(0);
 });

@@ -1,6 +1,7 @@
 import {parseMediaPath} from '../../../domain/media';
 import type {PlatformServices} from '../../platform/services';
 import {createId} from '../createId';
+import {removeIfPurged} from '../storage/removeIfPurged';
 import type {Workspace} from '../storage/workspace';
 import {buildDataUri} from './dataUri';
 import {downloadMedia} from './downloadMedia';
@@ -19,12 +20,11 @@ export async function cacheMedia(
   path: string,
   base64: string,
 ): Promise<void> {
-  if (workspace.isPurged()) {
-    return;
-  }
+  const filePath = getFilePath(workspace, path);
   const temporaryPath = `${workspace.cacheDirectory}/${createId()}`;
   await files.writeFile(temporaryPath, base64, 'base64');
-  await files.moveFile(temporaryPath, getFilePath(workspace, path));
+  await files.moveFile(temporaryPath, filePath);
+  await removeIfPurged(files, workspace, filePath);
 }
 
 /** Returns the content at `path` as base64. It is downloaded only if the phone has no copy. */

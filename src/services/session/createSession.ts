@@ -12,7 +12,7 @@ import {createWorkspaceRegistry, type WorkspaceRegistry} from './workspaceRegist
 export interface Session extends WorkspaceRegistry {
   store: SessionStore;
   /** Restores the stored state, so that the app opens offline, and then follows Firebase. */
-  start(): Unsubscribe;
+  startSession(): Unsubscribe;
   /** Restarts the account and membership listeners after `listenerError`. */
   restartListeners(): void;
   setLanguage(language: Language): void;
@@ -27,7 +27,7 @@ export function createSession(platform: PlatformServices): Session {
   const {firebase, crashReporter} = platform;
   const store = createSessionStore(platform.device);
   const workspaces = createWorkspaceRegistry(platform);
-  let listenerSubscriptions: Unsubscribe[] = [];
+  const listenerSubscriptions: Unsubscribe[] = [];
   let isFirebaseSigningOut = false;
 
   function stopListeners(): void {
@@ -41,20 +41,20 @@ export function createSession(platform: PlatformServices): Session {
     if (uid === undefined) {
       return;
     }
-    const error = (listenerError: unknown): void => store.setState({listenerError});
-    listenerSubscriptions = [
+    const recordError = (listenerError: unknown): void => store.setState({listenerError});
+    listenerSubscriptions.push(
       watchAccount(firebase, uid).subscribe({
         next: account => (account ? updateUser(store, () => ({account})) : handleRevocation()),
-        error,
+        error: recordError,
       }),
       watchMemberships(firebase, uid).subscribe({
         next: memberships =>
           hasMissedRemoval(store.getState().user, memberships)
             ? handleRevocation()
             : updateUser(store, user => applyMemberships(user, memberships)),
-        error,
+        error: recordError,
       }),
-    ];
+    );
   }
 
   /** A user with workspaces is signed out by `leaveOrganization`, after their unsent work has been shown. */
@@ -89,7 +89,7 @@ export function createSession(platform: PlatformServices): Session {
       .catch(crashReporter.reportError);
   }
 
-  function start(): Unsubscribe {
+  function startSession(): Unsubscribe {
     const subscriptions = [persistState(platform, store), startLanguageSync(platform, store), stopListeners];
     let isStopped = false;
     void restoreState(platform, store).then(() => {
@@ -133,7 +133,7 @@ export function createSession(platform: PlatformServices): Session {
   return {
     ...workspaces,
     store,
-    start,
+    startSession,
     restartListeners,
     setLanguage: language => store.setState({language, isLanguageUnsent: true}),
     selectOrganization: selectedOrgId => updateUser(store, () => ({selectedOrgId})),

@@ -13,7 +13,7 @@ import type {SessionStore} from './sessionStore';
  */
 export function startLanguageSync(platform: PlatformServices, store: SessionStore): Unsubscribe {
   const {firebase, connectivity, crashReporter} = platform;
-  const enqueue = pLimit(1);
+  const enqueueTask = pLimit(1);
 
   async function sendLanguage(): Promise<void> {
     const {language, isLanguageUnsent, user} = store.getState();
@@ -29,7 +29,7 @@ export function startLanguageSync(platform: PlatformServices, store: SessionStor
   }
 
   function scheduleSend(): void {
-    enqueue(sendLanguage).catch((error: unknown) => {
+    enqueueTask(sendLanguage).catch((error: unknown) => {
       // The next change of state or connectivity, or the next launch, tries again.
       if (!(error instanceof ConnectionError)) {
         crashReporter.reportError(error);

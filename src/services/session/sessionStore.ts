@@ -35,9 +35,9 @@ export async function restoreState({storage}: PlatformServices, store: SessionSt
 
 /** Stores every change, in order. The Firebase tokens are not part of the state; they stay in the keychain. */
 export function persistState({storage, crashReporter}: PlatformServices, store: SessionStore): Unsubscribe {
-  const enqueue = pLimit(1);
+  const enqueueTask = pLimit(1);
   return store.subscribe(({language, isLanguageUnsent, user}) => {
-    enqueue(() => writeStoredValue(storage, SESSION_KEY, {language, isLanguageUnsent, user})).catch(
+    enqueueTask(() => writeStoredValue(storage, SESSION_KEY, {language, isLanguageUnsent, user})).catch(
       crashReporter.reportError,
     );
   });

@@ -20,7 +20,7 @@ export function createWorkspaceRegistry(platform: PlatformServices): WorkspaceRe
     const workspace = getWorkspace(uid, orgId);
     // A purged instance drops every write, so a user who joins again must get a new one.
     workspaces.delete(`${uid}/${orgId}`);
-    return workspace.purge();
+    return workspace.purgeData();
   }
 
   return {getWorkspace, purgeWorkspace};

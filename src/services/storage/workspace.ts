@@ -1,5 +1,6 @@
 import type {PlatformServices} from '../../platform/services';
 import type {KeyValueStorage} from '../../platform/storage';
+import {listKeys} from './storedValue';
 
 /** Everything that one user keeps on the phone for one organization. */
 export interface Workspace {
@@ -9,7 +10,7 @@ export interface Workspace {
   cacheDirectory: string;
   documentDirectory: string;
   /** Erases the workspace. Later writes to `storage` are dropped, so a late response cannot restore data. */
-  purge(): Promise<void>;
+  purgeData(): Promise<void>;
   isPurged(): boolean;
 }
 
@@ -32,17 +33,14 @@ export function createWorkspace(
       }
     },
     removeMany: keys => storage.removeMany(keys.map(key => keyPrefix + key)),
-    async getAllKeys() {
-      const keys = await storage.getAllKeys();
-      return keys.filter(key => key.startsWith(keyPrefix)).map(key => key.slice(keyPrefix.length));
-    },
+    getAllKeys: async () => (await listKeys(storage, keyPrefix)).map(key => key.slice(keyPrefix.length)),
   };
 
-  async function purge(): Promise<void> {
+  async function purgeData(): Promise<void> {
     isPurged = true;
     await scopedStorage.removeMany(await scopedStorage.getAllKeys());
     await Promise.all([files.remove(cacheDirectory), files.remove(documentDirectory)]);
   }
 
-  return {uid, orgId, storage: scopedStorage, cacheDirectory, documentDirectory, purge, isPurged: () => isPurged};
+  return {uid, orgId, storage: scopedStorage, cacheDirectory, documentDirectory, purgeData, isPurged: () => isPurged};
 }
