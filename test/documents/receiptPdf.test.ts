@@ -1,16 +1,16 @@
-import {launchChromium} from '../../dev/chromium';
 import {LANGUAGES} from '../../domain/language';
 import {buildLongestReceipt} from '../support/buildLongestReceipt';
 import {buildReceipt} from '../support/buildReceipt';
 import {findLayoutFaults} from '../support/findLayoutFaults';
 import {printReceipt} from '../support/printReceipt';
 import {decodePdfQrCode, readPdf, readPdfGlyphs} from '../support/readPdf';
+import {launchSinglePageBrowser} from '../support/singlePageBrowser';
 
 const HALANTS_AND_DOTTED_CIRCLE = ['\u094D', '\u0ACD', '\u25CC'];
 
 let browser;
 beforeAll(async () => {
-  browser = await launchChromium();
+  browser = await launchSinglePageBrowser();
 });
 afterAll(() => browser.close());
 

@@ -1,14 +1,14 @@
 import {createCanvas} from '@napi-rs/canvas';
-import {launchChromium} from '../../dev/chromium';
 import {createChromiumPrinting} from '../../dev/standIns/chromiumPrinting';
 import {printDocument} from '../../src/services/documents/printDocument';
 import {renderSummaryPage} from '../../src/services/documents/summaryPage';
 import {readPdf} from '../support/readPdf';
+import {launchSinglePageBrowser} from '../support/singlePageBrowser';
 
 let browser;
 
 beforeAll(async () => {
-  browser = await launchChromium();
+  browser = await launchSinglePageBrowser();
 });
 afterAll(() => browser.close());
 

@@ -1,5 +1,4 @@
 import {createBackend} from '../../dev/backend';
-import {launchChromium} from '../../dev/chromium';
 import {addOrganization, addReceipt} from '../../dev/fixtures';
 import {connectAsUser, disconnectClients} from '../../dev/nodeClients';
 import {createChromiumPrinting} from '../../dev/standIns/chromiumPrinting';
@@ -9,6 +8,7 @@ import {buildLongestReceipt} from '../support/buildLongestReceipt';
 import {buildReceipt} from '../support/buildReceipt';
 import {readPdf} from '../support/readPdf';
 import {cancelReceipt} from '../support/receiptFixtures';
+import {launchSinglePageBrowser} from '../support/singlePageBrowser';
 
 const JOB_DEFAULTS = {
   organization: {name: 'Navjeevan Mitra Mandal', addressLines: [], regNo: null, receiptDesign: {color: 'maroon'}},
@@ -22,19 +22,25 @@ const JOB_DEFAULTS = {
 let browser;
 
 beforeAll(async () => {
-  browser = await launchChromium();
+  browser = await launchSinglePageBrowser();
 });
 afterAll(() => browser.close());
 
-async function printVolume(job, previousVolume = null) {
+/** Prints with Chromium and reads the PDF back. */
+async function printVolume(job) {
   const platform = createChromiumPrinting(browser);
   const generatePdf = jest.spyOn(platform.pdfGenerator, 'generatePdf');
-  const volume = await printRegisterVolume(platform, {...JOB_DEFAULTS, ...job}, previousVolume);
-  return {
-    volume,
-    html: generatePdf.mock.calls[0][0].html,
-    ...(await readPdf(platform.files.readBytes(volume.filePath))),
-  };
+  const {filePath} = await printRegisterVolume(platform, {...JOB_DEFAULTS, ...job}, null);
+  return {html: generatePdf.mock.calls[0][0].html, ...(await readPdf(platform.files.readBytes(filePath)))};
+}
+
+/** Returns the volume and the text of its HTML, with no conversion. */
+async function renderVolume(receipts, previousVolume = null) {
+  const generatePdf = jest.fn();
+  const platform = {files: {readFontBase64: jest.fn(), moveFile: jest.fn()}, pdfGenerator: {generatePdf}};
+  const job = {...JOB_DEFAULTS, iteratePages: createPageIterator(receipts)};
+  const volume = await printRegisterVolume(platform, job, previousVolume);
+  return {volume, text: generatePdf.mock.calls[0][0].html.replace(/(\s|<[^>]*>)+/g, ' ').trim()};
 }
 
 function buildReceipts(receiptCount) {
@@ -116,7 +122,7 @@ test.each([
 });
 
 test('receipts are printed in number order whatever the order of their times', async () => {
-  const {text} = await printReceipts(buildReceipts(3).reverse());
+  const {text} = await renderVolume(buildReceipts(3).reverse());
 
   expect(text.match(/NMM-\d+/g)).toEqual(['NMM-1', 'NMM-2', 'NMM-3']);
 });
@@ -145,10 +151,10 @@ test('the longest values wrap and are printed in full', async () => {
 });
 
 test('1,001 receipts make two volumes, and the second brings the total forward', async () => {
-  const job = {iteratePages: createPageIterator(buildReceipts(1001))};
+  const receipts = buildReceipts(1001);
 
-  const first = await printVolume(job);
-  const second = await printVolume(job, first.volume);
+  const first = await renderVolume(receipts);
+  const second = await renderVolume(receipts, first.volume);
 
   expect(first.volume).toMatchObject({filePath: '/cache/register volume 1.pdf', lastNumber: 'NMM-1000'});
   expect(first.text.match(/NMM-\d+/g)).toHaveLength(1000);
