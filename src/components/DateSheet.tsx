@@ -6,11 +6,10 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {type DateKey, type DateRange, getDayStartMs, getIstDateParts} from '../../domain/istDate';
+import type {DateKey, DateRange} from '../../domain/istDate';
 import {getMonthStartKey} from '../../domain/istMonth';
 import {useTodayKey} from '../hooks/useClock';
 import {useDateFormat} from '../hooks/useDateFormat';
-import {useRangeFormat} from '../hooks/usePeriodLabel';
 import {MonthGrid} from './MonthGrid';
 import {Button, IconButton, Sheet, type SheetProps, Text} from './ui';
 
@@ -44,7 +43,6 @@ function Calendar({minKey = '2000-01-01', maxKey = '2099-12-31', ...gridProps}: 
   const {formatMonth} = useDateFormat();
   const todayKey = useTodayKey();
   const [monthKey, setMonthKey] = useState(getMonthStartKey(gridProps.selectedRange?.startKey ?? todayKey));
-  const {year, month} = getIstDateParts(getDayStartMs(monthKey));
   const enabledRange = {startKey: minKey, endKey: maxKey};
 
   function renderArrow(icon: LucideIcon, label: string, monthOffset: number): React.JSX.Element {
@@ -65,7 +63,7 @@ function Calendar({minKey = '2000-01-01', maxKey = '2099-12-31', ...gridProps}: 
         {renderArrow(ChevronsLeft, t('history.calendar.previousYear'), -12)}
         {renderArrow(ChevronLeft, t('history.calendar.previousMonth'), -1)}
         <Text variant="heading" align="center" aria-live="polite" style={styles.monthName}>
-          {`${formatMonth(month)} ${year}`}
+          {formatMonth(monthKey)}
         </Text>
         {renderArrow(ChevronRight, t('history.calendar.nextMonth'), 1)}
         {renderArrow(ChevronsRight, t('history.calendar.nextYear'), 12)}
@@ -77,7 +75,7 @@ function Calendar({minKey = '2000-01-01', maxKey = '2099-12-31', ...gridProps}: 
 
 function RangePicker({value, onSelect, ...limits}: Selection<DateRange>): React.JSX.Element {
   const {t} = useTranslation();
-  const formatRange = useRangeFormat();
+  const {formatRange} = useDateFormat();
   const [range, setRange] = useState(value);
   const [firstKey, setFirstKey] = useState<DateKey | null>(null);
 

@@ -33,7 +33,7 @@ export function ExportSheet({filter, isOpen, onClose}: ExportSheetProps): React.
   const totals = totalsQuery.data;
 
   function handleClose(): void {
-    csvExport.cancel();
+    csvExport.cancelExport();
     onClose();
   }
 
@@ -44,7 +44,7 @@ export function ExportSheet({filter, isOpen, onClose}: ExportSheetProps): React.
 
   function renderContent(): React.JSX.Element {
     if (csvExport.isRunning) {
-      return <ExportProgress exportedCount={csvExport.rowCount} totals={totals} onCancel={csvExport.cancel} />;
+      return <ExportProgress exportedCount={csvExport.rowCount} totals={totals} onCancel={csvExport.cancelExport} />;
     }
     if (!isOnline) {
       return <Banner tone="inverse" icon={WifiOff} message={t('history.export.offline')} />;
@@ -59,7 +59,7 @@ export function ExportSheet({filter, isOpen, onClose}: ExportSheetProps): React.
           tone="success"
           title={t('history.export.csv')}
           subtitle={t('history.export.csvDescription')}
-          onPress={csvExport.start}
+          onPress={csvExport.startExport}
         />
         <ListRow
           icon={BookText}

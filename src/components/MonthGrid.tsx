@@ -69,7 +69,7 @@ export function MonthGrid({monthKey, selectedRange, enabledRange, onDayPress}: M
 }
 
 const styles = StyleSheet.create({
-  // A constant height keeps the month arrows under the thumb.
+  // A constant height keeps the month arrows at the same position for every month.
   weeks: {height: MAX_WEEK_COUNT * sizes.touchTarget},
   week: {flexDirection: 'row'},
   weekday: {flex: 1},

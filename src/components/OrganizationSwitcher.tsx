@@ -59,7 +59,14 @@ export function OrganizationSwitcher(): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  switcher: {flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  switcher: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   shrinking: {flexShrink: 1},
 });

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {getIstDateKey} from '../../domain/istDate';
 import {getPeriodRange, type ReceiptPeriod} from '../../domain/receiptFilter';
 import {useTodayKey} from '../hooks/useClock';
+import {useDateFormat} from '../hooks/useDateFormat';
 import {useEventsQuery} from '../hooks/useEvents';
 import {useOrganization} from '../hooks/useOrganization';
-import {useRangeFormat} from '../hooks/usePeriodLabel';
 import {DateSheet} from './DateSheet';
 import {type Option, OptionSheet} from './ui';
 
@@ -26,7 +26,7 @@ function getChoiceKey(choice: PeriodChoice): string {
 
 export function PeriodSheet({isOpen, period, onSelect, onClear, onClose}: PeriodSheetProps): React.JSX.Element {
   const {t} = useTranslation();
-  const formatRange = useRangeFormat();
+  const {formatRange} = useDateFormat();
   const todayKey = useTodayKey();
   const {currentEventId} = useOrganization().organization;
   const events = useEventsQuery().data ?? [];

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {getIstDateKey} from '../../domain/istDate';
 import {formatRupees} from '../../domain/money';
 import type {Receipt} from '../../domain/receipt';
@@ -24,6 +24,12 @@ export function ReceiptRow({receipt, isUnderDayHeader = false}: ReceiptRowProps)
   const badgeLabel = isCancelled ? t('common.statuses.cancelled') : t(`common.modes.${mode}`);
   const issuedAtLabel = isUnderDayHeader ? formatTime(issuedAt) : formatRelativeDay(getIstDateKey(issuedAt));
 
+  function openReceipt(): void {
+    // After a search, the keyboard would cover the receipt.
+    Keyboard.dismiss();
+    navigation.navigate('Receipt', {receiptId: id});
+  }
+
   return (
     <ListRow
       title={donorName}
@@ -41,7 +47,7 @@ export function ReceiptRow({receipt, isUnderDayHeader = false}: ReceiptRowProps)
           <Badge label={badgeLabel} tone={isCancelled ? 'error' : modeTones[mode]} />
         </View>
       }
-      onPress={() => navigation.navigate('Receipt', {receiptId: id})}
+      onPress={openReceipt}
     />
   );
 }

@@ -13,9 +13,9 @@ interface CsvExport {
   rowCount: number;
   error: unknown;
   /** Writes the file and opens the share sheet. */
-  start(): void;
+  startExport(): void;
   /** Stops a running export and clears `error`. */
-  cancel(): void;
+  cancelExport(): void;
 }
 
 export function useCsvExport(criteria: ReceiptCriteria, onShared: () => void): CsvExport {
@@ -40,13 +40,13 @@ export function useCsvExport(criteria: ReceiptCriteria, onShared: () => void): C
     isRunning: mutation.isPending,
     rowCount,
     error: mutation.error,
-    start() {
+    startExport() {
       controllerRef.current?.abort();
       controllerRef.current = new AbortController();
       setRowCount(0);
       mutation.mutate(controllerRef.current.signal, {onSuccess: onShared});
     },
-    cancel() {
+    cancelExport() {
       controllerRef.current?.abort();
       mutation.reset();
     },

@@ -1,31 +1,56 @@
 import {useTranslation} from 'react-i18next';
-import {addDays, type DateKey, getDayStartMs, getIstDateKey, getIstDateParts} from '../../domain/istDate';
+import {
+  addDays,
+  type DateKey,
+  type DateRange,
+  getDayStartMs,
+  getIstDateKey,
+  getIstDateParts,
+} from '../../domain/istDate';
 
 interface DateFormat {
-  /** `Sep`, for a month from 1 to 12. */
-  formatMonth(month: number): string;
+  /** `Sep 2027` */
+  formatMonth(dateKey: DateKey): string;
+  /** `5 Sep` */
+  formatDayAndMonth(dateKey: DateKey): string;
   /** `5 Sep`, with the year unless it is the current one. */
   formatDay(dateKey: DateKey): string;
   /** `Today`, `Yesterday` or the result of `formatDay`. */
   formatRelativeDay(dateKey: DateKey): string;
+  /** `5 Sep`, `5 Sep – 14 Sep` or `1 Apr 2026 – 31 Mar 2027` */
+  formatRange(range: DateRange): string;
   /** `6:42 pm` */
   formatTime(timeMs: number): string;
   /** `5 Sep, 6:42 pm` */
   formatDateTime(timeMs: number): string;
 }
 
+function getYear(dateKey: DateKey): number {
+  return getIstDateParts(getDayStartMs(dateKey)).year;
+}
+
 /** Formats IST dates from the translations, because `Intl` output differs between phones. */
 export function useDateFormat(): DateFormat {
   const {t} = useTranslation();
 
-  function formatMonth(month: number): string {
-    return t('common.monthNames').split(',')[month - 1] ?? '';
+  function getMonthName(dateKey: DateKey): string {
+    return t('common.monthNames').split(',')[getIstDateParts(getDayStartMs(dateKey)).month - 1] ?? '';
+  }
+
+  function formatMonth(dateKey: DateKey): string {
+    return `${getMonthName(dateKey)} ${getYear(dateKey)}`;
+  }
+
+  function formatDayAndMonth(dateKey: DateKey): string {
+    return `${getIstDateParts(getDayStartMs(dateKey)).day} ${getMonthName(dateKey)}`;
+  }
+
+  function formatFullDate(dateKey: DateKey): string {
+    return `${formatDayAndMonth(dateKey)} ${getYear(dateKey)}`;
   }
 
   function formatDay(dateKey: DateKey): string {
-    const {year, month, day} = getIstDateParts(getDayStartMs(dateKey));
-    const dayAndMonth = `${day} ${formatMonth(month)}`;
-    return year === getIstDateParts(Date.now()).year ? dayAndMonth : `${dayAndMonth} ${year}`;
+    return getYear(dateKey) === getIstDateParts(Date.now()).year ? formatDayAndMonth(dateKey) : formatFullDate(dateKey);
   }
 
   function formatRelativeDay(dateKey: DateKey): string {
@@ -34,6 +59,15 @@ export function useDateFormat(): DateFormat {
       return t('common.today');
     }
     return dateKey === addDays(todayKey, -1) ? t('common.yesterday') : formatDay(dateKey);
+  }
+
+  function formatRange({startKey, endKey}: DateRange): string {
+    if (startKey === endKey) {
+      return formatDay(startKey);
+    }
+    return getYear(startKey) === getYear(endKey)
+      ? `${formatDayAndMonth(startKey)} – ${formatDay(endKey)}`
+      : `${formatFullDate(startKey)} – ${formatFullDate(endKey)}`;
   }
 
   function formatTime(timeMs: number): string {
@@ -45,5 +79,5 @@ export function useDateFormat(): DateFormat {
     return `${formatDay(getIstDateKey(timeMs))}, ${formatTime(timeMs)}`;
   }
 
-  return {formatMonth, formatDay, formatRelativeDay, formatTime, formatDateTime};
+  return {formatMonth, formatDayAndMonth, formatDay, formatRelativeDay, formatRange, formatTime, formatDateTime};
 }

@@ -10,7 +10,7 @@ import {UNFINISHED_PURCHASES_KEY, useUnfinishedPurchases} from './useUnfinishedP
 type PurchaseAction = {type: 'buy'; planId: string} | {type: 'restore'};
 
 export interface Purchase {
-  start(action: PurchaseAction): void;
+  startAction(action: PurchaseAction): void;
   runningAction: PurchaseAction['type'] | undefined;
   outcome: PurchaseOutcome | undefined;
   error: unknown;
@@ -38,7 +38,7 @@ export function usePurchase(): Purchase {
   const isActivated = mutation.data === 'activated';
 
   return {
-    start: mutation.mutate,
+    startAction: mutation.mutate,
     runningAction: mutation.isPending || isActivated ? mutation.variables?.type : undefined,
     outcome: mutation.data ?? backgroundOutcome,
     error: mutation.error,

@@ -20,8 +20,8 @@ export function useReceiptTotalsQuery(
 }
 
 export async function refreshReceiptTotals(queryClient: QueryClient): Promise<void> {
-  // A running request can predate the change. It is awaited, because restarting it for every receipt of a busy
-  // evening would never let it finish on a slow network.
+  // A running request can predate the change. It is awaited, because restarting it for each of many
+  // consecutive receipts would never let it finish on a slow network.
   await queryClient.refetchQueries({queryKey: [TOTALS_KEY], fetchStatus: 'fetching'}, {cancelRefetch: false});
   await queryClient.invalidateQueries({queryKey: [TOTALS_KEY]}, {cancelRefetch: false});
 }

@@ -98,7 +98,7 @@ export function useReceiptList(filter: ReceiptFilter): ReceiptList {
       return listPagedReceipts(pages, cachedReceipts, criteria);
     }
     const knownReceipts = listKnownReceipts(pages ?? [], cachedReceipts, criteria);
-    // A longer list would shrink under the user's thumb when the first page arrives.
+    // A longer list would lose its scroll position when the first page arrives.
     return canDownload ? knownReceipts.slice(0, LIST_PAGING.pageSize) : knownReceipts;
   }, [canDownload, pages, cachedReceipts, criteria]);
 

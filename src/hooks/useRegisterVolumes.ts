@@ -20,7 +20,7 @@ interface RegisterVolumes {
   /** Why printing has stopped, or null. */
   error: unknown;
   /** Continues with the volume that failed. */
-  resume(): void;
+  resumePrinting(): void;
 }
 
 /** Prints the register of `filter` one volume at a time, for as long as the caller is mounted. */
@@ -71,6 +71,6 @@ export function useRegisterVolumes(filter: ReceiptFilter): RegisterVolumes {
     volumes,
     isComplete: volumes.length > 0 && !hasNextPage,
     error: isFetching ? null : error,
-    resume: fetchNextPage,
+    resumePrinting: fetchNextPage,
   };
 }

@@ -1,7 +1,7 @@
 import AccessEndedScreen from '../screens/account/AccessEndedScreen';
 import JoinOrganizationScreen from '../screens/account/JoinOrganizationScreen';
 import {accountScreens} from '../screens/account/routes';
-import {cashScreens} from '../screens/cash/routes';
+import {collectorCashScreens, ownerCashScreens} from '../screens/cash/routes';
 import {donorImportScreens} from '../screens/donorImport/routes';
 import {donorsScreens} from '../screens/donors/routes';
 import {eventsScreens} from '../screens/events/routes';
@@ -36,7 +36,7 @@ export const MEMBER_SCREENS: StageScreens = {
   ...historyScreens,
   ...donorsScreens,
   ...pendingScreens,
-  ...cashScreens,
+  ...collectorCashScreens,
   ...settingsScreens,
   ...accountScreens,
   ...upgradeScreens,
@@ -46,6 +46,7 @@ export const OWNER_SCREENS: StageScreens = {
   ...MEMBER_SCREENS,
   ...receiptBookScreens,
   ...membersScreens,
+  ...ownerCashScreens,
   ...eventsScreens,
   ...reportsScreens,
   ...donorImportScreens,

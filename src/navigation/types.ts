@@ -51,7 +51,7 @@ export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreen
 export type ScreenMap<Names extends keyof StackRoutes> = {[Name in Names]: ComponentType<StackScreenProps<Name>>};
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads route types from it.
   namespace ReactNavigation {
     interface RootParamList extends StackRoutes {}
   }

@@ -28,7 +28,6 @@ export const colors = {
   gradientStart: '#EFF6FF',
   gradientEnd: '#FDF2F8',
   qrModule: '#000000',
-  ripple: 'rgba(17, 24, 39, 0.12)',
   transparent: 'transparent',
 } as const;
 

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import Papa from 'papaparse';
 import {createBackend} from '../../dev/backend';
 import {addDonor, addMember, addOrganization, addPendingItem, addReceipt} from '../../dev/fixtures';
@@ -78,6 +78,10 @@ function expectBreakdown(expected) {
   return waitFor(() =>
     expect(screen.getAllByLabelText(/receipts?, \d+%$/).map(row => row.props.accessibilityLabel)).toEqual(expected),
   );
+}
+
+async function selectPreviousDay() {
+  fireEvent(await findControl('Choose a day'), 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}});
 }
 
 async function readPrintedText({pdfGenerator: {generatePdf}}) {
@@ -167,15 +171,16 @@ describe('the totals of an event agree', () => {
 test('the chart splits the receipts of 18:29:59 and 18:30:00 UTC between two IST days', async () => {
   await launchPhone();
 
-  expect(await findControl('Yesterday, ₹1,502.50')).toBeOnTheScreen();
-  expect(await findControl('Today, ₹2,262')).toBeOnTheScreen();
-  expect(await findControl('30 Mar, ₹0')).toBeOnTheScreen();
+  expect(await findControl('Choose a day')).toHaveAccessibilityValue({text: 'Today, ₹2,262'});
+  await selectPreviousDay();
+  expect(screen.getByText('Yesterday · ₹1,502.50')).toBeOnTheScreen();
+  await pressControl('Previous day');
+  expect(screen.getByText('30 Mar · ₹0')).toBeOnTheScreen();
 });
 
-test("pressing a bar shows that day, and its mode opens that day's receipts", async () => {
+test("a mode of the selected day opens that day's receipts", async () => {
   await launchPhone();
-  await pressControl('Yesterday, ₹1,502.50');
-  await screen.findByText('Yesterday · ₹1,502.50');
+  await selectPreviousDay();
 
   await pressControl('Cash, ₹501');
 

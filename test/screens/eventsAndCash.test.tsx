@@ -1,7 +1,12 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, render, screen, waitFor} from '@testing-library/react-native';
+import {I18nextProvider} from 'react-i18next';
+import {DeviceEventEmitter} from 'react-native';
 import {createBackend} from '../../dev/backend';
 import {addMember, addOrganization, addReceipt} from '../../dev/fixtures';
 import {addHandover} from '../../dev/ownerFixtures';
+import {FiguresStatus} from '../../src/components/FiguresStatus';
+import {PlatformContext} from '../../src/hooks/usePlatform';
+import {i18n} from '../../src/i18n';
 import {enterText, findControl, pressControl} from '../support/interactions';
 import {cancelReceipt} from '../support/receiptFixtures';
 import {readCollection} from '../support/recount';
@@ -47,6 +52,39 @@ test('Reports drops a receipt that was cancelled while a later screen was open',
   expect(await findControl('This event · 0 receipts, ₹0')).toBeOnTheScreen();
 });
 
+describe('on a stalled network that the phone reports as connected', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test('stored figures show their time once the server has not responded for 4 seconds', () => {
+    jest.useFakeTimers({now: new Date('2027-09-05T14:00:00Z')});
+    render(
+      <PlatformContext value={phone}>
+        <I18nextProvider i18n={i18n}>
+          <FiguresStatus query={{data: [], updatedAtMs: Date.parse('2027-09-05T13:12:00Z')}} />
+        </I18nextProvider>
+      </PlatformContext>,
+    );
+
+    act(() => jest.advanceTimersByTime(3999));
+    expect(screen.queryByText(/^Figures as of/)).toBeNull();
+    act(() => jest.advanceTimersByTime(1));
+    expect(screen.getByText('Figures as of 5 Sep, 6:42 pm')).toBeOnTheScreen();
+  });
+
+  test('Home shows the time of its figures until the connection returns', async () => {
+    await addReceipt(backend, collector);
+    await phone.launchAsUser(owner.uid);
+    await findControl('Today · 1 receipt, ₹501');
+
+    await phone.setOnline(false);
+    act(() => phone.connectivity.setOnline(true));
+    await screen.findByText(/^Figures as of/);
+
+    await phone.setOnline(true);
+    await waitFor(() => expect(screen.queryAllByText(/^Figures as of/).length).toBe(0));
+  });
+});
+
 describe('events', () => {
   beforeEach(async () => {
     await addReceipt(backend, collector);
@@ -74,13 +112,26 @@ describe('events', () => {
     expect(await screen.findByText('The target can be at most ₹100 crore.')).toBeOnTheScreen();
   });
 
+  test('a sheet hides the form from screen readers, and the hardware back button closes only the sheet', async () => {
+    await pressControl('Start next event');
+    await enterText('Event name', 'Navratri');
+    await pressControl('Continue');
+    await findControl('Start event');
+    expect(screen.queryByLabelText('Event name')).toBeNull();
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByLabelText('Start event')).toBeNull();
+    expect(screen.getByLabelText('Event name')).toHaveDisplayValue('Navratri');
+  });
+
   test('the next event starts from zero, and the past one keeps its report', async () => {
     await pressControl('Start next event');
     await enterText('Event name', 'Navratri');
     await pressControl('Continue');
     await pressControl('Start event');
 
-    await pressControl('Unnamed event');
+    await pressControl('Unnamed event, ₹501');
     await findControl('Earlier event · 1 receipt, ₹501');
     await pressControl('Back');
     await pressControl('Back');

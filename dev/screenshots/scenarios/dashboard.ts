@@ -11,10 +11,16 @@ async function captureOwnerHome({t, page, press, capture, waitForText}: Driver):
   await waitForText(t('common.donorCount', {count: 5}));
   await page.locator('img').first().waitFor({state: 'attached'});
   await capture('home');
-  await press(new RegExp(`^${t('common.yesterday')},`));
-  await page.getByText(t('home.eventsHint')).evaluate(element => element.scrollIntoView());
+  const chart = page.getByLabel(t('home.chooseDay'));
+  await chart.evaluate(element => element.scrollIntoView({block: 'center'}));
+  await chart.click();
+  await press(t('home.nextDay'));
   await capture('home-day');
+  await chart.dragTo(chart, {targetPosition: {x: 1, y: 40}, steps: 5});
+  await capture('home-first-day');
   await press(t('home.showRecentDays'));
+  await page.getByText(t('home.eventsHint')).evaluate(element => element.scrollIntoView());
+  await capture('home-collectors');
 }
 
 async function captureReports({t, press, capture, waitForText}: Driver): Promise<void> {

@@ -1,9 +1,10 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {type ReactNode, useContext, useState} from 'react';
-import {type ScrollViewProps, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, spacing} from '../../theme';
+import {useToastAboveFooter} from './Toast';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -20,14 +21,23 @@ function useScreenInsets(): {paddingTop: number; paddingBottom: number} {
   return {paddingTop: top, paddingBottom: isInTabs ? 0 : bottom};
 }
 
+function Footer({children}: {children: ReactNode}): React.JSX.Element {
+  const [height, setHeight] = useState(0);
+  useToastAboveFooter(height);
+  return (
+    <View onLayout={event => setHeight(event.nativeEvent.layout.height)} style={styles.footer}>
+      {children}
+    </View>
+  );
+}
+
 /** A screen whose content scrolls and keeps the focused field above the keyboard and the footer. */
 export function Screen({
   header,
   footer,
   backgroundColor = colors.background,
-  refreshControl,
   children,
-}: ScreenProps & Pick<ScrollViewProps, 'refreshControl'>): React.JSX.Element {
+}: ScreenProps): React.JSX.Element {
   const insets = useScreenInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -36,7 +46,6 @@ export function Screen({
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
         style={styles.fill}
         contentContainerStyle={[styles.content, styles.scrollContent]}>
         {children}
@@ -45,8 +54,8 @@ export function Screen({
         <KeyboardStickyView
           offset={{opened: insets.paddingBottom}}
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, {backgroundColor}]}>
-          {footer}
+          style={{backgroundColor}}>
+          <Footer>{footer}</Footer>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -65,7 +74,7 @@ export function ListScreen({
       <View style={[styles.fill, useScreenInsets()]}>
         {header}
         <View style={[styles.fill, styles.content]}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,17 +1,14 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {createContext, type ReactNode, useEffect, useEffectEvent, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, radii, spacing} from '../../theme';
+import {spacing} from '../../theme';
+import {useHideScreens} from './SheetHost';
+import {Backdrop, Background, Handle, LockedBackdrop} from './SheetParts';
 import {Text} from './Text';
 
+// Under reduced motion, Reanimated completes the animation in its first frame.
 const ANIMATION = {duration: 220};
 
 export const IsInSheetContext = createContext(false);
@@ -26,40 +23,18 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps & {pressBehavior?: 'none'}): React.JSX.Element {
-  const {t} = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
-      {...props}
-    />
-  );
-}
-
-function LockedBackdrop(props: BottomSheetBackdropProps): React.JSX.Element {
-  return <Backdrop pressBehavior="none" {...props} />;
-}
-
-// The library's own background and handle announce English labels.
-function Background({style}: BottomSheetBackgroundProps): React.JSX.Element {
-  return <View style={[style, styles.background]} />;
-}
-
-function Handle(): React.JSX.Element {
-  return <View style={styles.handle} />;
-}
-
 function MountedSheet({isOpen, title, onClose, isLocked = false, children}: SheetProps): React.JSX.Element {
   const sheetRef = useRef<BottomSheet>(null);
   const {top, bottom} = useSafeAreaInsets();
 
-  const handleBackPress = useEffectEvent(() => {
+  function dismissSheet(): void {
     if (!isLocked) {
       onClose();
     }
+  }
+
+  const handleBackPress = useEffectEvent(() => {
+    dismissSheet();
     return true;
   });
   useEffect(() => {
@@ -73,7 +48,11 @@ function MountedSheet({isOpen, title, onClose, isLocked = false, children}: Shee
   }, [isOpen]);
 
   return (
-    <View aria-modal={isOpen} aria-hidden={!isOpen} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
+    <View
+      collapsable={false}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={dismissSheet}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
       <BottomSheet
         ref={sheetRef}
         accessible={false}
@@ -108,6 +87,7 @@ export function Sheet(props: SheetProps): React.JSX.Element | null {
     setState({isOpen, isMounted: true, openCount: state.openCount + Number(isOpen)});
   }
 
+  useHideScreens(isOpen);
   useEffect(() => {
     if (isOpen) {
       Keyboard.dismiss();
@@ -128,14 +108,5 @@ export function Sheet(props: SheetProps): React.JSX.Element | null {
 
 const styles = StyleSheet.create({
   closing: {pointerEvents: 'none'},
-  background: {borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.background},
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginVertical: spacing.md,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
   content: {gap: spacing.md, paddingHorizontal: spacing.lg},
 });

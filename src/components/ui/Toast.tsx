@@ -1,17 +1,18 @@
+import {useFocusEffect} from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {type ReactNode, useCallback, useEffect, useState} from 'react';
+import {type Dispatch, type ReactNode, type SetStateAction, useCallback, useEffect, useState} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import Animated, {type CSSAnimationProperties} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createRequiredContext} from '../../hooks/createRequiredContext';
-import {colors, radii, shadows, spacing} from '../../theme';
+import {colors, radii, shadows, sizes, spacing} from '../../theme';
 import {Text} from './Text';
 
 const TOAST_DURATION_MS = 3500;
-// Clears the raised tab and a footer of two buttons.
-const BOTTOM_OFFSET = 144;
+/** The height of the tab bar with its raised action. */
+const MIN_BOTTOM_OFFSET = sizes.tabBar + spacing.xxl;
 const FADE_IN: CSSAnimationProperties = {animationName: {from: {opacity: 0}}, animationDuration: 150};
 
 type ToastType = 'success' | 'error';
@@ -20,16 +21,33 @@ type ShowToast = (message: string, type?: ToastType) => void;
 const [ToastContext, useToast] = createRequiredContext<ShowToast>('ToastContext');
 export {useToast};
 
-interface ToastProps {
+type FooterLayout = {height: number} | null;
+
+const [FooterContext, useSetFooter] = createRequiredContext<Dispatch<SetStateAction<FooterLayout>>>('FooterContext');
+
+/** Keeps toasts above a footer of this `height` while its screen is focused. */
+export function useToastAboveFooter(height: number): void {
+  const setFooter = useSetFooter();
+  useFocusEffect(
+    useCallback(() => {
+      const footer = {height};
+      setFooter(footer);
+      // The next screen can set its footer before this one loses focus.
+      return () => setFooter(current => (current === footer ? null : current));
+    }, [height, setFooter]),
+  );
+}
+
+interface ToastContent {
   message: string;
   type: ToastType;
 }
 
-function Toast({message, type}: ToastProps): React.JSX.Element {
-  const {bottom} = useSafeAreaInsets();
+function Toast({message, type, footerHeight}: ToastContent & {footerHeight: number}): React.JSX.Element {
+  const bottom = useSafeAreaInsets().bottom + Math.max(MIN_BOTTOM_OFFSET, footerHeight) + spacing.sm;
   const Icon = type === 'error' ? CircleAlert : CircleCheck;
   return (
-    <KeyboardStickyView style={[styles.container, {bottom: bottom + BOTTOM_OFFSET}]}>
+    <KeyboardStickyView style={[styles.container, {bottom}]}>
       <Animated.View style={[styles.toast, type === 'error' && styles.error, FADE_IN]}>
         <Icon size={20} color={colors.onPrimary} />
         <Text weight="Medium" color={colors.onPrimary} style={styles.message}>
@@ -41,7 +59,8 @@ function Toast({message, type}: ToastProps): React.JSX.Element {
 }
 
 export function ToastProvider({children}: {children: ReactNode}): React.JSX.Element {
-  const [toast, setToast] = useState<ToastProps | null>(null);
+  const [toast, setToast] = useState<ToastContent | null>(null);
+  const [footer, setFooter] = useState<FooterLayout>(null);
   const showToast = useCallback<ShowToast>((message, type = 'success') => setToast({message, type}), []);
 
   useEffect(() => {
@@ -55,8 +74,8 @@ export function ToastProvider({children}: {children: ReactNode}): React.JSX.Elem
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast {...toast} />}
+      <FooterContext value={setFooter}>{children}</FooterContext>
+      {toast && <Toast {...toast} footerHeight={footer?.height ?? 0} />}
     </ToastContext>
   );
 }

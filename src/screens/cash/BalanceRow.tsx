@@ -5,7 +5,7 @@ import {calculateCashInHandPaise, type CashBalance} from '../../../domain/cashBa
 import type {Member} from '../../../domain/member';
 import {formatRupees} from '../../../domain/money';
 import {Amount, Avatar, Badge, ListRow} from '../../components/ui';
-import {spacing} from '../../theme';
+import {colors, spacing} from '../../theme';
 
 interface BalanceRowProps {
   balance: CashBalance;
@@ -29,7 +29,13 @@ export function BalanceRow({balance, member}: BalanceRowProps): React.JSX.Elemen
       accessibilityLabel={`${name}, ${formatRupees(cashInHandPaise)}`}
       trailing={
         <View style={styles.trailing}>
-          <Amount amountPaise={cashInHandPaise} variant="strong" isTabular />
+          <Amount
+            amountPaise={cashInHandPaise}
+            variant="strong"
+            color={cashInHandPaise < 0 ? colors.error : colors.text}
+            isTabular
+          />
+          {cashInHandPaise < 0 && <Badge label={t('cash.excess')} tone="error" />}
           {cashInHandPaise === 0 && <Badge label={t('cash.settled')} tone="success" />}
           {member?.status === 'removed' && <Badge label={t('cash.removed')} tone="neutral" />}
         </View>

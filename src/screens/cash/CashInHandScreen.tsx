@@ -36,7 +36,7 @@ function BalanceList({balances, members}: {balances: CashBalance[]; members: Mem
         <Text variant="small" color={colors.secondaryText}>
           {t('cash.totalHeld')}
         </Text>
-        <Amount amountPaise={totalPaise} variant="display" color={colors.success} />
+        <Amount amountPaise={totalPaise} variant="display" color={totalPaise < 0 ? colors.error : colors.success} />
         <Text variant="small" color={colors.secondaryText}>
           {t('cash.explanation')}
         </Text>

@@ -27,21 +27,21 @@ export default function RecordHandoverScreen({route}: StackScreenProps<'RecordHa
   const showToast = useToast();
   const {collectorUid} = route.params;
   const cashInHandPaise = calculateCashInHandPaise(useCashBalanceQuery(collectorUid).data ?? null);
-  const record = useRecordHandover();
+  const recordMutation = useRecordHandover();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {amountPaise: formatAmountInput(cashInHandPaise), note: ''},
   });
 
   const submitForm = form.handleSubmit(({amountPaise, note}) =>
-    record.mutate(
+    recordMutation.mutate(
       {collectorUid, amountPaise, note},
       {
         onSuccess: () => showToast(t('cash.recorded', {amount: formatRupees(amountPaise)})),
         onError(error) {
           if (hasReason(error, 'HANDOVER_EXCEEDS_BALANCE')) {
             form.setError('amountPaise', {message: `reasons.${error.reason}`}, {shouldFocus: true});
-            record.reset();
+            recordMutation.reset();
           }
         },
       },
@@ -50,8 +50,8 @@ export default function RecordHandoverScreen({route}: StackScreenProps<'RecordHa
 
   const footer = (
     <>
-      <ErrorBanner error={record.error} />
-      <Button label={t('common.save')} isLoading={record.isPending} onPress={submitForm} />
+      <ErrorBanner error={recordMutation.error} />
+      <Button label={t('common.save')} isLoading={recordMutation.isPending} onPress={submitForm} />
     </>
   );
   return (
@@ -70,8 +70,14 @@ export default function RecordHandoverScreen({route}: StackScreenProps<'RecordHa
         keyboardType="decimal-pad"
         selectTextOnFocus
       />
-      <FormTextField form={form} name="note" label={t('cash.note')} placeholder={t('cash.notePlaceholder')} />
-      <DiscardGuard hasChanges={form.formState.isDirty} isSaved={record.isSuccess} />
+      <FormTextField
+        form={form}
+        name="note"
+        label={t('cash.note')}
+        placeholder={t('cash.notePlaceholder')}
+        returnKeyType="done"
+      />
+      <DiscardGuard hasChanges={form.formState.isDirty} isSaved={recordMutation.isSuccess} />
     </Screen>
   );
 }

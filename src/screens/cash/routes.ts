@@ -9,8 +9,9 @@ export type CashRoutes = {
   RecordHandover: {collectorUid: string};
 };
 
-export const cashScreens: ScreenMap<keyof CashRoutes> = {
+export const collectorCashScreens: ScreenMap<'CollectorCash'> = {CollectorCash: CollectorCashScreen};
+
+export const ownerCashScreens: ScreenMap<'CashInHand' | 'RecordHandover'> = {
   CashInHand: CashInHandScreen,
-  CollectorCash: CollectorCashScreen,
   RecordHandover: RecordHandoverScreen,
 };

@@ -3,8 +3,7 @@ import {type UseFormReturn, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {DonorDetails} from '../../../domain/donor';
-import {Checkbox} from '../../components/Checkbox';
-import {FormTextField} from '../../components/ui';
+import {Checkbox, FormTextField} from '../../components/ui';
 import type {DonorFormValues} from './donorForm';
 
 interface MobileFieldProps {

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {describeTargetProgress, type OrganizationEvent} from '../../../domain/event';
 import {getIstDateKey} from '../../../domain/istDate';
+import {FiguresStatus} from '../../components/FiguresStatus';
 import {Amount, Badge, Button, Card, ProgressBar, QueryState, Skeleton, SkeletonBlock, Text} from '../../components/ui';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import {useEventSummaryQuery} from '../../hooks/useSummaries';
@@ -48,6 +49,7 @@ export function CurrentEventCard({event}: {event: OrganizationEvent}): React.JSX
       <QueryState query={summaryQuery} skeleton={skeleton}>
         {summary => <EventProgress totalPaise={summary?.totalPaise ?? 0} targetPaise={event.targetPaise} />}
       </QueryState>
+      <FiguresStatus query={summaryQuery} />
       <Button
         label={t('events.edit')}
         icon={Pencil}

@@ -15,7 +15,7 @@ export default function EditEventScreen({route}: StackScreenProps<'EditEvent'>):
   const {t} = useTranslation();
   const showToast = useToast();
   const {event} = route.params;
-  const update = useUpdateEvent(event);
+  const updateMutation = useUpdateEvent(event);
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
@@ -24,19 +24,19 @@ export default function EditEventScreen({route}: StackScreenProps<'EditEvent'>):
     },
   });
   const submitForm = form.handleSubmit(details =>
-    update.mutate(details, {onSuccess: () => showToast(t('common.saved'))}),
+    updateMutation.mutate(details, {onSuccess: () => showToast(t('common.saved'))}),
   );
 
   const footer = (
     <>
-      <ErrorBanner error={update.error} />
-      <Button label={t('common.save')} isLoading={update.isPending} onPress={submitForm} />
+      <ErrorBanner error={updateMutation.error} />
+      <Button label={t('common.save')} isLoading={updateMutation.isPending} onPress={submitForm} />
     </>
   );
   return (
     <Screen header={<Header title={t('events.current')} />} footer={footer}>
       <EventFields form={form} />
-      <DiscardGuard hasChanges={form.formState.isDirty} isSaved={update.isSuccess} />
+      <DiscardGuard hasChanges={form.formState.isDirty} isSaved={updateMutation.isSuccess} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {useTranslation} from 'react-i18next';
 import type {OrganizationEvent} from '../../../domain/event';
 import {getIstDateKey} from '../../../domain/istDate';
+import {formatRupees} from '../../../domain/money';
 import {Amount, ListRow} from '../../components/ui';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import {useEventSummaryQuery} from '../../hooks/useSummaries';
@@ -12,14 +13,16 @@ export function PastEventRow({id, name, startedAt, endedAt}: OrganizationEvent &
   const navigation = useNavigation();
   const {formatDay} = useDateFormat();
   const summary = useEventSummaryQuery(id).data;
+  const title = name ?? t('events.unnamed');
+  const isLoaded = summary !== undefined;
+  const totalPaise = summary?.totalPaise ?? 0;
   return (
     <ListRow
       icon={CalendarCheck}
-      title={name ?? t('events.unnamed')}
+      title={title}
       subtitle={`${formatDay(getIstDateKey(startedAt))} – ${formatDay(getIstDateKey(endedAt))}`}
-      trailing={
-        summary === undefined ? undefined : <Amount amountPaise={summary?.totalPaise ?? 0} variant="strong" isTabular />
-      }
+      accessibilityLabel={isLoaded ? `${title}, ${formatRupees(totalPaise)}` : title}
+      trailing={isLoaded && <Amount amountPaise={totalPaise} variant="strong" isTabular />}
       onPress={() => navigation.navigate('Reports', {period: {type: 'event', eventId: id}})}
     />
   );

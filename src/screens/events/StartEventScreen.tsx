@@ -13,12 +13,12 @@ const formSchema = z.object({name: nameSchema, targetPaise: targetTextSchema});
 export default function StartEventScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const showToast = useToast();
-  const start = useStartEvent();
+  const startMutation = useStartEvent();
   const [isConfirming, setIsConfirming] = useState(false);
   const form = useForm({resolver: zodResolver(formSchema), defaultValues: {name: '', targetPaise: ''}});
   const name = useWatch({control: form.control, name: 'name'}).trim();
   const startEvent = form.handleSubmit(details =>
-    start.mutate(details, {onSuccess: () => showToast(t('events.started', {name}))}),
+    startMutation.mutate(details, {onSuccess: () => showToast(t('events.started', {name}))}),
   );
 
   return (
@@ -27,16 +27,16 @@ export default function StartEventScreen(): React.JSX.Element {
       footer={<Button label={t('common.continue')} onPress={form.handleSubmit(() => setIsConfirming(true))} />}>
       <EventFields form={form} />
       <ConfirmSheet
-        isOpen={isConfirming && !start.isSuccess}
+        isOpen={isConfirming && !startMutation.isSuccess}
         title={t('events.confirmTitle', {name})}
         message={t('events.confirmMessage')}
         confirmLabel={t('events.start')}
-        isLoading={start.isPending}
-        error={start.error}
+        isLoading={startMutation.isPending}
+        error={startMutation.error}
         onConfirm={startEvent}
         onClose={() => setIsConfirming(false)}
       />
-      <DiscardGuard hasChanges={form.formState.isDirty} isSaved={start.isSuccess} />
+      <DiscardGuard hasChanges={form.formState.isDirty} isSaved={startMutation.isSuccess} />
     </Screen>
   );
 }

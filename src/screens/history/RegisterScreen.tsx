@@ -23,7 +23,7 @@ import {colors} from '../../theme';
 export default function RegisterScreen({navigation, route}: StackScreenProps<'Register'>): React.JSX.Element {
   const {t} = useTranslation();
   const {filter} = route.params;
-  const {volumes, isComplete, error, resume} = useRegisterVolumes(filter);
+  const {volumes, isComplete, error, resumePrinting} = useRegisterVolumes(filter);
   const totals = useReceiptTotalsQuery(useReceiptCriteria(filter)).data;
   const title = t('history.register.title');
   const header = <Header title={title} />;
@@ -40,7 +40,7 @@ export default function RegisterScreen({navigation, route}: StackScreenProps<'Re
   if (volumes.length === 0 || onlyFilePath) {
     return (
       <Screen header={header} footer={!error && progress}>
-        {error ? <ErrorState error={error} onRetry={resume} /> : <ListSkeleton rowCount={4} />}
+        {error ? <ErrorState error={error} onRetry={resumePrinting} /> : <ListSkeleton rowCount={4} />}
       </Screen>
     );
   }
@@ -48,7 +48,7 @@ export default function RegisterScreen({navigation, route}: StackScreenProps<'Re
   const failure = (
     <>
       <ErrorBanner error={error} />
-      <Button label={t('common.retry')} onPress={resume} />
+      <Button label={t('common.retry')} onPress={resumePrinting} />
     </>
   );
   return (

@@ -2,11 +2,11 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
 import type {DayReport} from '../../../domain/homeFigures';
-import type {DateKey} from '../../../domain/istDate';
 import {formatRupees} from '../../../domain/money';
-import {Text, Touchable} from '../../components/ui';
+import {Text} from '../../components/ui';
 import {useDateFormat} from '../../hooks/useDateFormat';
-import {colors, spacing} from '../../theme';
+import {colors} from '../../theme';
+import {DaySlider} from './DaySlider';
 
 const CHART_HEIGHT = 72;
 /** gifted-charts leaves this much space above the tallest bar. */
@@ -18,80 +18,77 @@ const LABEL_ALIGNMENTS = ['left', 'center', 'right'] as const;
 
 interface DailyBarChartProps {
   days: DayReport[];
-  highlightedKey: DateKey;
-  onPressDay(dateKey: DateKey): void;
+  highlightedDay: DayReport;
+  onSelectIndex(dayIndex: number): void;
 }
 
-export function DailyBarChart({days, highlightedKey, onPressDay}: DailyBarChartProps): React.JSX.Element {
+export function DailyBarChart({days, highlightedDay, onSelectIndex}: DailyBarChartProps): React.JSX.Element {
   const {formatRelativeDay} = useDateFormat();
   const [width, setWidth] = useState(0);
-  const lastIndex = days.length - 1;
-  const labelledDays = days.filter((_, index) => [0, Math.floor(lastIndex / 2), lastIndex].includes(index));
 
   function getBarColor({dateKey, issued}: DayReport): string {
-    if (dateKey === highlightedKey) {
+    if (dateKey === highlightedDay.dateKey) {
       return colors.primary;
     }
-    return issued.receiptCount === 0 ? colors.chip : colors.chartBar;
+    return issued.receiptCount === 0 ? colors.border : colors.chartBar;
   }
 
   return (
-    <View>
-      <View style={styles.chart} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <DaySlider
+      width={width}
+      dayCount={days.length}
+      dayIndex={days.findIndex(({dateKey}) => dateKey === highlightedDay.dateKey)}
+      valueText={`${formatRelativeDay(highlightedDay.dateKey)}, ${formatRupees(highlightedDay.issued.totalPaise)}`}
+      onChange={onSelectIndex}>
+      <View aria-hidden style={styles.chart} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && (
-          <View aria-hidden>
-            <BarChart
-              data={days.map(day => ({value: day.issued.totalPaise, frontColor: getBarColor(day)}))}
-              maxValue={Math.max(1, ...days.map(day => day.issued.totalPaise))}
-              width={width}
-              height={CHART_HEIGHT}
-              minHeight={MIN_BAR_HEIGHT}
-              barWidth={(width - BAR_GAP * lastIndex) / days.length}
-              barBorderRadius={BAR_RADIUS}
-              spacing={BAR_GAP}
-              initialSpacing={0}
-              endSpacing={0}
-              yAxisLabelWidth={0}
-              yAxisThickness={0}
-              xAxisThickness={0}
-              hideAxesAndRules
-              disablePress
-              disableScroll
-            />
-          </View>
+          <BarChart
+            data={days.map(day => ({value: day.issued.totalPaise, frontColor: getBarColor(day)}))}
+            maxValue={Math.max(1, ...days.map(day => day.issued.totalPaise))}
+            width={width}
+            height={CHART_HEIGHT}
+            minHeight={MIN_BAR_HEIGHT}
+            barWidth={(width + BAR_GAP) / days.length - BAR_GAP}
+            barBorderRadius={BAR_RADIUS}
+            spacing={BAR_GAP}
+            initialSpacing={0}
+            endSpacing={0}
+            yAxisLabelWidth={0}
+            yAxisThickness={0}
+            xAxisThickness={0}
+            hideAxesAndRules
+            disablePress
+            disableScroll
+          />
         )}
-        {/* The library's bars have no accessibility label, and a short bar is too small to press. */}
-        <View style={[StyleSheet.absoluteFill, styles.row]}>
-          {days.map(({dateKey, issued}) => (
-            <Touchable
-              key={dateKey}
-              label={`${formatRelativeDay(dateKey)}, ${formatRupees(issued.totalPaise)}`}
-              onPress={() => onPressDay(dateKey)}
-              style={styles.column}>
-              {null}
-            </Touchable>
-          ))}
-        </View>
       </View>
-      <View aria-hidden style={[styles.row, styles.axis]}>
-        {labelledDays.map(({dateKey}, index) => (
-          <Text
-            key={dateKey}
-            variant="caption"
-            color={colors.secondaryText}
-            align={LABEL_ALIGNMENTS[index]}
-            style={styles.column}>
-            {formatRelativeDay(dateKey)}
-          </Text>
-        ))}
-      </View>
+    </DaySlider>
+  );
+}
+
+/** Labels the first, the middle and the last of `days`. */
+export function DayAxis({days}: {days: DayReport[]}): React.JSX.Element {
+  const {formatDayAndMonth, formatRelativeDay} = useDateFormat();
+  const lastIndex = days.length - 1;
+  const labelledDays = days.filter((_, index) => [0, Math.floor(lastIndex / 2), lastIndex].includes(index));
+  return (
+    <View aria-hidden style={styles.axis}>
+      {labelledDays.map((day, index) => (
+        <Text
+          key={day.dateKey}
+          variant="caption"
+          color={colors.secondaryText}
+          align={LABEL_ALIGNMENTS[index]}
+          style={styles.label}>
+          {day === days.at(-1) ? formatRelativeDay(day.dateKey) : formatDayAndMonth(day.dateKey)}
+        </Text>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: {height: CHART_HEIGHT + CHART_TOP_INSET, overflow: 'hidden'},
-  row: {flexDirection: 'row'},
-  column: {flex: 1},
-  axis: {marginTop: spacing.xs},
+  chart: {height: CHART_HEIGHT + CHART_TOP_INSET, overflow: 'hidden', pointerEvents: 'box-only'},
+  axis: {flexDirection: 'row'},
+  label: {flex: 1},
 });

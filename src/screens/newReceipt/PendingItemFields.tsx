@@ -1,8 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
 import {formatAmountInput, formatRupees, parseAmountPaise} from '../../../domain/money';
-import {Checkbox} from '../../components/Checkbox';
-import {Banner} from '../../components/ui';
+import {Banner, Checkbox} from '../../components/ui';
 import {useDonor} from '../../hooks/useDonors';
 import {type LocalPendingItem, usePendingItems} from '../../hooks/usePendingItems';
 import type {DraftForm} from './useDraftForm';

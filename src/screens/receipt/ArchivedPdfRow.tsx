@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native-paper';
+import {ActivityIndicator} from 'react-native';
 import type {Receipt} from '../../../domain/receipt';
 import {ListRow, useToast} from '../../components/ui';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useDownloadArchivedPdf} from '../../hooks/useReceiptPdf';
+import {colors} from '../../theme';
 
 export function ArchivedPdfRow({receipt}: {receipt: Receipt}): React.JSX.Element {
   const {t} = useTranslation();
@@ -28,7 +29,7 @@ export function ArchivedPdfRow({receipt}: {receipt: Receipt}): React.JSX.Element
       tone="neutral"
       title={title}
       subtitle={t('receipt.pdf.archivedHint')}
-      trailing={isPending ? <ActivityIndicator size={20} aria-label={t('common.loading')} /> : undefined}
+      trailing={isPending ? <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} /> : undefined}
       onPress={isPending ? undefined : openPdf}
     />
   );

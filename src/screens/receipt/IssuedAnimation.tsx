@@ -5,7 +5,7 @@ import {AccessibilityInfo, StyleSheet} from 'react-native';
 import Animated, {type CSSAnimationProperties, useReducedMotion} from 'react-native-reanimated';
 import {colors, radii, spacing} from '../../theme';
 
-const SEAL_SIZE = 40;
+const BADGE_SIZE = 40;
 
 const SLIDE_IN_ANIMATION: CSSAnimationProperties = {
   animationName: {
@@ -37,7 +37,7 @@ export function IssuedAnimation({children}: {children: ReactNode}): React.JSX.El
         accessible
         role="img"
         aria-label={notice}
-        style={[styles.seal, !isMotionReduced && SCALE_IN_ANIMATION]}>
+        style={[styles.badge, !isMotionReduced && SCALE_IN_ANIMATION]}>
         <Check size={22} strokeWidth={3} color={colors.onPrimary} />
       </Animated.View>
     </Animated.View>
@@ -45,12 +45,12 @@ export function IssuedAnimation({children}: {children: ReactNode}): React.JSX.El
 }
 
 const styles = StyleSheet.create({
-  seal: {
+  badge: {
     position: 'absolute',
     top: -spacing.xs,
     right: -spacing.sm,
-    width: SEAL_SIZE,
-    height: SEAL_SIZE,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 3,

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {type DateRange, getDayStartMs, getIstDateParts} from '../../../domain/istDate';
+import type {DateRange} from '../../../domain/istDate';
 import {getMonthRange} from '../../../domain/istMonth';
 import type {ReceiptFilter, ReceiptPeriod} from '../../../domain/receiptFilter';
 import {narrowPeriod, type NamedReportRow, type Report} from '../../../domain/report';
@@ -33,10 +33,11 @@ export function useBreakdownRows(report: Report, period: ReceiptPeriod, grouping
         filter: buildRangeFilter({startKey: row.key, endKey: row.key}),
       }));
     case 'month':
-      return report.byMonth.map(row => {
-        const {year, month} = getIstDateParts(getDayStartMs(row.key));
-        return {...row, name: `${formatMonth(month)} ${year}`, filter: buildRangeFilter(getMonthRange(row.key))};
-      });
+      return report.byMonth.map(row => ({
+        ...row,
+        name: formatMonth(row.key),
+        filter: buildRangeFilter(getMonthRange(row.key)),
+      }));
     case 'purpose':
       return report.byPurpose.map(row => ({...row, filter: {period, purpose: row.name}}));
     case 'collector':

@@ -4,7 +4,7 @@ import {Banner, Button, ErrorBanner} from '../../components/ui';
 import {usePlan} from '../../hooks/usePlan';
 import type {Purchase} from '../../hooks/usePurchase';
 import type {BillingPlan} from '../../platform/billing';
-import {ConnectionError, RejectedError} from '../../services/api/apiError';
+import {ExpectedError} from '../../services/expectedError';
 import {isAwaitingConfirmation, type PurchaseOutcome} from '../../services/purchases/purchasePlan';
 import type {Tone} from '../../theme';
 
@@ -20,7 +20,7 @@ const NOTICES: Record<Exclude<PurchaseOutcome, 'activated'>, {tone: Tone; messag
 
 function PurchaseNotice({outcome, error}: Pick<Purchase, 'outcome' | 'error'>): React.JSX.Element | null {
   const {t} = useTranslation();
-  if (error instanceof ConnectionError || error instanceof RejectedError) {
+  if (error instanceof ExpectedError) {
     return <ErrorBanner error={error} />;
   }
   if (error) {
@@ -35,7 +35,7 @@ function PurchaseNotice({outcome, error}: Pick<Purchase, 'outcome' | 'error'>): 
 export function PurchaseFooter({plan, purchase}: {plan: BillingPlan; purchase: Purchase}): React.JSX.Element {
   const {t} = useTranslation();
   const {isActive} = usePlan();
-  const {start, runningAction, outcome, error} = purchase;
+  const {startAction, runningAction, outcome, error} = purchase;
   const notice = <PurchaseNotice outcome={outcome} error={error} />;
 
   if (isAwaitingConfirmation(outcome)) {
@@ -45,7 +45,7 @@ export function PurchaseFooter({plan, purchase}: {plan: BillingPlan; purchase: P
         <Button
           label={t('upgrade.checkPayment')}
           isLoading={runningAction !== undefined}
-          onPress={() => start({type: 'restore'})}
+          onPress={() => startAction({type: 'restore'})}
         />
       </>
     );
@@ -57,7 +57,7 @@ export function PurchaseFooter({plan, purchase}: {plan: BillingPlan; purchase: P
         label={t(isActive ? 'upgrade.extend' : 'upgrade.buy', {price: plan.price})}
         isLoading={runningAction === 'buy'}
         isDisabled={runningAction === 'restore'}
-        onPress={() => start({type: 'buy', planId: plan.id})}
+        onPress={() => startAction({type: 'buy', planId: plan.id})}
       />
       <Button
         isCompact
@@ -65,7 +65,7 @@ export function PurchaseFooter({plan, purchase}: {plan: BillingPlan; purchase: P
         label={t('upgrade.restore')}
         isLoading={runningAction === 'restore'}
         isDisabled={runningAction === 'buy'}
-        onPress={() => start({type: 'restore'})}
+        onPress={() => startAction({type: 'restore'})}
       />
     </>
   );

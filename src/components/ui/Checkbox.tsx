@@ -1,8 +1,9 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import {StyleSheet} from 'react-native';
-import {colors, sizes, spacing} from '../theme';
-import {Text, Touchable} from './ui';
+import {colors, sizes, spacing} from '../../theme';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 interface CheckboxProps {
   label: string;

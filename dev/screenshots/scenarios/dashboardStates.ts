@@ -1,0 +1,91 @@
+import type {Page} from 'playwright-core';
+import {getIstDateKey} from '../../../domain/istDate';
+import {getDocumentPath} from '../../../domain/paths';
+import type {Backend} from '../../backend';
+import {addMember, addOrganization, addReceipt, type FixtureMember} from '../../fixtures';
+import {addHandover} from '../../ownerFixtures';
+import type {Driver} from '../driver';
+
+const HANDOVER_COUNT = 31;
+
+/** Delays every request whose body contains `text` until the returned function is called. */
+async function delayRequests(page: Page, text: string): Promise<() => void> {
+  let resumeRequests = (): void => {};
+  const resumption = new Promise<void>(resolve => (resumeRequests = resolve));
+  await page.route(/Firestore|recordHandover/, async route => {
+    if (route.request().postData()?.includes(text)) {
+      await resumption;
+    }
+    await route.continue();
+  });
+  return resumeRequests;
+}
+
+/** One collector holds cash. The other has more than a page of handovers and a negative balance. */
+async function addCashBalances(backend: Backend, owner: FixtureMember): Promise<void> {
+  await addReceipt(backend, await addMember(backend, owner.orgId), {amountPaise: 12_500_050});
+  const collector = await addMember(backend, owner.orgId, {name: 'Imran Shaikh'});
+  const {id: receiptId} = await addReceipt(backend, collector, {amountPaise: HANDOVER_COUNT * 10_000});
+  for (let index = 0; index < HANDOVER_COUNT; index += 1) {
+    await addHandover(backend, owner, {collectorUid: collector.uid, amountPaise: 10_000});
+  }
+  await backend.call(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId, reason: 'Entered twice'});
+}
+
+async function captureHome(
+  {t, page, signIn, press, capture, waitForText}: Driver,
+  backend: Backend,
+  owner: FixtureMember,
+): Promise<void> {
+  // A document that is not a summary makes the figures fail.
+  const invalidSummary = backend.firestore.doc(getDocumentPath(owner.orgId, 'summaries', 'invalid'));
+  await invalidSummary.set({period: 'day', periodKey: getIstDateKey(Date.now()), collectorUid: null, totalPaise: ''});
+  const resumeRequests = await delayRequests(page, 'summaries');
+  await signIn(owner.uid);
+  await waitForText(t('common.tabs.History'));
+  await capture('home-loading');
+  resumeRequests();
+  await waitForText(t('common.errorTitle'));
+  await capture('home-error');
+  await invalidSummary.delete();
+  await press(t('cash.title'));
+}
+
+async function captureNegativeBalance({t, page, press, capture, waitForText, setOnline}: Driver): Promise<void> {
+  await waitForText('Imran Shaikh');
+  await capture('cash-negative');
+  await press(/^Imran Shaikh,/);
+  await waitForText(t('cash.showOlder'));
+  await capture('cash-collector-negative');
+  await page.getByLabel(t('cash.showOlder')).scrollIntoViewIfNeeded();
+  await capture('cash-older');
+  await setOnline(false);
+  await press(t('cash.showOlder'));
+  await page.getByText(t('common.offlineMessage')).scrollIntoViewIfNeeded();
+  await capture('cash-older-offline');
+}
+
+async function captureHandover({t, page, press, fill, capture, waitForText}: Driver): Promise<void> {
+  await press(/^Rohan Jadhav,/);
+  await press(t('cash.record'));
+  await fill(t('cash.amount'), '5000');
+  await page.route('**/recordHandover', route => route.abort(), {times: 1});
+  await press(t('common.save'));
+  await waitForText(t('common.connectionError'));
+  await capture('cash-record-failed');
+  const resumeRequests = await delayRequests(page, 'handoverId');
+  await press(t('common.save'));
+  await capture('cash-record-saving');
+  resumeRequests();
+  await waitForText(t('cash.recorded', {amount: '₹5,000'}));
+  await capture('cash-recorded');
+  await press(t('common.back'));
+}
+
+export async function captureScreens(driver: Driver, backend: Backend): Promise<void> {
+  const owner = await addOrganization(backend);
+  await addCashBalances(backend, owner);
+  await captureHome(driver, backend, owner);
+  await captureHandover(driver);
+  await captureNegativeBalance(driver);
+}
