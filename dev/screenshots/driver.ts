@@ -33,6 +33,8 @@ export interface Driver {
   fill(label: string, text: string): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;
   setOnline(isOnline: boolean): Promise<void>;
+  /** Keeps the failures that a scenario causes on purpose out of `loggedErrors`. */
+  ignoreCrashReports(): Promise<void>;
   capture(name: string): Promise<void>;
   close(): Promise<void>;
 }
@@ -93,6 +95,8 @@ export async function createDriver(
     waitForText: text =>
       page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({visible: true}).first().waitFor(),
     setOnline: isOnline => page.context().setOffline(!isOnline),
+    ignoreCrashReports: () =>
+      page.evaluate(() => void Object.assign(window.preview.platform.crashReporter, {reportError() {}})),
     async close() {
       // The emulator keeps evaluating the listeners of a page that closes without ending them.
       await page.context().setOffline(false);

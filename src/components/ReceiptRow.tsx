@@ -33,7 +33,7 @@ export function ReceiptRow({receipt, isUnderDayHeader = false}: ReceiptRowProps)
   return (
     <ListRow
       title={donorName}
-      subtitle={[number, purpose, issuedAtLabel.replaceAll(' ', '\u00A0')].join(' · ')}
+      subtitle={[number, purpose, issuedAtLabel.replaceAll(' ', '\u00A0')].join('\u00A0· ')}
       accessibilityLabel={[number, donorName, formatRupees(amountPaise), badgeLabel].join(', ')}
       leading={<Avatar name={donorName} />}
       trailing={

@@ -5,6 +5,7 @@ import {createBackend} from '../../dev/backend';
 import {addMember, addOrganization, addReceipt} from '../../dev/fixtures';
 import {addHandover} from '../../dev/ownerFixtures';
 import {FiguresStatus} from '../../src/components/FiguresStatus';
+import {List} from '../../src/components/ui';
 import {PlatformContext} from '../../src/hooks/usePlatform';
 import {i18n} from '../../src/i18n';
 import {enterText, findControl, pressControl} from '../support/interactions';
@@ -50,6 +51,18 @@ test('Reports drops a receipt that was cancelled while a later screen was open',
   await pressControl('Back');
 
   expect(await findControl('This event · 0 receipts, ₹0')).toBeOnTheScreen();
+});
+
+test('pulling Reports down while offline leaves no refresh indicator running', async () => {
+  await addReceipt(backend, collector);
+  await phone.launchAsUser(owner.uid);
+  await pressControl('Reports');
+  await findControl('This event · 1 receipt, ₹501');
+  await phone.setOnline(false);
+
+  act(() => void screen.UNSAFE_getByType(List).props.onRefresh());
+
+  expect(screen.UNSAFE_getByType(List).props.refreshing).toBe(false);
 });
 
 describe('on a stalled network that the phone reports as connected', () => {

@@ -1,25 +1,12 @@
-import type {Page} from 'playwright-core';
 import {getIstDateKey} from '../../../domain/istDate';
 import {getDocumentPath} from '../../../domain/paths';
 import type {Backend} from '../../backend';
 import {addMember, addOrganization, addReceipt, type FixtureMember} from '../../fixtures';
 import {addHandover} from '../../ownerFixtures';
+import {delayRequests} from '../delayRequests';
 import type {Driver} from '../driver';
 
 const HANDOVER_COUNT = 31;
-
-/** Delays every request whose body contains `text` until the returned function is called. */
-async function delayRequests(page: Page, text: string): Promise<() => void> {
-  let resumeRequests = (): void => {};
-  const resumption = new Promise<void>(resolve => (resumeRequests = resolve));
-  await page.route(/Firestore|recordHandover/, async route => {
-    if (route.request().postData()?.includes(text)) {
-      await resumption;
-    }
-    await route.continue();
-  });
-  return resumeRequests;
-}
 
 /** One collector holds cash. The other has more than a page of handovers and a negative balance. */
 async function addCashBalances(backend: Backend, owner: FixtureMember): Promise<void> {
@@ -48,7 +35,20 @@ async function captureHome(
   await waitForText(t('common.errorTitle'));
   await capture('home-error');
   await invalidSummary.delete();
-  await press(t('cash.title'));
+}
+
+async function captureReports({t, page, press, capture, waitForText}: Driver): Promise<void> {
+  await press(t('reports.title'));
+  await page.route('**/print-pdf', route => route.abort(), {times: 1});
+  await press(t('reports.summary.open'));
+  await waitForText(t('common.unexpectedError'));
+  await capture('reports-pdf-failed');
+  const resumeRequests = await delayRequests(page, 'summaries');
+  await press(t('history.periods.thisEvent'));
+  await press(t('history.periods.yesterday'));
+  await capture('reports-loading');
+  resumeRequests();
+  await press(t('common.back'));
 }
 
 async function captureNegativeBalance({t, page, press, capture, waitForText, setOnline}: Driver): Promise<void> {
@@ -66,6 +66,7 @@ async function captureNegativeBalance({t, page, press, capture, waitForText, set
 }
 
 async function captureHandover({t, page, press, fill, capture, waitForText}: Driver): Promise<void> {
+  await press(t('cash.title'));
   await press(/^Rohan Jadhav,/);
   await press(t('cash.record'));
   await fill(t('cash.amount'), '5000');
@@ -86,6 +87,8 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
   const owner = await addOrganization(backend);
   await addCashBalances(backend, owner);
   await captureHome(driver, backend, owner);
+  await driver.ignoreCrashReports();
+  await captureReports(driver);
   await captureHandover(driver);
   await captureNegativeBalance(driver);
 }

@@ -6,9 +6,16 @@ import type {Driver} from '../driver';
 async function captureScrolling({page, t, press, capture}: Driver): Promise<void> {
   await page.getByLabel(/^NMM-1099,/).hover();
   await page.mouse.wheel(0, 1500);
-  await page.getByLabel(/^NMM-1080,/).hover();
+  // Which rows are mounted depends on the font scale.
+  const rowLabel = String(
+    await page
+      .getByLabel(/^NMM-108[0-5],/)
+      .first()
+      .getAttribute('aria-label'),
+  );
+  await page.getByLabel(rowLabel).hover();
   await capture('scrolled');
-  await press(/^NMM-1080,/);
+  await press(rowLabel);
   await press(t('common.back'));
   await capture('scrolled-after-receipt');
 }
@@ -69,7 +76,6 @@ async function captureExports({page, t, press, capture, waitForText}: Driver): P
   await press(t('common.cancel'));
   await page.evaluate(() => {
     window.preview.platform.files.appendFile = () => Promise.reject(new Error('The disk is full'));
-    window.preview.platform.crashReporter.reportError = () => {};
   });
   await press(t('history.export.csv'));
   await waitForText(t('common.unexpectedError'));
@@ -100,6 +106,7 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
   await captureScrolling(driver);
   await captureFilters(driver);
   await captureSearch(driver);
+  await driver.ignoreCrashReports();
   await captureExports(driver);
   await setOnline(false);
   await waitForText(t('history.offlinePartial'));

@@ -4,7 +4,7 @@ import {addOrganization} from '../../fixtures';
 import type {Driver} from '../driver';
 
 export async function captureScreens(
-  {page, t, signIn, press, capture, waitForText}: Driver,
+  {page, t, signIn, press, capture, waitForText, ignoreCrashReports}: Driver,
   backend: Backend,
 ): Promise<void> {
   const {orgId, uid} = await addOrganization(backend);
@@ -13,9 +13,7 @@ export async function captureScreens(
   await waitForText(t('history.emptyMessage'));
   await capture('list');
 
-  await page.evaluate(() => {
-    window.preview.platform.crashReporter.reportError = () => {};
-  });
+  await ignoreCrashReports();
   // A document that is not a receipt makes the page fail.
   await backend.firestore.doc(getDocumentPath(orgId, 'receipts', 'invalid')).set({seq: 1, issuedAt: new Date()});
   await press(t('history.periods.thisEvent'));

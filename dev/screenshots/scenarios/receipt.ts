@@ -77,9 +77,8 @@ async function captureCorrectedReceipt({t, page, press, capture, waitForText}: D
   await page.getByLabel(replacementLabel).scrollIntoViewIfNeeded();
   await capture('record');
   await page.evaluate(() => {
-    const {pdfGenerator, crashReporter} = window.preview.platform;
+    const {pdfGenerator} = window.preview.platform;
     const {generatePdf} = pdfGenerator;
-    crashReporter.reportError = () => {};
     pdfGenerator.generatePdf = () => {
       pdfGenerator.generatePdf = generatePdf;
       return Promise.reject(new Error('The scenario fails one conversion'));
@@ -134,6 +133,7 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
   const {ownerUid, cancelledReceipt, replacement} = await addScenarioData(backend, driver.language);
   await driver.signIn(ownerUid);
   await captureNewReceipt(driver);
+  await driver.ignoreCrashReports();
   await captureCorrectedReceipt(driver);
   await captureStatement(driver);
   await captureMissingLogo(driver);

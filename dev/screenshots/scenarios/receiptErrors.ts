@@ -1,39 +1,41 @@
 import {getDocumentPath} from '../../../domain/paths';
 import type {Backend} from '../../backend';
 import {addMember, addOrganization, addReceipt} from '../../fixtures';
+import {delayRequests} from '../delayRequests';
 import type {Driver} from '../driver';
 
 export async function captureScreens(
-  {page, t, signIn, press, capture, waitForText}: Driver,
+  {page, t, signIn, press, capture, waitForText, ignoreCrashReports}: Driver,
   backend: Backend,
 ): Promise<void> {
   const owner = await addOrganization(backend);
   const collector = await addMember(backend, owner.orgId);
   const receipt = await addReceipt(backend, collector);
-  // The rules tell only an owner that a receipt does not exist, and deny the read to a member.
-  await backend.firestore
-    .doc(getDocumentPath(owner.orgId, 'receipts', receipt.id))
-    .update({replaces: {id: 'missing', number: 'NMM-0'}});
+  const ownerReceipt = await addReceipt(backend, owner);
+  // These links lead the collector to a receipt that does not exist and to one that they cannot read.
+  await backend.firestore.doc(getDocumentPath(owner.orgId, 'receipts', receipt.id)).update({
+    replaces: {id: 'missing', number: 'NMM-0'},
+    replacedBy: {id: ownerReceipt.id, number: 'NMM-2'},
+  });
+  await signIn(collector.uid);
+  await press(t('common.tabs.History'));
+  await press(/^NMM-1,/);
 
-  async function openMissingReceipt(uid: string, role: 'owner' | 'member'): Promise<void> {
-    await signIn(uid);
-    await waitForText(new RegExp(`^${t(`common.roles.${role}`)}$`));
-    await press(t('common.tabs.History'));
-    await press(/^NMM-1,/);
-    await press(t('receipt.replaces', {number: 'NMM-0'}));
-  }
-
-  await openMissingReceipt(owner.uid, 'owner');
+  const resumeRequests = await delayRequests(page, 'missing');
+  await press(t('receipt.replaces', {number: 'NMM-0'}));
+  await capture('loading');
+  resumeRequests();
   await waitForText(t('receipt.notFoundTitle'));
   await capture('not-found');
-  await openMissingReceipt(collector.uid, 'member');
+  await press(t('common.back'));
+  await press(t('receipt.replacedBy', {number: 'NMM-2'}));
   await waitForText(t('receipt.deniedTitle'));
   await capture('denied');
   await press(t('common.back'));
 
+  await ignoreCrashReports();
   await page.evaluate(() => {
     const {platform} = window.preview;
-    platform.crashReporter.reportError = () => {};
     platform.sharing.shareFile = () => Promise.reject(new Error('The scenario fails every share'));
     platform.PdfViewer = ({onError}) => void setTimeout(onError);
   });

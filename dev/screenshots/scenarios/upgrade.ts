@@ -6,7 +6,7 @@ import {addMember, addOrganization, addReceipt} from '../../fixtures';
 import type {Driver} from '../driver';
 
 export async function captureScreens(
-  {page, language, t, signIn, press, capture, waitForText, setOnline}: Driver,
+  {page, language, t, signIn, press, capture, waitForText, setOnline, ignoreCrashReports}: Driver,
   backend: Backend,
 ): Promise<void> {
   const owner = await addOrganization(backend, {language});
@@ -31,8 +31,7 @@ export async function captureScreens(
   await press(t('upgrade.title'));
   await captureText(t('common.offlineTitle'), 'offline');
 
-  // The store's failures below are intended, so they must not show as logged errors.
-  await page.evaluate(() => void Object.assign(window.preview.platform.crashReporter, {reportError() {}}));
+  await ignoreCrashReports();
   await configureBilling({isAvailable: false, delayMs: 3000});
   await setOnline(true);
   await capture('loading');

@@ -31,7 +31,7 @@ export function ReceiptHeader({viewModel, logoUri}: ReceiptHeaderProps): React.J
           </Svg>
         )}
         <View style={styles.details}>
-          <PrintText typeface="display" fontSize={18} color={color} align="center">
+          <PrintText typeface="display" fontSize={18} color={color} align="center" allowFontScaling={false}>
             {orgName}
           </PrintText>
           {headerLines.map((line, index) => (

@@ -8,9 +8,16 @@ interface AmountProps extends Omit<TextProps, 'children'> {
   isTabular?: boolean;
 }
 
+// A large amount shrinks to fit, because a number that wraps is misread.
+const DISPLAY_PROPS = {numberOfLines: 1, adjustsFontSizeToFit: true};
+
 export function Amount({amountPaise, isTabular = false, style, ...props}: AmountProps): React.JSX.Element {
   return (
-    <Text variant="heading" style={[isTabular && styles.tabular, style]} {...props}>
+    <Text
+      variant="heading"
+      style={[isTabular && styles.tabular, style]}
+      {...(props.variant === 'display' && DISPLAY_PROPS)}
+      {...props}>
       {formatRupees(amountPaise)}
     </Text>
   );

@@ -3,6 +3,7 @@ export * from './Avatar';
 export * from './Badge';
 export * from './Banner';
 export * from './Button';
+export * from './ButtonRow';
 export * from './Card';
 export * from './Checkbox';
 export * from './Chip';

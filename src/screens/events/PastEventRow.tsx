@@ -11,7 +11,7 @@ import {useEventSummaryQuery} from '../../hooks/useSummaries';
 export function PastEventRow({id, name, startedAt, endedAt}: OrganizationEvent & {endedAt: number}): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatDay} = useDateFormat();
+  const {formatRange} = useDateFormat();
   const summary = useEventSummaryQuery(id).data;
   const title = name ?? t('events.unnamed');
   const isLoaded = summary !== undefined;
@@ -20,7 +20,7 @@ export function PastEventRow({id, name, startedAt, endedAt}: OrganizationEvent &
     <ListRow
       icon={CalendarCheck}
       title={title}
-      subtitle={`${formatDay(getIstDateKey(startedAt))} – ${formatDay(getIstDateKey(endedAt))}`}
+      subtitle={formatRange({startKey: getIstDateKey(startedAt), endKey: getIstDateKey(endedAt)})}
       accessibilityLabel={isLoaded ? `${title}, ${formatRupees(totalPaise)}` : title}
       trailing={isLoaded && <Amount amountPaise={totalPaise} variant="strong" isTabular />}
       onPress={() => navigation.navigate('Reports', {period: {type: 'event', eventId: id}})}

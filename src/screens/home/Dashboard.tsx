@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {HomeFigures} from '../../../domain/homeFigures';
-import {ListSkeleton, Skeleton, SkeletonBlock} from '../../components/ui';
+import {Card, ListSkeleton, Skeleton, SkeletonBlock} from '../../components/ui';
 import {useOpenHistory} from '../../hooks/useOpenHistory';
 import {useOrganization} from '../../hooks/useOrganization';
 import {radii, spacing} from '../../theme';
 import {EventTotalCard} from './EventTotalCard';
-import {FigureTile, TILE_HEIGHT} from './FigureTile';
+import {FigureTile, FigureTileSkeleton} from './FigureTile';
 import {OwnCashRow} from './OwnCashRow';
 import {OwnerLinks} from './OwnerLinks';
 import {PendingTile} from './PendingTile';
@@ -43,14 +43,19 @@ export function DashboardSkeleton(): React.JSX.Element {
       <Skeleton>
         <SkeletonBlock height={148} borderRadius={radii.hero} />
         <View style={styles.tiles}>
-          <SkeletonBlock height={TILE_HEIGHT} width="48%" />
-          <SkeletonBlock height={TILE_HEIGHT} width="48%" />
+          <FigureTileSkeleton />
+          <FigureTileSkeleton />
         </View>
-        <SkeletonBlock height={200} />
+        <Card>
+          <SkeletonBlock height={16} width="35%" />
+          <SkeletonBlock height={96} />
+          <SkeletonBlock height={8} />
+          <SkeletonBlock height={14} width="70%" />
+        </Card>
       </Skeleton>
       <ListSkeleton rowCount={3} />
     </>
   );
 }
 
-const styles = StyleSheet.create({tiles: {flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md}});
+const styles = StyleSheet.create({tiles: {flexDirection: 'row', gap: spacing.md}});

@@ -62,14 +62,7 @@ export function EventTotalCard({total: {totalPaise, receiptCount}}: {total: Subt
             {countText}
           </Text>
         </View>
-        <Amount
-          amountPaise={totalPaise}
-          variant="display"
-          fontSize={40}
-          color={colors.onPrimary}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        />
+        <Amount amountPaise={totalPaise} variant="display" fontSize={40} color={colors.onPrimary} />
       </Touchable>
       {targetPaise !== null && (
         <ProgressBar

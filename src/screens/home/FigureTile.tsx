@@ -1,9 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {formatRupees} from '../../../domain/money';
-import {Amount, Card, Text, Touchable} from '../../components/ui';
+import {Amount, Card, SkeletonBlock, Text, Touchable} from '../../components/ui';
 import {colors, spacing} from '../../theme';
-
-export const TILE_HEIGHT = 76;
 
 interface FigureTileProps {
   caption: string;
@@ -32,7 +30,16 @@ export function FigureTile({caption, amountPaise, amountColor, onPress}: FigureT
   );
 }
 
+export function FigureTileSkeleton(): React.JSX.Element {
+  return (
+    <Card style={styles.card}>
+      <SkeletonBlock height={14} width={104} />
+      <SkeletonBlock height={24} width={80} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
-  tile: {flex: 1, minHeight: TILE_HEIGHT},
-  card: {flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs, padding: spacing.md},
+  tile: {flex: 1},
+  card: {flexGrow: 1, minHeight: 76, justifyContent: 'space-between', gap: spacing.xs, padding: spacing.md},
 });

@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {summarizePendingItems} from '../../../domain/pendingItem';
-import {Skeleton, SkeletonBlock} from '../../components/ui';
+import {Skeleton} from '../../components/ui';
 import {useOrganization} from '../../hooks/useOrganization';
 import {usePendingItems} from '../../hooks/usePendingItems';
 import {useSyncState} from '../../hooks/useSync';
 import {colors} from '../../theme';
-import {FigureTile, TILE_HEIGHT} from './FigureTile';
+import {FigureTile, FigureTileSkeleton} from './FigureTile';
 
 /** Sums every open item for an owner, and a member's own items for that member. */
 export function usePendingTotal(): ReturnType<typeof summarizePendingItems> {
@@ -25,7 +25,7 @@ export function PendingTile(): React.JSX.Element {
     return (
       <View style={styles.placeholder}>
         <Skeleton>
-          <SkeletonBlock height={TILE_HEIGHT} />
+          <FigureTileSkeleton />
         </Skeleton>
       </View>
     );

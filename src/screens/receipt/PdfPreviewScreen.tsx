@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, EmptyState, Header, ListScreen} from '../../components/ui';
+import {ButtonRow, EmptyState, Header, ListScreen} from '../../components/ui';
 import {usePlatform} from '../../hooks/usePlatform';
 import type {StackScreenProps} from '../../navigation/types';
 import {colors, spacing} from '../../theme';
@@ -18,21 +18,21 @@ export default function PdfPreviewScreen({route}: StackScreenProps<'PdfPreview'>
   const [hasViewerFailed, setHasViewerFailed] = useState(false);
 
   const footer = (
-    <View style={styles.actions}>
-      <Button
-        label={t('receipt.pdf.save')}
-        icon={Download}
-        variant="secondary"
-        onPress={() => pdfSharing.mutate({...pdf, target: {type: 'downloads'}})}
-        style={styles.action}
-      />
-      <Button
-        label={t('receipt.pdf.share')}
-        icon={Share2}
-        onPress={() => pdfSharing.mutate({...pdf, target: {type: 'shareSheet'}})}
-        style={styles.action}
-      />
-    </View>
+    <ButtonRow
+      buttons={[
+        {
+          label: t('receipt.pdf.save'),
+          icon: Download,
+          variant: 'secondary',
+          onPress: () => pdfSharing.mutate({...pdf, target: {type: 'downloads'}}),
+        },
+        {
+          label: t('receipt.pdf.share'),
+          icon: Share2,
+          onPress: () => pdfSharing.mutate({...pdf, target: {type: 'shareSheet'}}),
+        },
+      ]}
+    />
   );
 
   return (
@@ -56,6 +56,4 @@ export default function PdfPreviewScreen({route}: StackScreenProps<'PdfPreview'>
 
 const styles = StyleSheet.create({
   viewer: {flex: 1, marginHorizontal: -spacing.lg},
-  actions: {flexDirection: 'row', gap: spacing.sm},
-  action: {flex: 1},
 });

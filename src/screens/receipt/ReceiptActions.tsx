@@ -7,12 +7,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {Language} from '../../../domain/language';
 import type {Receipt} from '../../../domain/receipt';
-import {Banner, Button} from '../../components/ui';
+import {Banner, Button, ButtonRow} from '../../components/ui';
 import {useReceiptPdf} from '../../hooks/useReceiptPdf';
-import {spacing} from '../../theme';
 import {ActionSheet} from './ActionSheet';
 import {type ShareTarget, usePdfSharing} from './usePdfSharing';
 
@@ -67,25 +65,18 @@ export function ReceiptActions({receipt, language, summary, onNextReceipt}: Rece
         isLoading={pendingTarget?.type === 'whatsApp'}
         onPress={() => sendPdf({type: 'whatsApp', message: summary, mobile: receipt.donorMobile})}
       />
-      <View style={styles.row}>
-        <Button
-          label={t('receipt.actions.saveOrShare')}
-          icon={FileDown}
-          variant="secondary"
-          isLoading={pendingTarget !== null && pendingTarget.type !== 'whatsApp'}
-          onPress={() => setIsSheetOpen(true)}
-          style={styles.button}
-        />
-        {onNextReceipt && (
-          <Button
-            label={t('receipt.actions.next')}
-            icon={Plus}
-            variant="secondary"
-            onPress={onNextReceipt}
-            style={styles.button}
-          />
-        )}
-      </View>
+      <ButtonRow
+        buttons={[
+          {
+            label: t('receipt.actions.saveOrShare'),
+            icon: FileDown,
+            variant: 'secondary',
+            isLoading: pendingTarget !== null && pendingTarget.type !== 'whatsApp',
+            onPress: () => setIsSheetOpen(true),
+          },
+          onNextReceipt && {label: t('receipt.actions.next'), icon: Plus, variant: 'secondary', onPress: onNextReceipt},
+        ]}
+      />
       <ActionSheet
         isOpen={isSheetOpen}
         title={title}
@@ -99,8 +90,3 @@ export function ReceiptActions({receipt, language, summary, onNextReceipt}: Rece
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.sm},
-  button: {flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm},
-});

@@ -1,17 +1,28 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Search from 'lucide-react-native/icons/search';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Header, NoDataState, Screen, Skeleton, SkeletonBlock} from '../../components/ui';
+import {StyleSheet, View} from 'react-native';
+import {Card, EmptyState, Header, NoDataState, Screen, Skeleton, SkeletonBlock} from '../../components/ui';
 import {useReceiptQuery} from '../../hooks/useReceipts';
 import type {StackScreenProps} from '../../navigation/types';
 import {hasReason} from '../../services/api/apiError';
-import {colors} from '../../theme';
+import {colors, spacing} from '../../theme';
 import {ReceiptView} from './ReceiptView';
 
 function ReceiptSkeleton(): React.JSX.Element {
   return (
     <Skeleton>
-      <SkeletonBlock height={360} />
+      <Card style={styles.card}>
+        <View style={styles.letterhead}>
+          <SkeletonBlock height={20} width="70%" />
+          <SkeletonBlock height={12} width="50%" />
+          <SkeletonBlock height={24} width="35%" />
+        </View>
+        {(['100%', '80%', '100%', '60%'] as const).map((width, index) => (
+          <SkeletonBlock key={index} height={14} width={width} />
+        ))}
+        <SkeletonBlock height={44} width="40%" />
+      </Card>
       <SkeletonBlock height={40} />
       <SkeletonBlock height={72} />
     </Skeleton>
@@ -43,3 +54,5 @@ export default function ReceiptScreen({route, navigation}: StackScreenProps<'Rec
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({card: {gap: spacing.xl}, letterhead: {alignItems: 'center', gap: spacing.sm}});

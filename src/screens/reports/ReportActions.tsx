@@ -3,13 +3,11 @@ import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {ReceiptPeriod} from '../../../domain/receiptFilter';
 import type {Report} from '../../../domain/report';
 import {ExportSheet} from '../../components/ExportSheet';
-import {Button, ErrorBanner} from '../../components/ui';
+import {ButtonRow, ErrorBanner} from '../../components/ui';
 import {useSummaryPdf} from '../../hooks/useSummaryPdf';
-import {spacing} from '../../theme';
 
 interface ReportActionsProps {
   period: ReceiptPeriod;
@@ -32,25 +30,19 @@ export function ReportActions({period, report, fetchedAtMs}: ReportActionsProps)
   return (
     <>
       <ErrorBanner error={summaryPdf.error} />
-      <View style={styles.row}>
-        <Button
-          label={t('reports.summary.open')}
-          icon={FileText}
-          variant="secondary"
-          isLoading={summaryPdf.isPending}
-          onPress={openSummaryPdf}
-          style={styles.button}
-        />
-        <Button
-          label={t('history.export.title')}
-          icon={Download}
-          onPress={() => setIsExportOpen(true)}
-          style={styles.button}
-        />
-      </View>
+      <ButtonRow
+        buttons={[
+          {
+            label: t('reports.summary.open'),
+            icon: FileText,
+            variant: 'secondary',
+            isLoading: summaryPdf.isPending,
+            onPress: openSummaryPdf,
+          },
+          {label: t('history.export.title'), icon: Download, onPress: () => setIsExportOpen(true)},
+        ]}
+      />
       <ExportSheet filter={{period}} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />
     </>
   );
 }
-
-const styles = StyleSheet.create({row: {flexDirection: 'row', gap: spacing.sm}, button: {flex: 1}});
