@@ -29,7 +29,7 @@ export function createMemoryFileSystem(system: Pick<FileSystem, 'readFontBase64'
     readBytes,
     cacheDirectory: '/cache',
     documentDirectory: '/documents',
-    exists: async path => listTree(path).length > 0,
+    hasPath: async path => listTree(path).length > 0,
     readFile: async (path, encoding) =>
       encoding === 'base64' ? fromByteArray(readBytes(path)) : decoder.decode(readBytes(path)),
     async writeFile(path, content, encoding) {
@@ -42,6 +42,6 @@ export function createMemoryFileSystem(system: Pick<FileSystem, 'readFontBase64'
       contents.set(destinationPath, readBytes(sourcePath));
       contents.delete(sourcePath);
     },
-    remove: async path => listTree(path).forEach(filePath => contents.delete(filePath)),
+    removePath: async path => listTree(path).forEach(filePath => contents.delete(filePath)),
   };
 }

@@ -23,5 +23,5 @@ export interface Billing {
   /** Returns the unfinished purchases, which the store keeps across restarts. Some may still await payment. */
   restore(): Promise<StorePurchase[]>;
   /** Call only after the server has verified `purchase`: the store then no longer returns it. */
-  finish(purchase: StorePurchase): Promise<void>;
+  finishPurchase(purchase: StorePurchase): Promise<void>;
 }

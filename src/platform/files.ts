@@ -10,7 +10,7 @@ export interface FileSystem {
   /** The system can empty this directory. Only files under it can be shared. */
   cacheDirectory: string;
   documentDirectory: string;
-  exists(path: string): Promise<boolean>;
+  hasPath(path: string): Promise<boolean>;
   readFile(path: string, encoding: FileEncoding): Promise<string>;
   /** Creates missing parent directories and replaces an existing file. */
   writeFile(path: string, content: string, encoding: FileEncoding): Promise<void>;
@@ -18,7 +18,7 @@ export interface FileSystem {
   /** Creates missing parent directories and replaces an existing file. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file or a directory tree. A missing path is not an error. */
-  remove(path: string): Promise<void>;
+  removePath(path: string): Promise<void>;
   /** Reads the bundled font whose file is `<fontFamily>.ttf`. */
   readFontBase64(fontFamily: string): Promise<string>;
   /** Opens the system's document picker. Returns null if the user cancels. */

@@ -42,7 +42,7 @@ test("acceptance 9: after the owner removes a member, the member's next launch c
   await memberPhone.launchApp();
 
   expect(await screen.findByText('You no longer have access to Navjeevan Mitra Mandal')).toBeOnTheScreen();
-  await waitFor(async () => expect(await memberPhone.files.exists(pdfPath)).toBe(false));
+  await waitFor(async () => expect(await memberPhone.files.hasPath(pdfPath)).toBe(false));
   expect(getWorkspaceKeys(memberPhone)).toEqual([]);
   await pressControl('Continue');
   expect(await screen.findByText('Your receipt book,')).toBeOnTheScreen();

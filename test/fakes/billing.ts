@@ -62,7 +62,7 @@ export function createFakeBilling(): FakeBilling {
       requireAvailableStore();
       return unfinishedTransactions.map(convertToPurchase);
     },
-    async finish({id}) {
+    async finishPurchase({id}) {
       unfinishedTransactions = unfinishedTransactions.filter(({transactionId}) => transactionId !== id);
     },
     completePendingPayments() {

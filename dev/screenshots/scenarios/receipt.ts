@@ -117,7 +117,7 @@ async function captureMissingLogo({t, page, language, press, capture, waitForTex
   await page.evaluate(async () => {
     const {files, mediaStore} = window.preview.platform;
     mediaStore.getUrl = () => Promise.reject(new Error('The scenario fails every download'));
-    await files.remove(files.documentDirectory);
+    await files.removePath(files.documentDirectory);
   });
   await press(LANGUAGE_NAMES[language === 'hi' ? 'mr' : 'hi']);
   await waitForText(t('receipt.pdf.incomplete'));

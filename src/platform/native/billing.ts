@@ -11,5 +11,5 @@ export const nativeBilling: Billing = {
     return purchase ? {status: 'purchased', purchase} : {status: isPending ? 'pending' : 'cancelled'};
   },
   restore: () => NativeBilling.getUnfinishedPurchases(),
-  finish: ({id}) => NativeBilling.finishPurchase(id),
+  finishPurchase: ({id}) => NativeBilling.finishPurchase(id),
 };

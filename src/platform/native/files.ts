@@ -45,7 +45,7 @@ async function pickFile(): Promise<PickedFile | null> {
 export const nativeFiles: FileSystem = {
   cacheDirectory: CachesDirectoryPath,
   documentDirectory: DocumentDirectoryPath,
-  exists,
+  hasPath: exists,
   readFile,
   async writeFile(path, content, encoding) {
     await createParentDirectory(path);
@@ -58,7 +58,7 @@ export const nativeFiles: FileSystem = {
     await removePath(destinationPath);
     await moveFile(sourcePath, destinationPath);
   },
-  remove: removePath,
+  removePath,
   readFontBase64(fontFamily) {
     const fontPath = `fonts/${fontFamily}.ttf`;
     return Platform.OS === 'android'

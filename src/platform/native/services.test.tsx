@@ -69,11 +69,11 @@ describe('nativeFiles', () => {
     expect(await nativeFiles.readFile('/cache/receipts/NMM-1.pdf', 'utf8')).toBe('new');
   });
 
-  test('remove accepts a missing path', async () => {
-    await expect(nativeFiles.remove('/cache/missing')).resolves.toBeUndefined();
+  test('removePath accepts a missing path', async () => {
+    await expect(nativeFiles.removePath('/cache/missing')).resolves.toBeUndefined();
   });
 
-  test('readFontBase64 reads from where the native project puts the fonts', async () => {
+  test('readFontBase64 reads the font directory of the native project', async () => {
     fileLibrary.entries.set('assets/fonts/Mukta-Bold.ttf', 'android').set('/Saabhar.app/fonts/Mukta-Bold.ttf', 'ios');
 
     expect(await nativeFiles.readFontBase64('Mukta-Bold')).toBe(Platform.OS);
@@ -153,8 +153,8 @@ describe('nativeBilling', () => {
     expect(await nativeBilling.purchase('saabhar_plan_1_year', 'token')).toEqual(expected);
   });
 
-  test("finish passes the purchase's id", async () => {
-    await nativeBilling.finish(purchase);
+  test("finishPurchase passes the purchase's id", async () => {
+    await nativeBilling.finishPurchase(purchase);
 
     expect(NativeBilling.finishPurchase).toHaveBeenCalledWith('2000000123');
   });

@@ -33,6 +33,6 @@ export async function exportReceiptsCsv(
     await files.moveFile(temporaryPath, filePath);
     return 'completed';
   } finally {
-    await files.remove(temporaryPath);
+    await files.removePath(temporaryPath);
   }
 }

@@ -33,7 +33,7 @@ test('the first of two shared PDFs is archived', async () => {
 });
 
 test('a queued PDF outlives the cache directory, and its copy is removed after the upload', async () => {
-  await platform.files.remove('/cache');
+  await platform.files.removePath('/cache');
 
   await uploadQueuedPdf(platform, workspace, 'receipt1');
 

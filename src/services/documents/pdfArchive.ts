@@ -47,7 +47,7 @@ export async function uploadQueuedPdf(
 ): Promise<void> {
   const copyPath = getCopyPath(workspace, receiptId);
   try {
-    if (await files.exists(copyPath)) {
+    if (await files.hasPath(copyPath)) {
       const bytes = toByteArray(await files.readFile(copyPath, 'base64'));
       await mediaStore.put(getReceiptPdfPath(workspace.orgId, receiptId), bytes, PDF_MIME);
     }
@@ -57,6 +57,6 @@ export async function uploadQueuedPdf(
       throw error;
     }
   }
-  await files.remove(copyPath);
+  await files.removePath(copyPath);
   await workspace.storage.removeMany([KEY_PREFIX + receiptId]);
 }

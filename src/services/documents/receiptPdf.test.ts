@@ -56,11 +56,11 @@ test.each([
 test('a PDF that the system removed from the cache is made again', async () => {
   const {preparePdf, files} = await createPrinter();
   await preparePdf(buildReceipt());
-  await files.remove('/cache');
+  await files.removePath('/cache');
 
   const {filePath} = await preparePdf(buildReceipt());
 
-  expect(await files.exists(filePath)).toBe(true);
+  expect(await files.hasPath(filePath)).toBe(true);
 });
 
 test('a conversion that ends after sign-out leaves no file', async () => {

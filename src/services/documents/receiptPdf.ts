@@ -31,7 +31,7 @@ export async function prepareReceiptPdf(
 ): Promise<PreparedPdf> {
   const variant = `${language}-${receipt.status}`;
   const completeFilePath = getFilePath(workspace, receipt, variant);
-  if (await platform.files.exists(completeFilePath)) {
+  if (await platform.files.hasPath(completeFilePath)) {
     return {filePath: completeFilePath, isComplete: true};
   }
 

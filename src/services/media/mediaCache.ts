@@ -30,7 +30,7 @@ export async function cacheMedia(
 /** Returns the content at `path` as base64. It is downloaded only if the phone has no copy. */
 export async function loadMedia(platform: MediaServices, workspace: Workspace, path: string): Promise<string> {
   const filePath = getFilePath(workspace, path);
-  if (await platform.files.exists(filePath)) {
+  if (await platform.files.hasPath(filePath)) {
     return platform.files.readFile(filePath, 'base64');
   }
   const base64 = await downloadMedia(platform.mediaStore, path);

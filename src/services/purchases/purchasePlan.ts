@@ -41,7 +41,7 @@ async function submitPurchase(
   const request = callFunction(firebase, 'verifyPurchase', {orgId, store: billing.store, proof: purchase.proof});
   const outcome = await request.then(() => 'activated' as const, getFailureOutcome);
   if (outcome === 'activated' || outcome === 'refunded') {
-    await billing.finish(purchase);
+    await billing.finishPurchase(purchase);
   }
   return outcome;
 }

@@ -39,7 +39,7 @@ export function createWorkspace(
   async function purgeData(): Promise<void> {
     isPurged = true;
     await scopedStorage.removeMany(await scopedStorage.getAllKeys());
-    await Promise.all([files.remove(cacheDirectory), files.remove(documentDirectory)]);
+    await Promise.all([files.removePath(cacheDirectory), files.removePath(documentDirectory)]);
   }
 
   return {uid, orgId, storage: scopedStorage, cacheDirectory, documentDirectory, purgeData, isPurged: () => isPurged};
