@@ -2,12 +2,15 @@ import * as fileLibrary from '@dr.pogodin/react-native-fs';
 import NetInfo from '@react-native-community/netinfo';
 import {pick} from '@react-native-documents/picker';
 import * as Sentry from '@sentry/react-native';
+import {render} from '@testing-library/react-native';
 import {Platform} from 'react-native';
+import Pdf from 'react-native-pdf';
 import {nativeBilling} from './billing';
 import {createNativeConnectivity} from './connectivity';
 import {createSentryReporter} from './crashReporter';
 import {nativeDevice} from './device';
 import {nativeFiles} from './files';
+import {NativePdfViewer} from './PdfViewer';
 import {nativeSecureStorage} from './secureStorage';
 import NativeBilling from './specs/NativeBilling';
 
@@ -56,6 +59,7 @@ jest.mock('react-native-keychain', () => {
 jest.mock('@react-native-community/netinfo', () => ({configure: jest.fn(), addEventListener: jest.fn()}));
 jest.mock('@sentry/react-native', () => ({init: jest.fn(), captureException: jest.fn()}));
 jest.mock('react-native-localize', () => ({getLocales: () => [{languageCode: 'mr'}, {languageCode: 'en'}]}));
+jest.mock('react-native-pdf', () => jest.fn(() => null));
 jest.mock('./specs/NativeBilling', () => ({getPrice: jest.fn(), purchase: jest.fn(), finishPurchase: jest.fn()}));
 
 describe('nativeFiles', () => {
@@ -119,6 +123,20 @@ test.each([
 
 test('nativeDevice lists the language codes in order of preference', () => {
   expect(nativeDevice.getLanguageCodes()).toEqual(['mr', 'en']);
+});
+
+test('NativePdfViewer passes an encoded file URL and disables trustAllCerts', () => {
+  const onError = jest.fn();
+
+  render(<NativePdfViewer filePath="/cache/NMM-1 Meera.pdf" onError={onError} />);
+
+  expect(Pdf.mock.calls[0][0]).toStrictEqual({
+    source: {uri: 'file:///cache/NMM-1%20Meera.pdf'},
+    fitPolicy: 0,
+    trustAllCerts: false,
+    onError,
+    style: {flex: 1, backgroundColor: '#F3F4F6'},
+  });
 });
 
 test("a crash report holds no breadcrumb and no document's name", () => {

@@ -10,7 +10,7 @@ beforeEach(() => {
   generatePDF.mockReset().mockResolvedValue({filePath: '/cache/PDF_1.pdf'});
 });
 
-test('the library gets the page size, no padding and no directory', async () => {
+test('generatePdf passes the page size, no padding and no directory', async () => {
   expect(await createNativePdfGenerator().generatePdf(REQUEST)).toBe('/cache/PDF_1.pdf');
   expect(generatePDF.mock.calls).toStrictEqual([
     [{html: '<p>Receipt</p>', width: 595, height: 420, padding: 0, bgColor: '#FFFFFF', shouldPrintBackgrounds: true}],
@@ -29,7 +29,7 @@ test('a second conversion does not start while the first is running', async () =
   jest.clearAllTimers();
 });
 
-test('a conversion that never ends fails after 35 seconds and the next one runs', async () => {
+test('a conversion that never settles times out after 35 seconds and the next one runs', async () => {
   generatePDF.mockReturnValueOnce(new Promise(() => {}));
   const generator = createNativePdfGenerator();
 
