@@ -17,7 +17,7 @@ function listSingleFieldIndexes({fieldOverrides}, collectionGroup, fieldPath) {
   }));
 }
 
-/** Returns the fields that an index must end with: the ordered ones, then those of inequalities and of the sum. */
+/** Returns the fields that an index must end with: those of `orderBy`, then of inequalities, then `sumField`. */
 function listSuffixFields({filters, orderBy = [], sumField}) {
   const ordersByField = new Map(orderBy.map(({field, direction}) => [field, ORDERS[direction]]));
   ordersByField.delete('__name__');

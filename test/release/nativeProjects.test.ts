@@ -24,6 +24,15 @@ test('Info.plist registers exactly the bundled fonts', () => {
   expect(findMatches('ios/Saabhar/Info.plist', /<string>fonts\/(.+)<\/string>/g).sort()).toEqual(fontFiles.sort());
 });
 
+test.each(['android/app/build.gradle', 'ios/Saabhar/SceneDelegate.swift', 'ios/bundleJavaScript.sh'])(
+  'the debug entry that %s names exists',
+  path => {
+    const entryPaths = findMatches(path, /\b(dev\/[\w/]+)/g).map(moduleName => `${moduleName}.js`);
+
+    expect(entryPaths.filter(existsSync)).toEqual(['dev/phone/index.js']);
+  },
+);
+
 test('the iOS release build fails with the name of a missing setting', () => {
   const env = {CONFIGURATION: 'Release', SAABHAR_FIREBASE_API_KEY: 'key'};
 
