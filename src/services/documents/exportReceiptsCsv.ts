@@ -14,7 +14,7 @@ interface CsvExport {
 
 /** Writes one page at a time. `filePath` is created only when complete; a failure or cancellation leaves no file. */
 export async function exportReceiptsCsv(
-  files: Pick<FileSystem, 'writeFile' | 'appendFile' | 'moveFile' | 'remove'>,
+  files: Pick<FileSystem, 'writeFile' | 'appendFile' | 'moveFile' | 'removePath'>,
   {pages, filePath, signal, onProgress}: CsvExport,
 ): Promise<'completed' | 'cancelled'> {
   // A cancelled export can still be waiting for a page when the next one starts.
