@@ -1,4 +1,5 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {createBackend} from '../../dev/backend';
 import {addDonor, addMember, addOrganization, addPendingItem, addReceipt} from '../../dev/fixtures';
 import {getCollectionPath} from '../../domain/paths';
@@ -45,6 +46,33 @@ describe('Donors', () => {
     await phone.setOnline(true);
 
     await waitForDocuments('donors', [{name: 'Suresh Patil', mobile: '9123456789'}]);
+  });
+
+  test('a return from the background sends a donor although no connectivity event arrived', async () => {
+    AppState.addEventListener.mockClear();
+    const phone = await openTab('Donors', 'No donors yet');
+    await phone.setOnline(false);
+    await pressControl('Add donor');
+    await enterText('Name', 'Suresh Patil');
+    await enterText('Mobile number', '9123456789');
+    await pressControl('Save');
+    await screen.findByText('Offline · 1 change saved on this phone');
+
+    jest.spyOn(phone.connectivity, 'isOnline').mockReturnValue(true);
+    await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+    await waitForDocuments('donors', [{name: 'Suresh Patil'}]);
+  });
+
+  test("Call and WhatsApp open the donor's number", async () => {
+    await addDonor(backend, owner, {mobile: '9876543210'});
+    const phone = await openTab('Donors', 'Anjali Deshpande');
+    await pressControl('Anjali Deshpande');
+
+    await pressControl('Call');
+    await pressControl('WhatsApp');
+
+    expect(phone.device.openUrl.mock.calls).toEqual([['tel:+919876543210'], ['https://wa.me/919876543210?text=']]);
   });
 
   test('an empty mobile needs the explicit choice, and a failed write keeps the form', async () => {
@@ -122,8 +150,10 @@ describe('Donors', () => {
     expect(await screen.findByText('Vikram Pawar')).toBeOnTheScreen();
     expect(screen.queryByText('Anjali Deshpande')).not.toBeOnTheScreen();
   });
+});
 
-  test('a rejected correction of a number shows its reason and can be fixed', async () => {
+describe('a rejected correction of a number', () => {
+  beforeEach(async () => {
     await addDonor(backend, owner, {mobile: '9876543210'});
     const phone = await openTab('Donors', 'Anjali Deshpande');
     await phone.setOnline(false);
@@ -138,6 +168,19 @@ describe('Donors', () => {
     await phone.setOnline(true);
     await pressControl('Review');
     await screen.findByText('Another donor already has this mobile number.');
+  });
+
+  test('can be discarded, which leaves the stored number', async () => {
+    await pressControl('Discard');
+    await screen.findByText('Discard this change?');
+    await pressControl('Discard');
+    await screen.findByText('Everything is sent');
+    await pressControl('Done');
+
+    expect(await screen.findByText('98765 43210')).toBeOnTheScreen();
+  });
+
+  test('can be fixed', async () => {
     await pressControl('Fix');
     await enterText('Mobile number', '9876543212');
     await pressControl('Save');
@@ -185,6 +228,17 @@ describe('Pending', () => {
     await pressControl('Overdue');
     await screen.findByText('Total overdue · 1 donor');
     expect(screen.queryByText('Anjali Deshpande')).not.toBeOnTheScreen();
+  });
+
+  test("a reminder that cannot be opened shows a toast and keeps the donor's number out of crash reports", async () => {
+    await addPendingItem(backend, owner, {donorId: await addDonor(backend, owner)});
+    const phone = await openTab('Pending', 'Anjali Deshpande');
+    phone.device.openUrl.mockImplementation(url => Promise.reject(new Error(`Could not open URL '${url}'`)));
+
+    await pressControl('Remind');
+
+    await screen.findByText('That app could not be opened on this phone.');
+    expect(phone.crashReporter.reportError).not.toHaveBeenCalled();
   });
 
   test("Remind opens the donor's WhatsApp chat with the amount and purpose", async () => {

@@ -172,3 +172,13 @@ test('signing out lists the unsent work, and then leaves nothing of the user on 
   await waitFor(() => expect(phone.secureStorage.values.size).toBe(0));
   expect([...phone.storage.values].join()).not.toContain(owner.uid);
 });
+
+test('signing out lists a draft that cannot be read', async () => {
+  await phone.storage.setItem(`workspaces/${owner.uid}/${owner.orgId}/drafts/unreadable`, '{"version":');
+  await phone.launchAsUser(owner.uid);
+  await pressControl('Settings');
+
+  await pressControl('Sign out');
+
+  expect(await screen.findByText('A draft that cannot be read')).toBeOnTheScreen();
+});

@@ -61,6 +61,40 @@ test('a cash receipt for a new donor takes 4 taps from Home', async () => {
   ]);
 });
 
+test('Confirm adds the new donor whose name is typed', async () => {
+  await phone.launchAsUser(owner.uid);
+  await pressControl('New receipt');
+  await enterText('Donor', '9123456789');
+  await enterText('Donor name', 'Meera Kulkarni');
+  await enterText('Amount', '501');
+
+  await submitReceiptForm();
+
+  await screen.findByText('Receipt NMM-1');
+  expect(await readReceipts(backend, owner.orgId)).toMatchObject([{donorName: 'Meera Kulkarni'}]);
+});
+
+test('the digits of +91 do not count towards the 10 of an invalid mobile number', async () => {
+  await phone.launchAsUser(owner.uid);
+  await pressControl('New receipt');
+
+  await enterText('Donor', '+91 12345 678');
+  expect(screen.queryByText(/10-digit/)).toBeNull();
+  await enterText('Donor', '+91 12345 67890');
+  expect(screen.getByText(/10-digit/)).toBeOnTheScreen();
+});
+
+test('Confirm focuses a missing purpose, whose error can be under the keyboard', async () => {
+  await backend.firestore.doc(getOrganizationPath(owner.orgId)).update({purposes: []});
+  await phone.launchAsUser(owner.uid);
+  await openFilledForm('501');
+
+  await pressControl('Confirm');
+
+  await screen.findByText('Please fill this in.');
+  expect(getLastFocusedLabel()).toBe('Other purpose');
+});
+
 test('two donors without a mobile number get two correctly named receipts', async () => {
   await phone.launchAsUser(owner.uid);
   await pressControl('New receipt');

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {addAccount, addOrganization, createRandomMobile} from '../../dev/fixtures';
 import {enterText, pressControl} from '../support/interactions';
 import {createRandomEmail, createSignInBackend, createWrongCode} from '../support/signIn';
@@ -22,6 +22,7 @@ async function launchAsOwner() {
 
 describe('sign-in', () => {
   beforeEach(() => phone.launchApp());
+  afterEach(() => jest.useRealTimers());
 
   test('a wrong code shows an error and the resend countdown, and the correct one then signs in', async () => {
     const code = await requestSignInCode(phone, (await addAccount(backend)).phone);
@@ -31,6 +32,18 @@ describe('sign-in', () => {
     expect(await screen.findByText('That code is wrong. Check it and try again.')).toBeOnTheScreen();
     expect(screen.getByText(/^Send a new code in 0:\d\d$/)).toBeOnTheScreen();
     await enterText('6-digit code', code);
+    expect(await screen.findByLabelText('Organization name')).toBeOnTheScreen();
+  });
+
+  test('a code that is entered after a wrong one replaces it, and the wrong one cannot be sent again', async () => {
+    const code = await requestSignInCode(phone, createRandomMobile());
+    const wrongCode = createWrongCode(code);
+    await enterText('6-digit code', wrongCode);
+    await screen.findByText('That code is wrong. Check it and try again.');
+    expect(screen.getByLabelText('Sign in')).toBeDisabled();
+
+    await enterText('6-digit code', wrongCode + code);
+
     expect(await screen.findByLabelText('Organization name')).toBeOnTheScreen();
   });
 
@@ -69,6 +82,21 @@ describe('sign-in', () => {
     expect(await screen.findByText('Check connection and try again.')).toBeOnTheScreen();
     await phone.setOnline(true);
     await pressControl('Try again');
+    expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+  });
+
+  test('a request that has no response after 15 seconds offers a retry', async () => {
+    phone.interceptNextCall('requestCode', () => new Promise(() => {}));
+    await enterText('Mobile number', createRandomMobile());
+    jest.useFakeTimers();
+    await pressControl('Continue');
+
+    await act(() => jest.advanceTimersByTimeAsync(14_000));
+    expect(screen.getByLabelText('Continue')).toBeBusy();
+    await act(() => jest.advanceTimersByTimeAsync(1500));
+    jest.useRealTimers();
+    await pressControl('Try again');
+
     expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
   });
 
