@@ -1,5 +1,6 @@
-import {useState} from 'react';
+import {type Ref, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {useOrganization} from '../hooks/useOrganization';
 import {Chip, ChipRow, Field, TextField} from './ui';
 
@@ -7,10 +8,11 @@ interface PurposePickerProps {
   value: string;
   onChange(purpose: string): void;
   error?: string;
+  inputRef: Ref<TextInput>;
 }
 
 /** Offers the organization's purposes and free text. */
-export function PurposePicker({value, onChange, error}: PurposePickerProps): React.JSX.Element {
+export function PurposePicker({value, onChange, error, inputRef}: PurposePickerProps): React.JSX.Element {
   const {t} = useTranslation();
   const {purposes} = useOrganization().organization;
   // Keeps the text field open while its text passes through a listed purpose, as "Donation box" does.
@@ -52,6 +54,7 @@ export function PurposePicker({value, onChange, error}: PurposePickerProps): Rea
       </ChipRow>
       {isFreeText && (
         <TextField
+          ref={inputRef}
           label={t('newReceipt.otherPurpose')}
           value={value}
           error={error}

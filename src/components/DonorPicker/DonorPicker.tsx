@@ -5,6 +5,7 @@ import {useSyncState} from '../../hooks/useSync';
 import {type DonorEntry, EMPTY_DONOR_ENTRY} from '../../services/drafts/draft';
 import {ListSkeleton} from '../ui';
 import {DonorSearch} from './DonorSearch';
+import type {NewDonorFormHandle} from './NewDonorForm';
 import {SelectedDonor} from './SelectedDonor';
 
 interface DonorPickerProps {
@@ -12,7 +13,10 @@ interface DonorPickerProps {
   onChange(donorId: string | null): void;
   error?: string;
   autoFocus?: boolean;
-  inputRef?: Ref<TextInput>;
+  /** The search field or, while a new donor is being entered, the name field. */
+  inputRef: Ref<TextInput>;
+  /** Lets the surrounding form add a typed donor on submit, because the keyboard can cover Add donor. */
+  newDonorFormRef: Ref<NewDonorFormHandle>;
   /** With `onEntryChange`, lets a draft keep what is typed before a donor is selected. */
   initialEntry?: DonorEntry;
   onEntryChange?(entry: DonorEntry): void;
@@ -25,6 +29,7 @@ export function DonorPicker({
   error,
   autoFocus = false,
   inputRef,
+  newDonorFormRef,
   initialEntry = EMPTY_DONOR_ENTRY,
   onEntryChange,
 }: DonorPickerProps): React.JSX.Element {
@@ -56,6 +61,7 @@ export function DonorPicker({
       error={error}
       autoFocus={shouldFocus}
       inputRef={inputRef}
+      newDonorFormRef={newDonorFormRef}
       onEntryChange={changeEntry}
       onSelect={changeDonor}
     />

@@ -3,13 +3,14 @@ import {type Ref, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInput, View} from 'react-native';
 import {MAX_NAME_LENGTH} from '../../../domain/limits';
-import {parseMobileNumber} from '../../../domain/mobileNumber';
-import {useSync, useSyncState} from '../../hooks/useSync';
+import {parseMobileNumber, parseMobilePrefix} from '../../../domain/mobileNumber';
+import {useDonorByMobile} from '../../hooks/useDonors';
 import type {DonorEntry} from '../../services/drafts/draft';
 import {spacing} from '../../theme';
+import {NAME_INPUT_PROPS} from '../inputProps';
 import {Button, Chip, ChipRow, TextField} from '../ui';
 import {DonorMatches} from './DonorMatches';
-import {NewDonorForm} from './NewDonorForm';
+import {NewDonorForm, type NewDonorFormHandle} from './NewDonorForm';
 
 const TEN_DIGITS_PATTERN = /(\d\D*){10}/;
 const LETTER_PATTERN = /[a-zअ-हઅ-હ]/i;
@@ -18,7 +19,8 @@ interface DonorSearchProps {
   entry: DonorEntry;
   error: string | undefined;
   autoFocus: boolean;
-  inputRef: Ref<TextInput> | undefined;
+  inputRef: Ref<TextInput>;
+  newDonorFormRef: Ref<NewDonorFormHandle>;
   onEntryChange(entry: DonorEntry): void;
   onSelect(donorId: string): void;
 }
@@ -28,19 +30,19 @@ export function DonorSearch({
   error,
   autoFocus,
   inputRef,
+  newDonorFormRef,
   onEntryChange,
   onSelect,
 }: DonorSearchProps): React.JSX.Element {
   const {t} = useTranslation();
   const {searchText, name, hasNoMobile} = entry;
   const mobile = parseMobileNumber(searchText);
-  const isMobileInvalid = mobile === null && TEN_DIGITS_PATTERN.test(searchText);
+  const isMobileInvalid = mobile === null && TEN_DIGITS_PATTERN.test(parseMobilePrefix(searchText) ?? searchText);
   const searchedName = LETTER_PATTERN.test(searchText) ? searchText : '';
   const [isNameSearch, setIsNameSearch] = useState(searchedName !== '');
   const [shouldFocus, setShouldFocus] = useState(autoFocus);
 
-  const {findDonorByMobile} = useSync();
-  const knownDonorId = useSyncState(() => findDonorByMobile(mobile)?.id);
+  const knownDonorId = useDonorByMobile(mobile)?.id;
   const isNewDonor = hasNoMobile || (mobile !== null && knownDonorId === undefined);
   // An effect, because the donor can also arrive from storage or the server after the number was typed.
   const selectKnownDonor = useEffectEvent(onSelect);
@@ -63,7 +65,8 @@ export function DonorSearch({
         <TextField
           // A new input opens the other keyboard.
           key={String(isNameSearch)}
-          ref={inputRef}
+          {...NAME_INPUT_PROPS}
+          ref={isNewDonor ? null : inputRef}
           label={t('newReceipt.donor.label')}
           placeholder={t(isNameSearch ? 'newReceipt.donor.namePlaceholder' : 'newReceipt.donor.mobilePlaceholder')}
           hint={name !== '' && !isNewDonor && !isNameSearch ? t('newReceipt.donor.enterMobileOf', {name}) : undefined}
@@ -72,17 +75,15 @@ export function DonorSearch({
           keyboardType={isNameSearch ? 'default' : 'phone-pad'}
           maxLength={MAX_NAME_LENGTH}
           autoFocus={shouldFocus}
-          autoCapitalize="words"
-          autoComplete="off"
-          autoCorrect={false}
           onChangeText={text => onEntryChange({...entry, searchText: text})}
         />
       )}
       {isNewDonor && (
         <NewDonorForm
+          ref={newDonorFormRef}
+          inputRef={inputRef}
           mobile={mobile}
           name={name}
-          isDonorMissing={error !== undefined}
           onNameChange={text => onEntryChange({...entry, name: text})}
           onAdded={onSelect}
         />

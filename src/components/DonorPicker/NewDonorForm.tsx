@@ -1,24 +1,33 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import {useState} from 'react';
+import {type Ref, useImperativeHandle, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {nameSchema} from '../../../domain/fields';
 import {useSaveDonor} from '../../hooks/useDonors';
 import {useValidationMessage} from '../../hooks/useValidationMessage';
-import {Button, ErrorBanner, TextField} from '../ui';
+import {NAME_INPUT_PROPS} from '../inputProps';
+import {StorageErrorBanner} from '../StorageErrorBanner';
+import {Button, TextField} from '../ui';
+
+export interface NewDonorFormHandle {
+  /** Adds and selects the donor, or shows why it cannot. Never rejects. */
+  addDonor(): Promise<void>;
+}
 
 interface NewDonorFormProps {
+  ref: Ref<NewDonorFormHandle>;
+  inputRef: Ref<TextInput>;
   mobile: string | null;
   name: string;
-  /** Whether the surrounding form was submitted without a donor. */
-  isDonorMissing: boolean;
   onNameChange(name: string): void;
   onAdded(donorId: string): void;
 }
 
 export function NewDonorForm({
+  ref,
+  inputRef,
   mobile,
   name,
-  isDonorMissing,
   onNameChange,
   onAdded,
 }: NewDonorFormProps): React.JSX.Element {
@@ -28,29 +37,32 @@ export function NewDonorForm({
   const parsedName = nameSchema.safeParse(name);
   const nameError = useValidationMessage(isSubmitted ? parsedName.error?.issues[0]?.message : undefined);
 
-  function addDonor(): void {
+  async function addDonor(): Promise<void> {
     setIsSubmitted(true);
     if (parsedName.success && !saving.isPending) {
-      saving.mutate({name: parsedName.data, mobile}, {onSuccess: donorId => onAdded(donorId)});
+      // StorageErrorBanner shows a failure.
+      await saving.mutateAsync({name: parsedName.data, mobile}).then(onAdded, () => undefined);
     }
   }
+
+  useImperativeHandle(ref, () => ({addDonor}));
 
   return (
     <>
       <TextField
+        {...NAME_INPUT_PROPS}
+        ref={inputRef}
         label={t('newReceipt.donor.name')}
         hint={t('newReceipt.donor.nameHint')}
-        error={nameError ?? (isDonorMissing ? t('newReceipt.donor.addFirst') : undefined)}
+        error={nameError}
         value={name}
         autoFocus
-        autoCapitalize="words"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onChangeText={onNameChange}
         onSubmitEditing={addDonor}
       />
-      <ErrorBanner error={saving.error} />
+      <StorageErrorBanner error={saving.error} />
       <Button
         label={t('donors.add')}
         icon={UserPlus}

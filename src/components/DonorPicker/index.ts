@@ -1,1 +1,2 @@
 export {DonorPicker} from './DonorPicker';
+export type {NewDonorFormHandle} from './NewDonorForm';

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {nameSchema} from '../../../domain/fields';
 import {formatMobileNumber} from '../../../domain/mobileNumber';
+import {NAME_INPUT_PROPS} from '../../components/inputProps';
 import {
   Button,
   DiscardGuard,
@@ -48,11 +49,11 @@ export default function ProfileScreen({navigation}: StackScreenProps<'Profile'>)
         </>
       }>
       <FormTextField
+        {...NAME_INPUT_PROPS}
         form={form}
         name="name"
         label={t('members.profile.name')}
         hint={t('members.profile.nameHint')}
-        autoCapitalize="words"
         autoComplete="name"
         returnKeyType="done"
         onSubmitEditing={() => saveName()}

@@ -4,6 +4,7 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {DonorDetails} from '../../../domain/donor';
 import {parseMobileNumber} from '../../../domain/mobileNumber';
+import {NAME_INPUT_PROPS} from '../../components/inputProps';
 import {StorageErrorBanner} from '../../components/StorageErrorBanner';
 import {Banner, Button, DiscardGuard, FormTextField, Header, Screen, useToast} from '../../components/ui';
 import {useDonor, useDonorByMobile, useSaveDonor} from '../../hooks/useDonors';
@@ -68,13 +69,11 @@ export default function DonorFormScreen({route, navigation}: StackScreenProps<'D
         </>
       }>
       <FormTextField
+        {...NAME_INPUT_PROPS}
         form={form}
         name="name"
         nextName="mobile"
         label={t('donors.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
         autoFocus={defaultValues.name === ''}
       />
       <MobileField form={form} autoFocus={isNew && defaultValues.name !== ''} />

@@ -14,10 +14,6 @@ import {searchDonors} from '../../services/search/searchDonors';
 import {DONOR_FILTERS, type DonorFilter, matchesDonorFilter} from './donorFilter';
 import {DonorListEmptyState, DonorListStatus} from './DonorListStates';
 
-function RowSeparator(): React.JSX.Element {
-  return <Divider />;
-}
-
 export default function DonorsScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -74,7 +70,7 @@ export default function DonorsScreen(): React.JSX.Element {
         renderItem={({item}) => (
           <DonorRow donor={item} onPress={() => navigation.navigate('DonorDetail', {donorId: item.id})} />
         )}
-        ItemSeparatorComponent={RowSeparator}
+        ItemSeparatorComponent={Divider}
         ListHeaderComponent={<DonorListStatus matchCount={matches.length} />}
         ListEmptyComponent={
           <DonorListEmptyState

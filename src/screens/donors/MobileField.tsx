@@ -3,6 +3,7 @@ import {type UseFormReturn, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {DonorDetails} from '../../../domain/donor';
+import {MOBILE_INPUT_PROPS} from '../../components/inputProps';
 import {Checkbox, FormTextField} from '../../components/ui';
 import type {DonorFormValues} from './donorForm';
 
@@ -27,13 +28,11 @@ export function MobileField({form, autoFocus}: MobileFieldProps): React.JSX.Elem
   return (
     <View>
       <FormTextField
+        {...MOBILE_INPUT_PROPS}
         form={form}
         name="mobile"
         nextName="address"
         label={t('donors.mobile')}
-        prefix="+91"
-        keyboardType="phone-pad"
-        autoComplete="off"
         autoFocus={autoFocus}
       />
       <Checkbox label={t('donors.noMobile')} isChecked={hasNoMobile} onChange={toggleNoMobile} />

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {emailSchema, mobileTextSchema, nameSchema} from '../../../domain/fields';
 import {convertToE164} from '../../../domain/mobileNumber';
-import {EMAIL_INPUT_PROPS, MOBILE_INPUT_PROPS} from '../../components/inputProps';
+import {EMAIL_INPUT_PROPS, MOBILE_INPUT_PROPS, NAME_INPUT_PROPS} from '../../components/inputProps';
 import {Banner, Button, DiscardGuard, ErrorBanner, FormTextField, Header, Screen} from '../../components/ui';
 import {useInviteMember} from '../../hooks/useMembers';
 import type {StackScreenProps} from '../../navigation/types';
@@ -41,12 +41,12 @@ export default function InviteMemberScreen({navigation, route}: StackScreenProps
         </>
       }>
       <FormTextField
+        {...NAME_INPUT_PROPS}
         form={form}
         name="name"
         nextName="phone"
         label={t('members.invite.name')}
         hint={t('members.invite.nameHint')}
-        autoCapitalize="words"
         autoFocus={!route.params}
       />
       <FormTextField {...MOBILE_INPUT_PROPS} form={form} name="phone" nextName="email" label={t('signIn.mobile')} />

@@ -31,17 +31,13 @@ function MemberRow({member: {uid, name, phone, role, status}}: {member: Member})
   );
 }
 
-function Separator(): React.JSX.Element {
-  return <Divider />;
-}
-
 export function MemberList({members}: {members: Member[]}): React.JSX.Element {
   return (
     <List
       data={[...members].sort(compareMembers)}
       keyExtractor={({uid}) => uid}
       renderItem={({item}) => <MemberRow member={item} />}
-      ItemSeparatorComponent={Separator}
+      ItemSeparatorComponent={Divider}
     />
   );
 }

@@ -1,3 +1,4 @@
+import {Keyboard} from 'react-native';
 import {formatAmountInput, formatRupees, parseAmountPaise} from '../../../domain/money';
 import {Chip, ChipRow} from '../../components/ui';
 import {useDonor} from '../../hooks/useDonors';
@@ -18,6 +19,13 @@ export function AmountChips({donorId, value, onChange}: AmountChipsProps): React
       ? USUAL_AMOUNTS_PAISE
       : [lastAmountPaise, ...USUAL_AMOUNTS_PAISE];
   const selectedPaise = parseAmountPaise(value);
+
+  function selectAmount(amountPaise: number): void {
+    // The keyboard covers the purpose and the payment mode.
+    Keyboard.dismiss();
+    onChange(formatAmountInput(amountPaise));
+  }
+
   return (
     <ChipRow>
       {amountsPaise.map(amountPaise => (
@@ -25,7 +33,7 @@ export function AmountChips({donorId, value, onChange}: AmountChipsProps): React
           key={amountPaise}
           label={formatRupees(amountPaise)}
           isSelected={amountPaise === selectedPaise}
-          onPress={() => onChange(formatAmountInput(amountPaise))}
+          onPress={() => selectAmount(amountPaise)}
         />
       ))}
     </ChipRow>

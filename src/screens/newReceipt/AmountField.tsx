@@ -53,6 +53,7 @@ export function AmountField({ref, value, error, autoFocus, onChange}: AmountFiel
           aria-label={t('newReceipt.amount')}
           value={text}
           keyboardType="decimal-pad"
+          returnKeyType="done"
           maxLength={MAX_TEXT_LENGTH}
           autoFocus={autoFocus}
           allowFontScaling={false}

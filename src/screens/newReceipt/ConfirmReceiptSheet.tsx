@@ -6,6 +6,7 @@ import {ScrollView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RESTRICTED_CASH_PAISE} from '../../../domain/limits';
 import {parseAmountPaise} from '../../../domain/money';
+import {StorageErrorBanner} from '../../components/StorageErrorBanner';
 import {Banner, Button, Checkbox, Sheet} from '../../components/ui';
 import type {Draft} from '../../services/drafts/draft';
 import {spacing} from '../../theme';
@@ -19,19 +20,13 @@ interface ConfirmReceiptSheetProps {
   draft: Draft;
   isOpen: boolean;
   isIssuing: boolean;
-  hasSaveFailed: boolean;
+  saveError: Error | null;
   onShowQr(): void;
   onIssue(): void;
   onClose(): void;
 }
 
-function SheetContent({
-  draft,
-  isIssuing,
-  hasSaveFailed,
-  onShowQr,
-  onIssue,
-}: ConfirmReceiptSheetProps): React.JSX.Element {
+function SheetContent({draft, isIssuing, saveError, onShowQr, onIssue}: ConfirmReceiptSheetProps): React.JSX.Element {
   const {t} = useTranslation();
   const {amount, mode, isPaymentVerified} = draft.values;
   const {height} = useWindowDimensions();
@@ -46,6 +41,7 @@ function SheetContent({
         nestedScrollEnabled
         style={[styles.preview, {maxHeight: height - top - bottom - SHEET_CONTROLS_HEIGHT}]}
         contentContainerStyle={styles.previewContent}>
+        <StorageErrorBanner error={saveError} />
         {isUpiUnverified && <UpiVerificationBanner isVerified={false} onShowQr={onShowQr} />}
         {isCashRestricted && (
           <>
@@ -59,7 +55,6 @@ function SheetContent({
         )}
         <DraftPreview draft={draft} />
       </ScrollView>
-      {hasSaveFailed && <Banner tone="error" message={t('sync.storageError')} />}
       <Button
         label={t('newReceipt.issue')}
         isDisabled={isUpiUnverified || (isCashRestricted && !isCashAccepted)}

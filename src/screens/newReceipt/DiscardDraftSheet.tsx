@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StorageErrorBanner} from '../../components/StorageErrorBanner';
 import {ConfirmSheet} from '../../components/ui';
 import {useRemoveDraft} from '../../hooks/useDrafts';
 
@@ -20,9 +21,9 @@ export function DiscardDraftSheet({draftId, onDiscarded, onClose}: DiscardDraftS
       message={t('newReceipt.drafts.discardMessage')}
       confirmLabel={t('common.discard')}
       isLoading={removal.isPending}
-      error={removal.error}
       onConfirm={() => draftId !== null && removal.mutate(draftId, {onSuccess: onDiscarded})}
-      onClose={onClose}
-    />
+      onClose={onClose}>
+      <StorageErrorBanner error={removal.error} />
+    </ConfirmSheet>
   );
 }

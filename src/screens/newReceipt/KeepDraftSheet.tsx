@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, Sheet, Text} from '../../components/ui';
+import {StorageErrorBanner} from '../../components/StorageErrorBanner';
+import {Button, Sheet, Text} from '../../components/ui';
 import {useRemoveDraft, useSaveDraft} from '../../hooks/useDrafts';
 import type {Draft} from '../../services/drafts/draft';
 import {colors} from '../../theme';
@@ -20,7 +21,7 @@ export function KeepDraftSheet({draft, isOpen, onDone, onClose}: KeepDraftSheetP
   return (
     <Sheet isOpen={isOpen} title={t('newReceipt.drafts.leaveTitle')} onClose={onClose}>
       <Text color={colors.label}>{t('newReceipt.drafts.leaveMessage')}</Text>
-      {(saving.isError || removal.isError) && <Banner tone="error" message={t('sync.storageError')} />}
+      <StorageErrorBanner error={saving.error ?? removal.error} />
       <Button label={t('newReceipt.drafts.keep')} onPress={() => saving.mutate(draft, {onSuccess: onDone})} />
       <Button
         label={t('common.discard')}

@@ -63,7 +63,7 @@ export default function NewReceiptScreen({navigation, route}: StackScreenProps<'
         draft={draft}
         isOpen={step === 'preview'}
         isIssuing={confirmation.isPending || confirmation.isSuccess}
-        hasSaveFailed={confirmation.isError}
+        saveError={confirmation.error}
         onShowQr={() => setStep('qrPanel')}
         onIssue={() => confirmation.mutate(draft, {onSuccess: issueConfirmedDraft})}
         onClose={() => setStep('form')}

@@ -2,8 +2,9 @@ import {useRef} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
-import {DonorPicker} from '../../components/DonorPicker';
+import {DonorPicker, type NewDonorFormHandle} from '../../components/DonorPicker';
 import {PurposePicker} from '../../components/PurposePicker';
+import {StorageErrorBanner} from '../../components/StorageErrorBanner';
 import {Banner, Button, Header, Screen} from '../../components/ui';
 import {useValidationMessage} from '../../hooks/useValidationMessage';
 import type {DonorEntry} from '../../services/drafts/draft';
@@ -22,11 +23,13 @@ interface ReceiptFormProps {
 
 export function ReceiptForm({draftForm, onShowQr, onConfirm}: ReceiptFormProps): React.JSX.Element {
   const {t} = useTranslation();
-  const {form, draft, hasSaveFailed, changeValues} = draftForm;
+  const {form, draft, saveError, changeValues} = draftForm;
   const {donorId, donorEntry, amount, purpose} = draft.values;
   const number = draft.correction?.original.number;
   const donorInputRef = useRef<TextInput>(null);
   const amountInputRef = useRef<TextInput>(null);
+  const purposeInputRef = useRef<TextInput>(null);
+  const newDonorFormRef = useRef<NewDonorFormHandle>(null);
   const {errors} = useFormState({control: form.control});
   const donorError = useValidationMessage(errors.donorId?.message);
   const amountError = useValidationMessage(errors.amount?.message);
@@ -50,11 +53,19 @@ export function ReceiptForm({draftForm, onShowQr, onConfirm}: ReceiptFormProps):
       donorInputRef.current?.focus();
     } else if (form.getFieldState('amount').invalid) {
       amountInputRef.current?.focus();
+    } else if (form.getFieldState('purpose').invalid) {
+      purposeInputRef.current?.focus();
     }
+  }
+
+  async function confirmIfValid(): Promise<void> {
+    await newDonorFormRef.current?.addDonor();
+    await form.handleSubmit(onConfirm, focusInvalidField)();
   }
 
   // The QR panel leads straight to the preview, so the fields that it hides must be valid.
   async function showQrIfValid(): Promise<void> {
+    await newDonorFormRef.current?.addDonor();
     if (await form.trigger(['donorId', 'amount', 'purpose'])) {
       onShowQr();
     } else {
@@ -66,15 +77,14 @@ export function ReceiptForm({draftForm, onShowQr, onConfirm}: ReceiptFormProps):
   return (
     <Screen
       header={<Header title={title} leading="close" />}
-      footer={
-        <Button label={t('newReceipt.confirm')} onPress={() => form.handleSubmit(onConfirm, focusInvalidField)()} />
-      }>
-      {hasSaveFailed && <Banner tone="error" message={t('sync.storageError')} />}
+      footer={<Button label={t('newReceipt.confirm')} onPress={confirmIfValid} />}>
+      <StorageErrorBanner error={saveError} />
       <FreeLimitBanner />
       {number && <Banner tone="primary" message={t('newReceipt.correction.notice', {number})} />}
       <DonorPicker
         donorId={donorId}
         inputRef={donorInputRef}
+        newDonorFormRef={newDonorFormRef}
         initialEntry={donorEntry}
         error={donorError}
         autoFocus
@@ -90,7 +100,12 @@ export function ReceiptForm({draftForm, onShowQr, onConfirm}: ReceiptFormProps):
       />
       <AmountChips donorId={donorId} value={amount} onChange={text => changeValues({amount: text})} />
       <PendingItemFields draftForm={draftForm} />
-      <PurposePicker value={purpose} error={purposeError} onChange={text => changeValues({purpose: text})} />
+      <PurposePicker
+        value={purpose}
+        error={purposeError}
+        inputRef={purposeInputRef}
+        onChange={text => changeValues({purpose: text})}
+      />
       <PaymentFields draftForm={draftForm} onShowQr={showQrIfValid} />
     </Screen>
   );

@@ -15,6 +15,7 @@ export function ReferenceField({draftForm}: {draftForm: DraftForm}): React.JSX.E
       label={t(`newReceipt.references.${mode}.label`)}
       placeholder={t(`newReceipt.references.${mode}.placeholder`)}
       keyboardType="number-pad"
+      returnKeyType="done"
       autoFocus={mode === 'cheque' && reference === ''}
       onChangeText={text => changeValues({reference: text})}
     />

@@ -9,7 +9,7 @@ export interface DraftForm {
   draft: Draft;
   /** Whether a change was worth storing since the form opened. */
   isEdited: boolean;
-  hasSaveFailed: boolean;
+  saveError: Error | null;
   /** The only way to change the form. It also stores the draft, so that typed values survive a restart. */
   changeValues(changes: Partial<DraftValues>): void;
 }
@@ -33,7 +33,7 @@ export function useDraftForm(initialDraft: Draft): DraftForm {
     form,
     draft: editDraft(initialDraft, values),
     isEdited: !saving.isIdle,
-    hasSaveFailed: saving.isError,
+    saveError: saving.error,
     changeValues,
   };
 }

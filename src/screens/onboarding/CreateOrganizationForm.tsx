@@ -7,6 +7,7 @@ import {nameSchema} from '../../../domain/fields';
 import {organizationDetailsSchema} from '../../../domain/organization';
 import {AccountHeader} from '../../components/AccountHeader';
 import {ImageField} from '../../components/ImageField';
+import {NAME_INPUT_PROPS} from '../../components/inputProps';
 import {LanguageChips} from '../../components/LanguageChips';
 import {OrganizationFields, padAddressLines} from '../../components/OrganizationFields';
 import {Button, DiscardGuard, ErrorBanner, Field, FormTextField, Screen} from '../../components/ui';
@@ -48,12 +49,12 @@ export function CreateOrganizationForm({account}: {account: Account}): React.JSX
         <LanguageChips value={language} onChange={changeLanguage} />
       </Field>
       <FormTextField
+        {...NAME_INPUT_PROPS}
         form={form}
         name="ownerName"
         nextName="name"
         label={t('onboarding.ownerName')}
         hint={t('onboarding.ownerNameHint')}
-        autoCapitalize="words"
         autoComplete="name"
       />
       <FormProvider {...form}>

@@ -1,11 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {amountTextSchema, dateKeySchema, nameSchema} from '../../../domain/fields';
 import {formatAmountInput} from '../../../domain/money';
-import {DonorPicker} from '../../components/DonorPicker';
+import {DonorPicker, type NewDonorFormHandle} from '../../components/DonorPicker';
 import {PurposePicker} from '../../components/PurposePicker';
 import {StorageErrorBanner} from '../../components/StorageErrorBanner';
 import {Banner, Button, DiscardGuard, FormTextField, Header, Screen, useToast} from '../../components/ui';
@@ -31,6 +31,7 @@ export default function PendingFormScreen({route}: StackScreenProps<'PendingForm
   const showToast = useToast();
   const {purposes} = useOrganization().organization;
   const saveItem = useSavePendingItem();
+  const newDonorFormRef = useRef<NewDonorFormHandle>(null);
   const [hasDonorText, setHasDonorText] = useState(false);
   // The id is fixed before the first submit, so a double tap saves one item.
   const [itemId] = useState(() => pendingItemId ?? createId());
@@ -50,18 +51,30 @@ export default function PendingFormScreen({route}: StackScreenProps<'PendingForm
     },
   });
   const {control, formState} = form;
-  const {field: donorField} = useController({control, name: 'donorId'});
-  const {field: purposeField} = useController({control, name: 'purpose'});
-  const {field: dueDateField} = useController({control, name: 'dueDate'});
+  const {ref: donorInputRef, ...donorField} = useController({control, name: 'donorId'}).field;
+  const {ref: purposeInputRef, ...purposeField} = useController({control, name: 'purpose'}).field;
+  const dueDateField = useController({control, name: 'dueDate'}).field;
   const donorError = useValidationMessage(formState.errors.donorId?.message);
   const purposeError = useValidationMessage(formState.errors.purpose?.message);
 
-  const submitForm = form.handleSubmit(fields =>
+  function changeDonor(selectedId: string | null): void {
+    donorField.onChange(selectedId);
+    if (selectedId !== null && form.getValues('amountPaise') === '') {
+      form.setFocus('amountPaise');
+    }
+  }
+
+  function saveFields(fields: z.output<typeof formSchema>): void {
     saveItem.mutate(
       {...fields, pendingItemId: itemId, rejectedEntryId},
       {onSuccess: () => showToast(t('common.saved'))},
-    ),
-  );
+    );
+  }
+
+  async function submitForm(): Promise<void> {
+    await newDonorFormRef.current?.addDonor();
+    await form.handleSubmit(saveFields)();
+  }
 
   return (
     <Screen
@@ -82,7 +95,9 @@ export default function PendingFormScreen({route}: StackScreenProps<'PendingForm
         donorId={donorField.value}
         error={donorError}
         autoFocus={!initialDonor}
-        onChange={donorField.onChange}
+        inputRef={donorInputRef}
+        newDonorFormRef={newDonorFormRef}
+        onChange={changeDonor}
         onEntryChange={({searchText, name}) => setHasDonorText(searchText !== '' || name !== '')}
       />
       <FormTextField
@@ -94,7 +109,12 @@ export default function PendingFormScreen({route}: StackScreenProps<'PendingForm
         returnKeyType="done"
         autoFocus={Boolean(initialDonor) && !initialFields}
       />
-      <PurposePicker value={purposeField.value} error={purposeError} onChange={purposeField.onChange} />
+      <PurposePicker
+        value={purposeField.value}
+        error={purposeError}
+        inputRef={purposeInputRef}
+        onChange={purposeField.onChange}
+      />
       <DueDateField value={dueDateField.value} onChange={dueDateField.onChange} />
       <DiscardGuard hasChanges={formState.isDirty || hasDonorText} isSaved={saveItem.isSuccess} />
     </Screen>
