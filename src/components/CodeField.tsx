@@ -12,6 +12,13 @@ interface CodeFieldProps extends Omit<FieldProps, 'label'> {
 /** One input lies over the boxes, so that pasting, autofill and screen readers see a single field. */
 export function CodeField({code, onChange, ...fieldProps}: CodeFieldProps): React.JSX.Element {
   const {t} = useTranslation();
+
+  // Text that is typed or pasted after a complete code replaces it.
+  function changeText(text: string): void {
+    const isAppended = code.length === CODE_LENGTH && text.length > CODE_LENGTH && text.startsWith(code);
+    onChange(extractCode(isAppended ? text.slice(CODE_LENGTH) : text));
+  }
+
   return (
     <Field label={t('signIn.code.label')} {...fieldProps}>
       <View style={styles.boxes}>
@@ -37,7 +44,7 @@ export function CodeField({code, onChange, ...fieldProps}: CodeFieldProps): Reac
           autoComplete="one-time-code"
           keyboardType="number-pad"
           value={code}
-          onChangeText={text => onChange(extractCode(text))}
+          onChangeText={changeText}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {CODE_LENGTH, CODE_LIFETIME_MINUTES} from '../../domain/signInCode';
 import {useCountdown} from '../hooks/useCountdown';
 import {useErrorMessage} from '../hooks/useErrorMessage';
-import {ConnectionError} from '../services/api/apiError';
+import {ConnectionError, hasReason} from '../services/api/apiError';
 import {colors, sizes} from '../theme';
 import {CodeField} from './CodeField';
 import {Button, ErrorBanner, Header, Screen, Text, useToast} from './ui';
@@ -66,7 +66,7 @@ export function CodeScreen<Request>({
       footer={
         <Button
           label={verification.error instanceof ConnectionError ? t('common.retry') : submitLabel}
-          isDisabled={code.length < CODE_LENGTH}
+          isDisabled={code.length < CODE_LENGTH || hasReason(verification.error, 'CODE_INCORRECT')}
           isLoading={verification.isPending || verification.isSuccess}
           onPress={() => verification.mutate(code)}
         />

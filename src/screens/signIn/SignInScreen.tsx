@@ -6,12 +6,12 @@ import {z} from 'zod';
 import {emailSchema, mobileTextSchema} from '../../../domain/fields';
 import {convertToE164} from '../../../domain/mobileNumber';
 import {EMAIL_INPUT_PROPS, MOBILE_INPUT_PROPS} from '../../components/inputProps';
-import {Banner, Button, ErrorBanner, FormTextField, Screen} from '../../components/ui';
+import {Button, ErrorBanner, FormTextField, Screen} from '../../components/ui';
 import {useRequestCode} from '../../hooks/useSignIn';
 import type {StackScreenProps} from '../../navigation/types';
 import {ConnectionError, hasReason} from '../../services/api/apiError';
 import {colors, spacing} from '../../theme';
-import {SignInHeader} from './SignInHeader';
+import {SignInGradient} from './SignInGradient';
 import {SignInHero} from './SignInHero';
 import {SignInLinks} from './SignInLinks';
 
@@ -22,6 +22,7 @@ export default function SignInScreen({navigation, route}: StackScreenProps<'Sign
   const {t} = useTranslation();
   const hasEmailField = route.params?.hasEmailField ?? false;
   const codeRequest = useRequestCode();
+  const isEmailRequired = hasReason(codeRequest.error, 'EMAIL_REQUIRED');
   const form = useForm({
     resolver: zodResolver(z.object({phone: phoneTextSchema, email: hasEmailField ? emailSchema : hiddenEmailSchema})),
     defaultValues: {phone: '', email: ''},
@@ -49,14 +50,10 @@ export default function SignInScreen({navigation, route}: StackScreenProps<'Sign
   return (
     <Screen
       backgroundColor={colors.gradientEnd}
-      header={<SignInHeader />}
+      header={<SignInGradient />}
       footer={
         <>
-          {hasReason(codeRequest.error, 'EMAIL_REQUIRED') ? (
-            <Banner tone="primary" message={t('reasons.EMAIL_REQUIRED')} />
-          ) : (
-            <ErrorBanner error={codeRequest.error} />
-          )}
+          {!isEmailRequired && <ErrorBanner error={codeRequest.error} />}
           <Button
             label={t(codeRequest.error instanceof ConnectionError ? 'common.retry' : 'common.continue')}
             isLoading={codeRequest.isPending}
@@ -86,6 +83,7 @@ export default function SignInScreen({navigation, route}: StackScreenProps<'Sign
             form={form}
             name="email"
             label={t('signIn.email')}
+            hint={isEmailRequired ? t('reasons.EMAIL_REQUIRED') : undefined}
             autoComplete="email"
             autoFocus={form.getValues('phone') !== ''}
             returnKeyType="done"
