@@ -18,6 +18,10 @@ export interface UnsentItemText {
 
 type Detail = string | false | null | undefined;
 
+function buildItemText(title: string, details: Detail[]): UnsentItemText {
+  return {title, details: details.filter(Boolean).join(' · ')};
+}
+
 function getDraftTitle(t: TFunction, {values}: Draft, donorName: string | undefined): string {
   const {name, searchText} = values.donorEntry;
   return t('members.unsent.draft', {
@@ -55,12 +59,13 @@ export function useUnsentWorkQuery(uid: string, orgIds: string[]): UseQueryResul
   const describeUnsentChange = useDescribeUnsentChange();
 
   function describeItem(item: UnsentItem): UnsentItemText {
-    const mobile = item.donor?.mobile;
-    const [title, details] =
-      'draft' in item
-        ? [getDraftTitle(t, item.draft, item.donor?.name), getDraftDetails(t, item.draft)]
-        : [describeUnsentChange(item.unsentChange), getChangeDetails(item.unsentChange)];
-    return {title, details: [mobile && formatMobileNumber(mobile), ...details].filter(Boolean).join(' · ')};
+    const mobile = item.donor?.mobile && formatMobileNumber(item.donor.mobile);
+    if ('unsentChange' in item) {
+      return buildItemText(describeUnsentChange(item.unsentChange), [mobile, ...getChangeDetails(item.unsentChange)]);
+    }
+    return item.draft
+      ? buildItemText(getDraftTitle(t, item.draft, item.donor?.name), [mobile, ...getDraftDetails(t, item.draft)])
+      : buildItemText(t('members.unsent.unreadableDraft'), []);
   }
 
   return useQuery({

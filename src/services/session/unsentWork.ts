@@ -7,14 +7,19 @@ import {readUnsentChanges, type UnsentChange} from '../sync/outbox';
 
 type DonorContact = Pick<Donor, 'name' | 'mobile'>;
 
-/** Something that exists only on this phone. `donor` is undefined if the phone does not have that donor. */
-export type UnsentItem = {donor: DonorContact | undefined} & ({draft: Draft} | {unsentChange: UnsentChange});
+/**
+ * Something that exists only on this phone. `donor` is undefined if the phone does not have that donor, and `draft`
+ * is null if it is unreadable.
+ */
+export type UnsentItem = {donor: DonorContact | undefined} & ({draft: Draft | null} | {unsentChange: UnsentChange});
 
 /** Reads a workspace's drafts and unsent changes. It needs no access to the organization. */
 export async function readUnsentWork(storage: KeyValueStorage): Promise<UnsentItem[]> {
-  const [drafts, unsentChanges] = await Promise.all([readDrafts(storage), readUnsentChanges(storage)]);
+  const unreadableItems: UnsentItem[] = [];
+  const drafts = await readDrafts(storage, () => void unreadableItems.push({draft: null, donor: undefined}));
+  const unsentChanges = await readUnsentChanges(storage);
   if (drafts.length === 0 && unsentChanges.length === 0) {
-    return [];
+    return unreadableItems;
   }
   const cache = createCache(storage);
   await cache.loadFromStorage();
@@ -29,6 +34,7 @@ export async function readUnsentWork(storage: KeyValueStorage): Promise<UnsentIt
   }
 
   return [
+    ...unreadableItems,
     ...drafts.map(draft => ({draft, donor: findDonor(draft.values.donorId)})),
     ...unsentChanges.map(unsentChange => {
       const {change} = unsentChange;
