@@ -1,3 +1,4 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
@@ -11,14 +12,15 @@ import {Button, ConfirmSheet, Field, IconButton, Skeleton, SkeletonBlock, Toucha
 
 interface ImageFieldProps {
   kind: ImageKind;
-  /** Null when there is no image, and undefined while it loads. */
+  /** Null when there is no image, and undefined until it has loaded. */
   uri: string | null | undefined;
+  hasLoadFailed?: boolean;
   onPick(base64: string): void | Promise<void>;
   onRemove(): void;
 }
 
-function ImagePreview({kind, uri}: Pick<ImageFieldProps, 'kind' | 'uri'>): React.JSX.Element {
-  if (uri === undefined) {
+function ImagePreview({kind, uri, hasLoadFailed}: Omit<ImageFieldProps, 'onPick' | 'onRemove'>): React.JSX.Element {
+  if (uri === undefined && !hasLoadFailed) {
     return (
       <Skeleton>
         <SkeletonBlock {...styles[kind]} />
@@ -27,17 +29,15 @@ function ImagePreview({kind, uri}: Pick<ImageFieldProps, 'kind' | 'uri'>): React
   }
   return (
     <View aria-hidden style={[styles.preview, styles[kind], uri === null && styles.empty]}>
-      {uri === null ? (
-        <ImagePlus size={28} color={colors.primary} />
-      ) : (
-        <Image source={{uri}} resizeMode="contain" style={StyleSheet.absoluteFill} />
-      )}
+      {uri === null && <ImagePlus size={28} color={colors.primary} />}
+      {uri === undefined && <ImageOff size={28} color={colors.secondaryText} />}
+      {uri ? <Image source={{uri}} resizeMode="contain" style={StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }
 
 /** Chooses an image from the photo library, and explains a refused file or a denied permission. */
-export function ImageField({kind, uri, onPick, onRemove}: ImageFieldProps): React.JSX.Element {
+export function ImageField({kind, uri, hasLoadFailed, onPick, onRemove}: ImageFieldProps): React.JSX.Element {
   const {t} = useTranslation();
   const {device, crashReporter} = usePlatform();
   const getErrorMessage = useErrorMessage();
@@ -55,7 +55,7 @@ export function ImageField({kind, uri, onPick, onRemove}: ImageFieldProps): Reac
       error={pickImage.error ? getErrorMessage(pickImage.error) : undefined}>
       <View style={[styles.content, kind !== 'upiQr' && styles.row]}>
         <Touchable label={pickLabel} isDisabled={pickImage.isPending} onPress={pickImage.mutate}>
-          <ImagePreview kind={kind} uri={uri} />
+          <ImagePreview kind={kind} uri={uri} hasLoadFailed={hasLoadFailed} />
         </Touchable>
         <View style={styles.actions}>
           <Button

@@ -22,15 +22,17 @@ export function MediaField<Input extends FieldValues, Output>({
   const {value: path, onChange} = useController({control: form.control, name}).field;
   const query = useMediaQuery(path);
   const stageImage = useStageImage(kind);
+  const hasLoadFailed = query.isError || query.isPaused;
   return (
     <>
       <ImageField
         kind={kind}
         uri={path === null ? null : query.data}
+        hasLoadFailed={hasLoadFailed}
         onPick={async base64 => onChange(await stageImage(base64))}
         onRemove={() => onChange(null)}
       />
-      {(query.isError || query.isPaused) && (
+      {hasLoadFailed && (
         <Banner message={t('receiptBook.images.loadError')} actionLabel={t('common.retry')} onPress={query.refetch} />
       )}
     </>
