@@ -1,3 +1,4 @@
+import type {Route} from 'playwright-core';
 import type {Backend} from '../../backend';
 import {addDonor, addOrganization} from '../../fixtures';
 import type {Driver} from '../driver';
@@ -37,6 +38,13 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
   await press(t('donorImport.noColumn'));
   await press(`${t('donorImport.groups.unreadable')}: 3`);
   await capture('unreadable');
+
+  const stalledRoute = new Promise<Route>(resolve => void page.route('**/importDonors', resolve, {times: 1}));
+  await press(t('donorImport.import', {count: 3}));
+  await capture('sending');
+  await (await stalledRoute).abort();
+  await waitForText(t('common.connectionError'));
+  await capture('interrupted');
   await press(t('donorImport.import', {count: 3}));
   await waitForText(t('donorImport.imported', {count: 3}));
   await capture('done');

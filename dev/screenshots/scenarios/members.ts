@@ -50,4 +50,8 @@ export async function captureScreens(
   await press(t('members.remove.confirm'));
   await waitForText(t('common.connectionError'));
   await capture('remove-offline');
+  await press(t('common.notNow'));
+  await press(t('members.code.get'));
+  await waitForText(t('common.connectionError'));
+  await capture('code-offline');
 }

@@ -19,7 +19,8 @@ export async function captureScreens(
 
   await signIn(uid);
   await waitForText(t('home.emptyTitle'));
-  await backend.call(uid, 'acceptInvite', {orgId: await addInvite('श्री ज्ञानेश्वर ट्रस्ट')});
+  const joinedOrgName = 'श्री ज्ञानेश्वर ट्रस्ट';
+  await backend.call(uid, 'acceptInvite', {orgId: await addInvite(joinedOrgName)});
   const orgName = 'Sahyadri Co-operative Housing Society';
   await addInvite(orgName);
   await press(t('members.switcher.open'));
@@ -32,6 +33,13 @@ export async function captureScreens(
   await waitForText(t('members.join.none'));
   await capture('no-invites');
   await press(t('common.done'));
+
+  await press(t('members.switcher.open'));
+  await press(joinedOrgName);
+  await press(t('home.settings'));
+  await press(t('settings.deletion'));
+  await capture('delete-account-refused');
+  await press(t('settings.deleteAccount.openOrganization'));
 
   await press(t('home.settings'));
   await press(t('members.signOut.action'));

@@ -1,4 +1,5 @@
 import {toBuffer as renderQrCode} from 'qrcode';
+import {getDocumentPath, getOrganizationPath} from '../../../domain/paths';
 import type {Backend} from '../../backend';
 import {addOrganization} from '../../fixtures';
 import {configureReceiptBook} from '../../seed/receiptBook';
@@ -46,7 +47,7 @@ async function captureUpi({page, t, press, capture, waitForText, setOnline}: Dri
 }
 
 export async function captureScreens(driver: Driver, backend: Backend): Promise<void> {
-  const {page, t, signIn, press, fill, capture} = driver;
+  const {page, t, signIn, press, fill, capture, waitForText} = driver;
   const owner = await addOrganization(backend, {regNo: 'F-00000/Pune'});
   await configureReceiptBook(backend, owner);
   await signIn(owner.uid);
@@ -67,4 +68,15 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
 
   await captureDesign(driver);
   await captureUpi(driver);
+
+  await page.route('**/signMediaUrl', route => route.abort());
+  const upiQrPath = getDocumentPath(owner.orgId, 'media', 'upiQr-uncached');
+  await backend.firestore.doc(getOrganizationPath(owner.orgId)).update({upiQrPath, purposes: []});
+  await waitForText(t('settings.noPurposes'));
+  await press(t('receiptBook.purposes.title'));
+  await capture('purposes-empty');
+  await press(t('common.back'));
+  await press(t('receiptBook.upi.title'));
+  await page.getByText(t('receiptBook.images.loadError')).scrollIntoViewIfNeeded();
+  await capture('image-unavailable');
 }
