@@ -60,6 +60,7 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
 
   await press(t('common.close'));
   await press(t('newReceipt.drafts.keep'));
+  await press(t('common.tabs.Home'));
   await press(t('newReceipt.drafts.waiting', {count: 1}));
   await press(t('newReceipt.drafts.discard'));
   await press(t('common.discard'));
