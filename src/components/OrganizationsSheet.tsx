@@ -51,7 +51,8 @@ export function OrganizationsSheet({isOpen, onClose}: Pick<SheetProps, 'isOpen' 
             key={orgId}
             icon={MailOpen}
             tone="success"
-            title={t('members.join.title', {orgName})}
+            title={orgName}
+            accessibilityLabel={t('members.join.title', {orgName})}
             subtitle={t('members.switcher.newInvite')}
             onPress={() => openInvite(orgId)}
           />

@@ -24,6 +24,8 @@ export default function DonorsScreen(): React.JSX.Element {
   const [typedText, setTypedText] = useState('');
   const searchText = useDeferredValue(typedText.trim());
   const isSearching = searchText !== '';
+  // Above the keyboard, the matches need the space of an unused filter.
+  const hasFilterChips = donors.length > 0 && (!isSearching || filter !== 'all');
 
   const filteredDonors = useMemo(
     () => donors.filter(donor => matchesDonorFilter(donor, filter, currentEventId, isSearching)),
@@ -51,7 +53,7 @@ export default function DonorsScreen(): React.JSX.Element {
       }>
       <OfflineBanner />
       <SearchField placeholder={t('donors.searchPlaceholder')} value={typedText} onChangeText={setTypedText} />
-      {donors.length > 0 && (
+      {hasFilterChips && (
         <ChipRow>
           {DONOR_FILTERS.map(value => (
             <Chip

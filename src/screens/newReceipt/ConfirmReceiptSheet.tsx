@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
@@ -31,14 +31,26 @@ function SheetContent({draft, isIssuing, saveError, onShowQr, onIssue}: ConfirmR
   const {amount, mode, isPaymentVerified} = draft.values;
   const {height} = useWindowDimensions();
   const {top, bottom} = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
   const [isCashAccepted, setIsCashAccepted] = useState(false);
   const isCashRestricted = mode === 'cash' && (parseAmountPaise(amount) ?? 0) >= RESTRICTED_CASH_PAISE;
   const isUpiUnverified = mode === 'upi' && !isPaymentVerified;
+
+  // A banner comes first. Without one, the donor and the amount matter more than the organization's header.
+  function scrollToDetails(): void {
+    if (saveError || isUpiUnverified || isCashRestricted) {
+      scrollViewRef.current?.scrollTo({y: 0, animated: false});
+    } else {
+      scrollViewRef.current?.scrollToEnd({animated: false});
+    }
+  }
   return (
     <>
       {/* A tall receipt scrolls by itself, so that Issue stays on the screen. */}
       <ScrollView
+        ref={scrollViewRef}
         nestedScrollEnabled
+        onContentSizeChange={scrollToDetails}
         style={[styles.preview, {maxHeight: height - top - bottom - SHEET_CONTROLS_HEIGHT}]}
         contentContainerStyle={styles.previewContent}>
         <StorageErrorBanner error={saveError} />

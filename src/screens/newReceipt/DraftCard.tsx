@@ -31,7 +31,6 @@ export function DraftCard({draft, isIssuing, isDisabled, onIssue, onDiscard}: Dr
     correction && t('newReceipt.correction.title', {number: correction.original.number}),
     values.purpose,
     t(`common.modes.${values.mode}`),
-    formatDateTime(draft.createdAt).replaceAll(' ', '\u00A0'),
   ];
 
   function openDraft(): void {
@@ -45,7 +44,7 @@ export function DraftCard({draft, isIssuing, isDisabled, onIssue, onDiscard}: Dr
     <Card style={styles.card}>
       <ListRow
         title={donorName || t('newReceipt.drafts.noDonor')}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={`${details.filter(Boolean).join(' · ')}\n${formatDateTime(draft.createdAt)}`}
         leading={donorName ? <Avatar name={donorName} /> : <IconTile icon={FileClock} tone="neutral" />}
         trailing={<Amount amountPaise={parseAmountPaise(values.amount) ?? 0} weight="Bold" isTabular />}
         onPress={isDisabled ? undefined : openDraft}

@@ -30,7 +30,7 @@ export function ModeTile({mode, isSelected, isDisabled, onPress}: ModeTileProps)
       onPress={onPress}
       style={[styles.tile, isSelected && styles.selected, isDisabled && styles.disabled]}>
       <Icon size={24} color={color} />
-      <Text variant="strong" color={color} align="center">
+      <Text variant="strong" color={color} align="center" style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -49,6 +49,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radii.control,
   },
+  // One line height for every script keeps the icons of the three tiles level.
+  label: {lineHeight: 24},
   selected: {borderColor: colors.primary, backgroundColor: colors.primaryTint},
   disabled: {opacity: 0.4},
 });

@@ -27,6 +27,7 @@ export default function SignInScreen({navigation, route}: StackScreenProps<'Sign
     resolver: zodResolver(z.object({phone: phoneTextSchema, email: hasEmailField ? emailSchema : hiddenEmailSchema})),
     defaultValues: {phone: '', email: ''},
   });
+  const hasError = form.formState.errors.phone !== undefined || codeRequest.isError;
 
   const requestCode = form.handleSubmit(request =>
     codeRequest.mutate(request, {
@@ -66,7 +67,7 @@ export default function SignInScreen({navigation, route}: StackScreenProps<'Sign
           />
         </>
       }>
-      <SignInHero isFormExpanded={hasEmailField || codeRequest.isError} />
+      <SignInHero isFormExpanded={hasEmailField || hasError} />
       <View style={styles.fields}>
         <FormTextField
           {...MOBILE_INPUT_PROPS}
