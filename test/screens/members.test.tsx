@@ -68,6 +68,18 @@ test("an owner invites a collector on WhatsApp, who joins with the owner's code 
   expect(await screen.findAllByText(/^\d+ \w{3}, \d+:\d\d [ap]m$/)).toHaveLength(1);
 });
 
+test('a WhatsApp link that cannot be opened shows a toast and stays out of crash reports', async () => {
+  phone.device.openUrl.mockImplementation(url => Promise.reject(new Error(`Could not open URL '${url}'`)));
+  await addMember(backend, owner.orgId, {status: 'invited'});
+  await openMembers();
+  await pressControl('Rohan Jadhav, Invited');
+
+  await pressControl('Send invitation on WhatsApp');
+
+  await screen.findByText('That app could not be opened on this phone.');
+  expect(phone.crashReporter.reportError).not.toHaveBeenCalled();
+});
+
 test('the removal sheet shows the cash that the member still holds', async () => {
   await addReceipt(backend, await addMember(backend, owner.orgId));
   await openMembers();
