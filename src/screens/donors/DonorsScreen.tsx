@@ -8,18 +8,18 @@ import {DonorRow} from '../../components/DonorRow';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {SyncedList} from '../../components/SyncedList';
 import {Chip, ChipRow, Header, IconButton, ListScreen, SearchField} from '../../components/ui';
-import {useDonors} from '../../hooks/useDonors';
 import {useOrganization} from '../../hooks/useOrganization';
 import {searchDonors} from '../../services/search/searchDonors';
 import {DONOR_FILTERS, type DonorFilter, matchesDonorFilter} from './donorFilter';
 import {DonorListEmptyState, DonorListStatus} from './DonorListStates';
+import {useDonorsWhileFocused} from './useDonorsWhileFocused';
 
 export default function DonorsScreen(): React.JSX.Element {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {organization, isOwner} = useOrganization();
   const {currentEventId} = organization;
-  const donors = useDonors();
+  const donors = useDonorsWhileFocused();
   const [filter, setFilter] = useState<DonorFilter>('all');
   const [typedText, setTypedText] = useState('');
   const searchText = useDeferredValue(typedText.trim());
@@ -27,11 +27,11 @@ export default function DonorsScreen(): React.JSX.Element {
   // Above the keyboard, the matches need the space of an unused filter.
   const hasFilterChips = donors.length > 0 && (!isSearching || filter !== 'all');
 
-  const filteredDonors = useMemo(
-    () => donors.filter(donor => matchesDonorFilter(donor, filter, currentEventId, isSearching)),
-    [donors, filter, currentEventId, isSearching],
+  const matches = useMemo(
+    () =>
+      searchDonors(donors, searchText).filter(donor => matchesDonorFilter(donor, filter, currentEventId, isSearching)),
+    [donors, searchText, filter, currentEventId, isSearching],
   );
-  const matches = useMemo(() => searchDonors(filteredDonors, searchText), [filteredDonors, searchText]);
 
   function openForm(): void {
     navigation.navigate('DonorForm', {searchText});
