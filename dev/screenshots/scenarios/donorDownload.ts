@@ -10,7 +10,7 @@ const SURNAME_BATCHES = [
 
 /** The states of the first download, forced by stalling the phone's storage. */
 export async function captureScreens(
-  {page, t, signIn, press, capture, waitForText, setOnline}: Driver,
+  {page, t, signIn, press, capture, waitForText, setOnline, ignoreCrashReports}: Driver,
   backend: Backend,
 ): Promise<void> {
   const {orgId, uid} = await addOrganization(backend);
@@ -18,6 +18,7 @@ export async function captureScreens(
     const names = surnames.split(' ').flatMap(surname => GIVEN_NAMES.map(givenName => `${givenName} ${surname}`));
     await backend.call(uid, 'importDonors', {orgId, donors: names.map(name => ({name, mobile: createRandomMobile()}))});
   }
+  await ignoreCrashReports();
   const controls = await page.evaluateHandle(() => {
     const {storage} = window.preview.platform;
     const getAllKeys = storage.getAllKeys.bind(storage);
@@ -28,7 +29,6 @@ export async function captureScreens(
     });
     storage.getAllKeys = () => stalledRead;
     storage.setItem = (key, value) => (key.endsWith('sync/donors/1') ? new Promise(() => {}) : setItem(key, value));
-    window.preview.platform.crashReporter.reportError = () => undefined;
     return {failReads, restoreReads: () => void (storage.getAllKeys = getAllKeys)};
   });
 

@@ -19,10 +19,9 @@ async function captureUnavailableQr({page, t, press, capture, waitForText}: Driv
 
 async function captureStorageFailure({page, t, press, fill, capture, waitForText}: Driver): Promise<void> {
   const controls = await page.evaluateHandle(() => {
-    const {storage, crashReporter} = window.preview.platform;
+    const {storage} = window.preview.platform;
     const setItem = storage.setItem.bind(storage);
     storage.setItem = () => Promise.reject(new Error('The storage is full'));
-    crashReporter.reportError = () => undefined;
     return {restoreWrites: () => void (storage.setItem = setItem)};
   });
   await press(t('newReceipt.issue'));
@@ -56,6 +55,7 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
   const upiQrPath = getDocumentPath(orgId, 'media', 'upiQr-1');
   await backend.firestore.doc(getOrganizationPath(orgId)).update({upiQrPath});
   await captureUnavailableQr(driver);
+  await driver.ignoreCrashReports();
   await captureStorageFailure(driver);
 
   await press(t('common.close'));

@@ -2,13 +2,11 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {OfflineBanner} from '../../components/OfflineBanner';
-import {Button, EmptyState, Header, IconButton, NoDataState, Screen} from '../../components/ui';
+import {ButtonRow, EmptyState, Header, IconButton, NoDataState, Screen} from '../../components/ui';
 import {useDonor} from '../../hooks/useDonors';
 import {useDownloadState} from '../../hooks/useSync';
 import type {StackScreenProps} from '../../navigation/types';
-import {spacing} from '../../theme';
 import {ArchivedBanner} from './ArchivedBanner';
 import {DonorMenuSheet} from './DonorMenuSheet';
 import {DonorPendingItems} from './DonorPendingItems';
@@ -45,19 +43,16 @@ export default function DonorDetailScreen({route, navigation}: StackScreenProps<
         </Header>
       }
       footer={
-        <View style={styles.actions}>
-          <Button
-            variant="secondary"
-            label={t('pending.add')}
-            style={styles.action}
-            onPress={() => navigation.navigate('PendingForm', {donorId: donor.id})}
-          />
-          <Button
-            label={t('common.tabs.NewReceipt')}
-            style={styles.action}
-            onPress={() => navigation.navigate('NewReceipt', {donorId: donor.id})}
-          />
-        </View>
+        <ButtonRow
+          buttons={[
+            {
+              variant: 'secondary',
+              label: t('pending.add'),
+              onPress: () => navigation.navigate('PendingForm', {donorId: donor.id}),
+            },
+            {label: t('common.tabs.NewReceipt'), onPress: () => navigation.navigate('NewReceipt', {donorId: donor.id})},
+          ]}
+        />
       }>
       <OfflineBanner />
       <ArchivedBanner donor={donor} />
@@ -68,5 +63,3 @@ export default function DonorDetailScreen({route, navigation}: StackScreenProps<
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({actions: {flexDirection: 'row', gap: spacing.sm}, action: {flex: 1}});

@@ -3,14 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {Receipt} from '../../../domain/receipt';
-import {Button, Header, IconButton, Screen} from '../../components/ui';
+import {ButtonRow, Header, IconButton, Screen} from '../../components/ui';
 import {useDraft} from '../../hooks/useDrafts';
 import {useIssueDraft} from '../../hooks/useIssueDraft';
 import type {StackScreenProps} from '../../navigation/types';
 import {ConnectionError} from '../../services/api/apiError';
-import {spacing} from '../../theme';
 import {DiscardDraftSheet} from './DiscardDraftSheet';
 import {DraftIssueButton} from './DraftIssueButton';
 import {DraftPreview} from './DraftPreview';
@@ -42,7 +40,7 @@ export default function DraftScreen({navigation, route}: StackScreenProps<'Draft
     return null;
   }
   const openForm = (): void => runIfUnissued(draft, () => navigation.replace('NewReceipt', {draftId}));
-  const secondaryProps = {variant: 'secondary', isDisabled: isBusy, style: styles.action} as const;
+  const secondaryProps = {variant: 'secondary', isDisabled: isBusy} as const;
   return (
     <Screen
       header={
@@ -63,15 +61,17 @@ export default function DraftScreen({navigation, route}: StackScreenProps<'Draft
             onIssue={issuedDraft => issuing.mutate(issuedDraft, {onSuccess: openReceipt, onError: handleIssueError})}
             onEdit={openForm}
           />
-          <View style={styles.actions}>
-            <Button {...secondaryProps} label={t('common.edit')} icon={Pencil} onPress={openForm} />
-            <Button
-              {...secondaryProps}
-              label={t('receipt.actions.next')}
-              icon={Plus}
-              onPress={() => navigation.replace('NewReceipt')}
-            />
-          </View>
+          <ButtonRow
+            buttons={[
+              {...secondaryProps, label: t('common.edit'), icon: Pencil, onPress: openForm},
+              {
+                ...secondaryProps,
+                label: t('receipt.actions.next'),
+                icon: Plus,
+                onPress: () => navigation.replace('NewReceipt'),
+              },
+            ]}
+          />
         </>
       }>
       <DraftStatus
@@ -87,8 +87,3 @@ export default function DraftScreen({navigation, route}: StackScreenProps<'Draft
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', gap: spacing.sm},
-  action: {flex: 1},
-});
