@@ -48,7 +48,10 @@ function observeTextElements(fontScale: number): void {
   scaleNewElements();
 }
 
-/** Multiplies the font size and line height of every text and input by `fontScale`, as a phone's setting does. */
+/**
+ * Multiplies the font size and line height of every text and input by `fontScale`, as a phone's setting does.
+ * Unlike on a phone, FlashList can measure a recycled cell before its new text is scaled, so rows can overlap.
+ */
 export async function applyFontScale(page: Page, fontScale: number): Promise<void> {
   await page.addStyleTag({content: SCALED_TEXT_CSS});
   await page.evaluate(observeTextElements, fontScale);

@@ -20,7 +20,7 @@ async function addCashBalances(backend: Backend, owner: FixtureMember): Promise<
 }
 
 async function captureHome(
-  {t, page, signIn, press, capture, waitForText}: Driver,
+  {t, page, signIn, capture, waitForText}: Driver,
   backend: Backend,
   owner: FixtureMember,
 ): Promise<void> {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, spacing} from '../../theme';
 import {Field, type FieldProps, fieldStyles} from './Field';
@@ -8,10 +8,20 @@ import {TextInput, type TextInputProps} from './TextInput';
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   /** Fixed text before the value, such as +91 or ₹. */
   prefix?: string;
+  /** IconButtons at the end of the box. */
+  trailing?: ReactNode;
   onBlur?(): void;
 }
 
-export function TextField({label, hint, error, prefix, onBlur, ...inputProps}: TextFieldProps): React.JSX.Element {
+export function TextField({
+  label,
+  hint,
+  error,
+  prefix,
+  trailing,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): React.JSX.Element {
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur(): void {
@@ -34,9 +44,13 @@ export function TextField({label, hint, error, prefix, onBlur, ...inputProps}: T
           style={inputProps.multiline && styles.multiline}
           {...inputProps}
         />
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({multiline: {minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top'}});
+const styles = StyleSheet.create({
+  multiline: {minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top'},
+  trailing: {flexDirection: 'row', marginRight: -spacing.lg},
+});
