@@ -121,7 +121,7 @@ service cloud.firestore {
               && request.resource.data.targetPaise <= 100000000000));
       }
 
-      // A member may get a missing document: a draft checks whether its receipt exists.
+      // A member may get a missing document, so that the app can tell an absent receipt from a denied one.
       match /{collection}/{documentId} {
         function isCollectorScoped() {
           return collection in ['receipts', 'summaries', 'cashBalances', 'handovers'];

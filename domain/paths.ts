@@ -1,4 +1,5 @@
 export type OrganizationCollection =
+  | 'abortedAttempts'
   | 'cashBalances'
   | 'donorMobiles'
   | 'donors'

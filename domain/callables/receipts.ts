@@ -4,9 +4,13 @@ import {parsePaymentReference} from '../paymentReference';
 import {paymentModeSchema, receiptSchema} from '../receipt';
 import {type CallableContracts, organizationRequestSchema} from './contract';
 
+/** Counts the requests that a phone has sent for one receiptId. */
+const attemptNumberSchema = z.int().nonnegative();
+
 const receiptPayloadSchema = z
   .object({
     receiptId: idSchema,
+    attemptNumber: attemptNumberSchema.nullish(),
     donorId: idSchema,
     amountPaise: amountPaiseSchema,
     purpose: nameSchema,
@@ -37,6 +41,12 @@ export const receiptContracts = {
     request: organizationRequestSchema.extend({payload: receiptPayloadSchema}),
     response: receiptResponseSchema,
     reasons: [...ISSUE_REASONS, 'PENDING_ITEM_ALREADY_COLLECTED', 'PENDING_ITEM_UNAVAILABLE'],
+  },
+  abortReceiptAttempts: {
+    request: organizationRequestSchema.extend({receiptId: idSchema, attemptNumber: attemptNumberSchema}),
+    /** `receipt` is null unless an attempt had already committed. */
+    response: z.object({receipt: receiptSchema.nullable()}),
+    reasons: [],
   },
   cancelReceipt: {request: cancelRequestSchema, response: receiptResponseSchema, reasons: ['RECEIPT_NOT_FOUND']},
   correctReceipt: {

@@ -9,6 +9,7 @@ const ACCESS_REASONS = ['NOT_A_MEMBER', 'OWNER_REQUIRED', 'INVITE_NOT_FOUND'];
 const PAYLOAD = {receiptId: 'new', donorId: 'donor', amountPaise: 100, purpose: 'Donation', mode: 'cash'};
 
 const ORGANIZATION_CALLABLES = [
+  ['abortReceiptAttempts', ACTIVE_MEMBERS, {receiptId: 'aborted', attemptNumber: 1}],
   ['acceptInvite', ['owner', 'member', 'invited'], {}],
   ['cancelReceipt', OWNER, {receiptId: 'receipt', reason: 'Mistake'}],
   ['correctReceipt', OWNER, {receiptId: 'receipt', reason: 'Mistake', payload: PAYLOAD}],

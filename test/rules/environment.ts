@@ -14,6 +14,7 @@ export const SERVER_ONLY_COLLECTIONS = [
   'purchases',
   'signInChallenges',
   'signInThrottles',
+  `${ORG}/abortedAttempts`,
   `${ORG}/donorMobiles`,
   `${ORG}/media`,
   `${ORG}/media/document/chunks`,

@@ -6,7 +6,7 @@ import {getDocumentPath} from '../../../domain/paths';
 import {createCallableError} from '../common/errors';
 import {requireActiveMember, requireOwner} from '../common/membership';
 import type {StoreDependencies} from '../dependencies';
-import {requireReadableReceipt} from './access';
+import {requireReadableReceipt} from '../receipts/access';
 import {createMedia, decodeMedia, hasSameContent} from './storage';
 
 /** Repeating the stored bytes succeeds, so that an upload can be retried after a lost response. */

@@ -5,7 +5,7 @@ import {getDocumentPath} from '../../../domain/paths';
 import {createCallableError} from '../common/errors';
 import {getMemberSnapshot, requireActiveMember} from '../common/membership';
 import type {FunctionDependencies} from '../dependencies';
-import {requireReadableReceipt} from './access';
+import {requireReadableReceipt} from '../receipts/access';
 import {createSignedQuery} from './signedQuery';
 
 export async function signMediaUrl(

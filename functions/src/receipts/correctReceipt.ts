@@ -2,6 +2,7 @@ import type {CallableRequest, CallableResponse} from '../../../domain/callables'
 import type {Receipt} from '../../../domain/receipt';
 import {createCallableError} from '../common/errors';
 import {requireOwner} from '../common/membership';
+import {rejectAbortedAttempt} from './abortReceiptAttempts';
 import {readDonorLastReceipt, requireReceipt, writeCancellation} from './cancellation';
 import {buildReceipt, writeIssuance} from './issuance';
 import {checkUpiPayment, requireDonor, requireOrganizationWithinLimit} from './issueChecks';
@@ -22,6 +23,7 @@ export async function correctReceipt(
   if (replayedReceipt) {
     return {receipt: replayedReceipt};
   }
+  rejectAbortedAttempt(documents.abortedAttempt, payload);
 
   const original = requireReceipt(await context.transaction.get(context.getCollection('receipts').doc(receiptId)));
   if (original.status === 'cancelled') {

@@ -1,5 +1,6 @@
 import {type CloudFunctions, defineCallable} from '../common/defineCallable';
 import type {FunctionDependencies} from '../dependencies';
+import {abortReceiptAttempts} from './abortReceiptAttempts';
 import {cancelReceipt} from './cancelReceipt';
 import {correctReceipt} from './correctReceipt';
 import {issueReceipt} from './issueReceipt';
@@ -14,5 +15,6 @@ export function createReceiptFunctions(dependencies: FunctionDependencies): Clou
     ...defineCallable(dependencies, 'issueReceipt', queueHandler(issueReceipt), OPTIONS),
     ...defineCallable(dependencies, 'cancelReceipt', queueHandler(cancelReceipt), OPTIONS),
     ...defineCallable(dependencies, 'correctReceipt', queueHandler(correctReceipt), OPTIONS),
+    ...defineCallable(dependencies, 'abortReceiptAttempts', abortReceiptAttempts),
   };
 }

@@ -4,7 +4,8 @@ import {eventSchema, type OrganizationEvent} from '../../../domain/event';
 import type {TransactionContext} from './transactionQueues';
 import {getUtrIndexReference} from './utrIndex';
 
-type DocumentName = 'member' | 'organization' | 'receipt' | 'donor' | 'pendingItem' | 'utrIndex' | 'event';
+type DocumentName =
+  'member' | 'organization' | 'receipt' | 'abortedAttempt' | 'donor' | 'pendingItem' | 'utrIndex' | 'event';
 export type IssueDocuments = Partial<Record<DocumentName, DocumentSnapshot>>;
 
 /** Reads all that issuing `payload` depends on in one round trip. */
@@ -18,6 +19,7 @@ export async function readIssueDocuments(
     organization: organizationReference,
     member: getCollection('members').doc(callerUid),
     receipt: getCollection('receipts').doc(payload.receiptId),
+    abortedAttempt: getCollection('abortedAttempts').doc(payload.receiptId),
     donor: getCollection('donors').doc(payload.donorId),
     pendingItem: payload.pendingItemId ? getCollection('pendingItems').doc(payload.pendingItemId) : null,
     utrIndex: getUtrIndexReference(context, payload),

@@ -1,6 +1,7 @@
 import type {DecodedIdToken} from 'firebase-admin/auth';
 import type {CallableRequest, CallableResponse} from '../../../domain/callables';
 import {requireActiveMember} from '../common/membership';
+import {rejectAbortedAttempt} from './abortReceiptAttempts';
 import {buildReceipt, writeIssuance} from './issuance';
 import {checkUpiPayment, requireDonor, requireOrganizationWithinLimit} from './issueChecks';
 import {readEvent, readIssueDocuments} from './issueDocuments';
@@ -26,6 +27,7 @@ export async function issueReceipt(
   if (replayedReceipt) {
     return {receipt: replayedReceipt};
   }
+  rejectAbortedAttempt(documents.abortedAttempt, payload);
 
   const now = context.clock.now();
   const organization = requireOrganizationWithinLimit(documents, now);

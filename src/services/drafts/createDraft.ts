@@ -8,6 +8,7 @@ export function createDraft(values: Partial<DraftValues>): Draft {
     receiptId: createId(),
     createdAt: Date.now(),
     status: 'editing',
+    attemptNumber: 0,
     values: {
       donorId: null,
       donorEntry: EMPTY_DONOR_ENTRY,

@@ -43,6 +43,8 @@ export const draftSchema = z.object({
   createdAt: z.number(),
   /** `confirmed`: the user pressed Issue. `sent`: a request got no response, so the receipt may exist. */
   status: z.enum(['editing', 'confirmed', 'sent']),
+  /** The number of the latest request, stored before it is sent. */
+  attemptNumber: z.int().default(0),
   values: draftValuesSchema,
   correction: correctionSchema.nullable(),
   isDuplicateUtrConfirmed: z.boolean(),

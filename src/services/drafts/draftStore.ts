@@ -42,7 +42,7 @@ export async function readDrafts(
 
 export function createDraftStore(storage: KeyValueStorage): DraftStore {
   const state = createStore<DraftState>(() => ({drafts: [], lastPurpose: null}));
-  const enqueue = pLimit(1);
+  const enqueueOperation = pLimit(1);
 
   function getOtherDrafts(receiptId: string): Draft[] {
     return state.getState().drafts.filter(draft => draft.receiptId !== receiptId);
@@ -51,22 +51,22 @@ export function createDraftStore(storage: KeyValueStorage): DraftStore {
   return {
     state,
     loadDrafts: onUnreadableDraft =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const drafts = await readDrafts(storage, onUnreadableDraft);
         state.setState({drafts, lastPurpose: await readCachedValue(storage, LAST_PURPOSE_KEY, z.string())});
       }),
     saveDraft: draft =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         await writeStoredValue(storage, DRAFT_KEY_PREFIX + draft.receiptId, draft);
         state.setState({drafts: sortDrafts([...getOtherDrafts(draft.receiptId), draft])});
       }),
     removeDraft: receiptId =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         await storage.removeMany([DRAFT_KEY_PREFIX + receiptId]);
         state.setState({drafts: getOtherDrafts(receiptId)});
       }),
     saveLastPurpose: lastPurpose =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         await writeStoredValue(storage, LAST_PURPOSE_KEY, lastPurpose);
         state.setState({lastPurpose});
       }),

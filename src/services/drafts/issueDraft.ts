@@ -2,7 +2,6 @@ import type {Receipt} from '../../../domain/receipt';
 import type {PlatformServices} from '../../platform/services';
 import {ConnectionError, RejectedError} from '../api/apiError';
 import {callFunction} from '../api/callFunction';
-import {fetchReceipt} from '../api/receipts';
 import type {Sync} from '../sync/createSync';
 import {type Draft, receiptFormSchema} from './draft';
 import type {DraftStore} from './draftStore';
@@ -21,18 +20,21 @@ function requireConnection({connectivity}: IssueDependencies['platform']): void 
   }
 }
 
-/** Returns `draft` as it will be sent, with the id that its donor has on the server. */
+/** Sends the queued changes that `draft` depends on, and returns it with the id that its donor has on the server. */
 async function prepareDraft({isLimitReached, sendDependencies}: IssueDependencies, draft: Draft): Promise<Draft> {
   if (isLimitReached) {
     throw new RejectedError('FREE_LIMIT_REACHED');
   }
   const {donorId} = await sendDependencies(receiptFormSchema.parse(draft.values));
-  return {...draft, status: 'sent', values: {...draft.values, donorId}, rejection: null};
+  return {...draft, values: {...draft.values, donorId}};
 }
 
 async function sendDraft({platform, orgId}: IssueDependencies, draft: Draft): Promise<Receipt> {
-  const {receiptId, isDuplicateUtrConfirmed, correction} = draft;
-  const request = {orgId, payload: {...receiptFormSchema.parse(draft.values), receiptId, isDuplicateUtrConfirmed}};
+  const {receiptId, attemptNumber, isDuplicateUtrConfirmed, correction} = draft;
+  const request = {
+    orgId,
+    payload: {...receiptFormSchema.parse(draft.values), receiptId, attemptNumber, isDuplicateUtrConfirmed},
+  };
   const {receipt} = await (correction
     ? callFunction(platform.firebase, 'correctReceipt', {
         ...request,
@@ -57,20 +59,21 @@ async function completeDraft(
 export async function issueDraft(dependencies: IssueDependencies, draft: Draft): Promise<Receipt> {
   const {platform, draftStore} = dependencies;
   requireConnection(platform);
+  const isRetry = draft.status === 'sent';
   let attemptedDraft = draft;
   try {
     // A retry skips the free limit, because its own first attempt may have used the last free receipt.
-    if (draft.status !== 'sent') {
-      attemptedDraft = await prepareDraft(dependencies, draft);
-      await draftStore.saveDraft(attemptedDraft);
-    }
+    const preparedDraft = isRetry ? draft : await prepareDraft(dependencies, draft);
+    attemptedDraft = {...preparedDraft, status: 'sent', attemptNumber: draft.attemptNumber + 1, rejection: null};
+    await draftStore.saveDraft(attemptedDraft);
     return await completeDraft(dependencies, await sendDraft(dependencies, attemptedDraft));
   } catch (error) {
     if (error instanceof RejectedError) {
       const {reason, values} = error;
       await draftStore.saveDraft({
         ...attemptedDraft,
-        status: reason === 'RECEIPT_CONFLICT' ? 'sent' : 'confirmed',
+        // The refusal of a retry does not stop an earlier attempt that is still in transit.
+        status: isRetry || reason === 'RECEIPT_CONFLICT' ? 'sent' : 'confirmed',
         // The limit is a state of the organization: an upgrade ends it without a change to the draft.
         rejection: reason === 'FREE_LIMIT_REACHED' ? null : {reason, values},
       });
@@ -81,7 +84,7 @@ export async function issueDraft(dependencies: IssueDependencies, draft: Draft):
 
 /**
  * Resolves an unknown outcome, which must precede editing or discarding `draft`.
- * Returns its receipt and removes the draft if it was issued, and returns null if it was not.
+ * Returns its receipt and removes the draft if it was issued, and returns null once no sent request can issue it.
  */
 export async function resolveDraftOutcome(dependencies: IssueDependencies, draft: Draft): Promise<Receipt | null> {
   const {platform, orgId, draftStore} = dependencies;
@@ -89,7 +92,8 @@ export async function resolveDraftOutcome(dependencies: IssueDependencies, draft
     return null;
   }
   requireConnection(platform);
-  const receipt = await fetchReceipt(platform.firebase, orgId, draft.receiptId);
+  const {receiptId, attemptNumber} = draft;
+  const {receipt} = await callFunction(platform.firebase, 'abortReceiptAttempts', {orgId, receiptId, attemptNumber});
   if (receipt) {
     return completeDraft(dependencies, receipt);
   }

@@ -4,7 +4,7 @@ import {type Receipt, receiptSchema} from '../../../domain/receipt';
 import {parseDocument} from '../common/documents';
 import {createCallableError} from '../common/errors';
 
-/** An archived PDF names the donor, so it has the readers of its receipt: the collector and the owner. */
+/** A receipt and its archived PDF name the donor, so only its collector and the owner can read them. */
 export function requireReadableReceipt(member: Member, receiptSnapshot: DocumentSnapshot): Receipt {
   const receipt = parseDocument(receiptSchema, receiptSnapshot);
   if (!receipt || (member.role !== 'owner' && receipt.collectorUid !== member.uid)) {
