@@ -2,6 +2,7 @@ import {createBackend} from '../../dev/backend';
 import {addAccount, addMember, addOrganization, addReceipt} from '../../dev/fixtures';
 import {getAccountPath, getDocumentPath, getOrganizationPath} from '../../domain/paths';
 import {receiptSchema} from '../../domain/receipt';
+import {completeDueDeletions} from '../../functions/src/accounts/completeDeletions';
 import {dumpDocumentTree} from '../support/scanFirestore';
 
 const backend = createBackend();
@@ -85,4 +86,49 @@ test('the request stays open after an interruption, and is done after a retry', 
 
 test('an owner cannot delete their account before their organization', async () => {
   await expect(deleteAccount(owner)).rejects.toMatchObject({details: {reason: 'ACCOUNT_OWNS_ORGANIZATION'}});
+});
+
+describe("an operator's request, as docs/security.md describes it", () => {
+  function addRequest(id, fields) {
+    const now = new Date();
+    const request = {shouldDeleteAccount: true, requestedAt: now, dueAt: now, status: 'open', ...fields};
+    return firestore.doc(`deletionRequests/${id}`).create(request);
+  }
+
+  async function readField(path, field) {
+    return (await firestore.doc(path).get()).get(field);
+  }
+
+  afterEach(() => firestore.doc('deletionRequests/mistyped').delete());
+
+  test("erases a removed collector's account and phone number", async () => {
+    const {orgId, uid} = await addMember(backend, owner.orgId, {status: 'removed'});
+    await addRequest(uid, {uid});
+
+    await completeDueDeletions(backend);
+
+    expect(await dumpDocumentTree(firestore.doc(getAccountPath(uid)))).toEqual([]);
+    expect(await readField(getDocumentPath(orgId, 'members', uid), 'phone')).toBeNull();
+    expect(await readField(`deletionRequests/${uid}`, 'status')).toBe('done');
+  });
+
+  test("erases an organization and its owner's account", async () => {
+    const {orgId, uid} = await addOrganization(backend);
+    await addRequest(orgId, {uid, orgId});
+
+    await completeDueDeletions(backend);
+
+    expect(await dumpDocumentTree(firestore.doc(getOrganizationPath(orgId)))).toEqual([]);
+    expect(await dumpDocumentTree(firestore.doc(getAccountPath(uid)))).toEqual([]);
+  });
+
+  test('is named if it is malformed, and blocks no other request', async () => {
+    const {uid} = await addAccount(backend);
+    await addRequest('mistyped', {uid: 'mistyped', dueAt: 'today'});
+    await addRequest(uid, {uid});
+
+    await expect(completeDueDeletions(backend)).rejects.toThrow(/^Deletion request mistyped is malformed.*dueAt/s);
+
+    expect(await readField(`deletionRequests/${uid}`, 'status')).toBe('done');
+  });
 });

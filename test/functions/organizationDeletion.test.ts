@@ -17,7 +17,6 @@ import {createId} from '../../src/services/createId';
 import {addImage, buildFileBase64} from '../support/media';
 import {dumpDocumentTree, findStoredValues, listCollectionIds} from '../support/scanFirestore';
 
-// The clock is in the past, so no request of another test file is due.
 const REQUEST_TIME = '2021-03-01T10:00:00.000Z';
 const DUE_TIME = '2021-03-08T10:00:00.000Z';
 const TIME_BEFORE_DUE = '2021-03-08T09:59:59.999Z';
@@ -216,7 +215,7 @@ describe('an interrupted erasure', () => {
     currentTime = '2021-03-01T09:00:00.000Z';
     await requestDeletion(owner);
     jest.spyOn(auth, 'deleteUser').mockRejectedValueOnce(new Error('Auth is unavailable'));
-    await expect(runDailyFunction()).rejects.toThrow('due deletion requests failed');
+    await expect(runDailyFunction()).rejects.toThrow(`${owner.orgId} failed: Error: Auth is unavailable`);
   });
 
   test('is finished by the next run', async () => {

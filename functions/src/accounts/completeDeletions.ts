@@ -1,5 +1,5 @@
 import type {FunctionDependencies} from '../dependencies';
-import {type DeletionRequest, getDeletionRequestReference, listDueDeletionRequests} from './deletionRequest';
+import {type DeletionRequest, getDeletionRequestReference, listOpenDeletionRequests} from './deletionRequest';
 import {eraseAccount} from './eraseAccount';
 import {eraseOrganization} from './eraseOrganization';
 import {hasOwnedOrganization} from './memberships';
@@ -19,14 +19,20 @@ export async function completeDeletion(
   await getDeletionRequestReference(firestore, id).update({status: 'done'});
 }
 
-/** A failing request stays open and does not block the others. */
+/** A malformed or failing request stays open, is named in the thrown error, and does not block the others. */
 export async function completeDueDeletions(dependencies: FunctionDependencies): Promise<void> {
-  const requests = await listDueDeletionRequests(dependencies.firestore, dependencies.clock.now());
-  const errors: unknown[] = [];
-  for (const request of requests) {
-    await completeDeletion(dependencies, request).catch((error: unknown) => errors.push(error));
+  const nowMs = dependencies.clock.now().getTime();
+  const {requests, parseErrors} = await listOpenDeletionRequests(dependencies.firestore);
+  // Oldest first, so that an owner's account is erased with the last of their organizations.
+  const dueRequests = requests.filter(({dueAt}) => dueAt <= nowMs).sort((first, second) => first.dueAt - second.dueAt);
+  const errors = [...parseErrors];
+  for (const request of dueRequests) {
+    await completeDeletion(dependencies, request).catch((cause: unknown) =>
+      errors.push(new Error(`Deletion request ${request.id} failed: ${String(cause)}`, {cause})),
+    );
   }
   if (errors.length > 0) {
-    throw new AggregateError(errors, `${errors.length} of ${requests.length} due deletion requests failed`);
+    // The scheduler's wrapper logs only the message.
+    throw new AggregateError(errors, errors.map(({message}) => message).join('\n'));
   }
 }

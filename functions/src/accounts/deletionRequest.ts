@@ -1,15 +1,15 @@
 import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
-import {timestampSchema} from '../../../domain/fields';
+import {idSchema, timestampSchema} from '../../../domain/fields';
 
 const COLLECTION = 'deletionRequests';
 
-/** The record outlives the data that it erases, so it holds only ids. */
+/** The record outlives the data that it erases, so it holds only ids. An operator can also write one. */
 const deletionRequestSchema = z.object({
-  id: z.string(),
-  uid: z.string(),
+  id: idSchema,
+  uid: idSchema,
   /** Null when only the account is deleted. */
-  orgId: z.string().nullable(),
+  orgId: idSchema.nullable().default(null),
   shouldDeleteAccount: z.boolean(),
   requestedAt: timestampSchema,
   dueAt: timestampSchema,
@@ -22,11 +22,20 @@ export function getDeletionRequestReference(firestore: Firestore, subjectId: str
   return firestore.collection(COLLECTION).doc(subjectId);
 }
 
-/** Oldest first. Few requests are open at a time, so they are filtered here and need no composite index. */
-export async function listDueDeletionRequests(firestore: Firestore, now: Date): Promise<DeletionRequest[]> {
-  const openRequests = await firestore.collection(COLLECTION).where('status', '==', 'open').get();
-  return openRequests.docs
-    .map(snapshot => deletionRequestSchema.parse(snapshot.data()))
-    .filter(({dueAt}) => dueAt <= now.getTime())
-    .sort((first, second) => first.dueAt - second.dueAt);
+/** Few requests are open at a time, so the caller filters and sorts them, which needs no composite index. */
+export async function listOpenDeletionRequests(
+  firestore: Firestore,
+): Promise<{requests: DeletionRequest[]; parseErrors: Error[]}> {
+  const {docs} = await firestore.collection(COLLECTION).where('status', '==', 'open').get();
+  const requests: DeletionRequest[] = [];
+  const parseErrors: Error[] = [];
+  for (const snapshot of docs) {
+    const result = deletionRequestSchema.safeParse({...snapshot.data(), id: snapshot.id});
+    if (result.success) {
+      requests.push(result.data);
+    } else {
+      parseErrors.push(new Error(`Deletion request ${snapshot.id} is malformed: ${z.prettifyError(result.error)}`));
+    }
+  }
+  return {requests, parseErrors};
 }
