@@ -22,7 +22,7 @@ test.each([
 });
 
 test('extendPlanExpiry gives a full year from a leap day', () => {
-  expect(new Date(extendPlanExpiry(null, Date.parse('2028-02-29T06:00:00Z')))).toEqual(
+  expect(new Date(extendPlanExpiry(null, Date.parse('2028-02-29T06:00:00Z'), false))).toEqual(
     new Date('2029-03-01T06:00:00Z'),
   );
 });

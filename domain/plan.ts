@@ -1,4 +1,4 @@
-import {countDaysBetween, getIstDateKey} from './istDate';
+import {countDaysBetween, DAY_MS, getIstDateKey} from './istDate';
 import {FREE_RECEIPT_LIMIT} from './limits';
 import type {Organization} from './organization';
 
@@ -6,6 +6,7 @@ import type {Organization} from './organization';
 export const YEARLY_PLAN_ID = 'saabhar_plan_1_year';
 
 const EXPIRY_REMINDER_DAY_COUNT = 14;
+const TEST_PLAN_DURATION_MS = 30 * DAY_MS;
 
 type PlanFields = Pick<Organization, 'plan' | 'planExpiresAt' | 'receiptsIssued'>;
 
@@ -27,8 +28,12 @@ export function countRemainingReceipts(organization: PlanFields, nowMs: number):
   return isPlanActive(organization, nowMs) ? Infinity : Math.max(0, FREE_RECEIPT_LIMIT - organization.receiptsIssued);
 }
 
-/** Returns the time one calendar year after the later of `planExpiresAt` and `nowMs`. */
-export function extendPlanExpiry(planExpiresAt: number | null, nowMs: number): number {
+/** Returns the expiry after a purchase: one calendar year after the later of `planExpiresAt` and `nowMs`. */
+export function extendPlanExpiry(planExpiresAt: number | null, nowMs: number, isTestPurchase: boolean): number {
+  // Store reviewers must see a purchase succeed. A test purchase is free, so its plan is short and never accumulates.
+  if (isTestPurchase) {
+    return Math.max(planExpiresAt ?? nowMs, nowMs + TEST_PLAN_DURATION_MS);
+  }
   const start = new Date(Math.max(planExpiresAt ?? nowMs, nowMs));
   return start.setUTCFullYear(start.getUTCFullYear() + 1);
 }

@@ -6,7 +6,7 @@ import type {
 
 /** Accepts the proofs of test/fakes/billing.ts, each of which is a VerifiedPurchase as JSON. */
 const fakeVerifier: GooglePlayVerifier & AppStoreVerifier = {
-  verifyProof: async proof => JSON.parse(proof),
+  verifyProof: async proof => ({isTest: false, ...JSON.parse(proof)}),
   listRefunds: async () => [],
   verifyNotification: async () => null,
 };

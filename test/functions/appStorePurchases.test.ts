@@ -1,3 +1,5 @@
+import {X509Certificate} from 'node:crypto';
+import {rootCertificates} from 'node:tls';
 import {createBackend} from '../../dev/backend';
 import {addOrganization} from '../../dev/fixtures';
 import {createPurchaseDependencies} from '../../functions/src/purchases/production';
@@ -9,7 +11,9 @@ import {addBuyer} from '../support/purchases';
 jest.mock('firebase-functions/logger');
 
 const APPLICATION = {bundleId: 'com.saabhar.app', environment: 'Production'};
-const backend = createBackend({clock: {now: () => new Date('2027-09-05')}, ...createPurchaseDependencies()});
+// Each reading advances the clock, because a refund replays the purchases in the order of their times.
+let nowMs = Date.parse('2027-09-05');
+const backend = createBackend({clock: {now: () => new Date(nowMs++)}, ...createPurchaseDependencies()});
 let signer;
 let buyer;
 
@@ -46,9 +50,16 @@ test('preparePurchase returns a UUID as the account token', () => {
 });
 
 describe('verifyPurchase', () => {
-  test.each(['Production', 'Sandbox'])('grants a year for a %s transaction', async environment => {
-    expect(await buyer.submitProof(signTransaction({environment}))).toBe('granted');
-    expect(await buyer.readPlan()).toBe('paid until 2028-09-05');
+  test.each([
+    [['Production'], 'paid until 2028-09-05'],
+    [['Sandbox', 'Sandbox'], 'paid until 2027-10-05'],
+    [['Production', 'Sandbox'], 'paid until 2028-09-05'],
+  ])('after transactions in %j the plan is %s', async (environments, expectedPlan) => {
+    for (const environment of environments) {
+      expect(await buyer.submitProof(signTransaction({environment}))).toBe('granted');
+    }
+
+    expect(await buyer.readPlan()).toBe(expectedPlan);
   });
 
   test('grants a transaction once, although each signature of it differs', async () => {
@@ -83,11 +94,9 @@ describe('verifyPurchase', () => {
   });
 
   test('refuses a chain with another root', async () => {
-    const otherSigner = await startAppStoreSigner();
-    const result = await buyer.submitProof(otherSigner.signPayload(buildTransaction()));
-    await otherSigner.close();
+    process.env.APP_STORE_ROOT_CERTIFICATE = new X509Certificate(rootCertificates[0]).raw.toString('base64');
 
-    expect(result).toBe('PURCHASE_INVALID');
+    expect(await buyer.submitProof(signTransaction())).toBe('PURCHASE_INVALID');
   });
 
   test('refuses an unsigned transaction', async () => {
@@ -112,6 +121,16 @@ describe('receiveAppStoreNotification', () => {
 
     expect(await sendNotification('REFUND', proof)).toBe(200);
     expect(await buyer.readPlan()).toBe('free');
+  });
+
+  test('leaves a sandbox purchase at 30 days when another purchase is refunded', async () => {
+    const proof = signTransaction();
+    await buyer.submitProof(signTransaction({environment: 'Sandbox'}));
+    await buyer.submitProof(proof);
+
+    await sendNotification('REFUND', proof);
+
+    expect(await buyer.readPlan()).toBe('paid until 2027-10-05');
   });
 
   test('blocks a transaction that is refunded before it is submitted', async () => {

@@ -46,6 +46,7 @@ export function createAppStoreVerifier(bundleId: string, {appId, rootCertificate
       productId: transaction.productId ?? null,
       accountToken: transaction.appAccountToken?.toLowerCase() ?? null,
       state: transaction.revocationDate === undefined ? 'purchased' : 'refunded',
+      isTest: transaction.environment !== Environment.PRODUCTION,
     };
   }
 

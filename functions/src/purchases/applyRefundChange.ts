@@ -15,7 +15,7 @@ function calculatePlanExpiry(purchases: z.infer<typeof grantedPurchaseSchema>[])
   return orderedPurchases
     .filter(({isRefunded}) => !isRefunded)
     .reduce(
-      (expiresAt, {verifiedAt}) => extendPlanExpiry(expiresAt, verifiedAt),
+      (expiresAt, {verifiedAt, isTest}) => extendPlanExpiry(expiresAt, verifiedAt, isTest),
       orderedPurchases[0]?.previousExpiresAt ?? null,
     );
 }

@@ -5,8 +5,10 @@ export interface VerifiedPurchase {
   productId: string | null;
   accountToken: string | null;
   state: 'purchased' | 'pending' | 'refunded';
+  /** True for an App Store sandbox purchase and a Google Play licence tester's, which cost nothing. */
+  isTest: boolean;
   /** Present if the store still expects the server to confirm delivery. */
-  consume?(): Promise<unknown>;
+  consumePurchase?(): Promise<unknown>;
 }
 
 export interface RefundChange {

@@ -38,7 +38,8 @@ export function createGooglePlayVerifier(
       productId,
       accountToken: data.obfuscatedExternalAccountId ?? null,
       state: state === 'purchased' && offer?.refundableQuantity === 0 ? 'refunded' : state,
-      consume: isConsumable ? () => purchases.products.consume({packageName, productId, token}) : undefined,
+      isTest: Boolean(data.testPurchaseContext),
+      consumePurchase: isConsumable ? () => purchases.products.consume({packageName, productId, token}) : undefined,
     };
   }
 

@@ -46,7 +46,7 @@ function requireGrantablePurchase({productId, accountToken, state}: VerifiedPurc
 function grantPurchase(
   {firestore, clock}: StoreDependencies,
   {orgId, store}: CallableRequest<'verifyPurchase'>,
-  transactionId: string,
+  {transactionId, isTest}: VerifiedPurchase,
 ): Promise<void> {
   const purchaseReference = getPurchaseReference(firestore, store, transactionId);
   const organizationReference = firestore.doc(getOrganizationPath(orgId));
@@ -68,10 +68,10 @@ function grantPurchase(
     const verifiedAt = clock.now();
     const previousExpiresAt = planExpiresAt === null ? null : new Date(planExpiresAt);
     transaction
-      .set(purchaseReference, {store, transactionId, orgId, verifiedAt, previousExpiresAt}, {merge: true})
+      .set(purchaseReference, {store, transactionId, orgId, verifiedAt, previousExpiresAt, isTest}, {merge: true})
       .update(organizationReference, {
         plan: 'paid',
-        planExpiresAt: new Date(extendPlanExpiry(planExpiresAt, verifiedAt.getTime())),
+        planExpiresAt: new Date(extendPlanExpiry(planExpiresAt, verifiedAt.getTime(), isTest)),
       });
   });
 }
@@ -86,7 +86,7 @@ export async function verifyPurchase(
   requireOwner(await getMemberSnapshot(dependencies.firestore, orgId, callerUid));
   const purchase = await requireVerifier(dependencies, store).verifyProof(proof).catch(throwVerifierError);
   requireGrantablePurchase(purchase, orgId);
-  await grantPurchase(dependencies, request, purchase.transactionId);
+  await grantPurchase(dependencies, request, purchase);
   // An unconsumed purchase stays unfinished on the phone, which submits it again.
-  await purchase.consume?.().catch((error: unknown) => logger.warn(`consume failed: ${String(error)}`));
+  await purchase.consumePurchase?.().catch((error: unknown) => logger.warn(`consumePurchase failed: ${String(error)}`));
 }
