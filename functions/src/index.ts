@@ -4,9 +4,8 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {setGlobalOptions} from 'firebase-functions/options';
 import {FUNCTIONS_REGION} from '../../domain/region';
 import {createFunctions} from './createFunctions';
-import {createPurchaseDependencies} from './purchases/production';
-import {readSetting, SECRETS} from './settings';
-import {createSignInDependencies} from './signIn/production';
+import {createProductionDependencies} from './production';
+import {SECRETS} from './settings';
 
 setGlobalOptions({region: FUNCTIONS_REGION, secrets: SECRETS});
 const app = initializeApp();
@@ -16,8 +15,5 @@ module.exports = createFunctions({
   firestore: getFirestore(app),
   auth: getAuth(app),
   clock: {now: () => new Date()},
-  getSigningSecret: () => readSetting('SIGNING_SECRET'),
-  getSupportEmail: () => readSetting('SUPPORT_EMAIL'),
-  ...createSignInDependencies(),
-  ...createPurchaseDependencies(),
+  ...createProductionDependencies(),
 });

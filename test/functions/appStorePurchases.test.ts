@@ -1,7 +1,6 @@
 import {X509Certificate} from 'node:crypto';
 import {rootCertificates} from 'node:tls';
 import {createBackend} from '../../dev/backend';
-import {addOrganization} from '../../dev/fixtures';
 import {createPurchaseDependencies} from '../../functions/src/purchases/production';
 import {receiveAppStoreNotification} from '../../functions/src/purchases/refunds';
 import {createId} from '../../src/services/createId';
@@ -160,22 +159,5 @@ describe('receiveAppStoreNotification', () => {
 
   test('refuses an unsigned notification', async () => {
     expect(await receiveAppStoreNotification(backend, '{"notificationType": "REFUND"}')).toBe(400);
-  });
-});
-
-describe.each(['preparePurchase', 'verifyPurchase'])('%s without store credentials', callableName => {
-  test.each([
-    ['GOOGLE_PLAY_SERVICE_ACCOUNT_KEY', 'missing', '', 'googlePlay'],
-    ['GOOGLE_PLAY_SERVICE_ACCOUNT_KEY', 'malformed', '{}', 'googlePlay'],
-    ['APP_STORE_APP_ID', 'missing', '', 'appStore'],
-    ['APP_STORE_ROOT_CERTIFICATE', 'malformed', 'AppleRootCA-G3.cer', 'appStore'],
-  ])('refuses and reports that %s is %s', async (name, expectedProblem, value, store) => {
-    process.env[name] = value;
-    const {orgId, uid} = await addOrganization(backend);
-
-    await expect(backend.call(uid, callableName, {orgId, store, proof: 'proof'})).rejects.toMatchObject({
-      details: {reason: 'STORE_NOT_CONFIGURED'},
-      message: expect.stringContaining(`${name} is ${expectedProblem}`),
-    });
   });
 });

@@ -27,8 +27,8 @@ async function deliverCode(deliveries: CodeDelivery[]): Promise<Record<string, n
   if (messages.length === 0) {
     throw createCallableError('failed-precondition', 'EMAIL_REQUIRED', 'email is required for a phone with no account');
   }
-  const transport = parseSetting('SMTP_URL', createSmtpTransport);
   const from = readSetting('MAIL_FROM');
+  const transport = parseSetting('SMTP_URL', createSmtpTransport);
 
   // One undeliverable address must not block the phone's other accounts.
   await collectFulfilled(
