@@ -72,7 +72,7 @@ test('a replacement inherits the item', async () => {
 });
 
 test.each([
-  [30_000, [10_000, 30_000, 60_000]],
+  [30_000, [30_000, 70_000]],
   [70_000, [30_000, 70_000]],
   [150_000, [100_000]],
 ])('correcting ₹400 of ₹1,000 to %d paise and cancelling that reopens ₹1,000 in all', async (amountPaise, expected) => {
@@ -85,12 +85,15 @@ test.each([
 });
 
 test.each([
-  [70_000, [30_000]],
-  [100_000, []],
-])('correcting ₹400 of ₹1,000 to %d paise leaves %j open', async (amountPaise, expected) => {
-  const original = await addReceipt(backend, owner, {...item, amountPaise: 40_000, shouldKeepRemainder: true});
+  [[70_000], [30_000]],
+  [[100_000], []],
+  [[30_000, 100_000], []],
+])('correcting ₹400 of ₹1,000 to %j paise in turn leaves %j open', async (amountsPaise, expected) => {
+  let receipt = await addReceipt(backend, owner, {...item, amountPaise: 40_000, shouldKeepRemainder: true});
 
-  await correctReceipt(backend, owner, original, {amountPaise});
+  for (const amountPaise of amountsPaise) {
+    receipt = await correctReceipt(backend, owner, receipt, {amountPaise, shouldKeepRemainder: true});
+  }
 
   expect(await readOpenAmounts(backend, owner.orgId)).toEqual(expected);
 });

@@ -72,23 +72,25 @@ export async function readCoveredItem(
   return item && {...item, amountPaise: Math.min(item.amountPaise, amountPaise)};
 }
 
-/** Closes `item` for a replacement receipt. What that receipt pays beyond `item` reduces its open remainder. */
+/** Closes `item` for a replacement receipt. A change of the amount is transferred from or to its open remainder. */
 export async function closeCorrectedItem(
   context: TransactionContext,
   item: PendingItem,
   payload: ReceiptPayload,
 ): Promise<void> {
-  const excessPaise = payload.amountPaise - item.amountPaise;
-  const remainder = excessPaise > 0 ? await readItem(context, item.remainderItemId) : null;
-  if (remainder?.status !== 'open') {
+  const differencePaise = payload.amountPaise - item.amountPaise;
+  const isRemainderAffected = differencePaise > 0 || payload.shouldKeepRemainder;
+  const remainder = isRemainderAffected ? await readItem(context, item.remainderItemId) : null;
+  if (remainder?.status !== 'open' || remainder.donorId !== item.donorId) {
     closeItem(context, item, payload);
     return;
   }
+  const transferPaise = Math.min(differencePaise, remainder.amountPaise);
   context.transaction.update(
     context.getCollection('pendingItems').doc(remainder.id),
-    excessPaise < remainder.amountPaise ? {amountPaise: remainder.amountPaise - excessPaise} : {status: 'dropped'},
+    transferPaise < remainder.amountPaise ? {amountPaise: remainder.amountPaise - transferPaise} : {status: 'dropped'},
   );
-  closeItem(context, {...item, amountPaise: item.amountPaise + Math.min(excessPaise, remainder.amountPaise)}, payload);
+  closeItem(context, {...item, amountPaise: item.amountPaise + transferPaise}, payload);
 }
 
 export function reopenItem({transaction, getCollection}: TransactionContext, {id, amountPaise}: PendingItem): void {
