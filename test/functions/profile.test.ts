@@ -3,13 +3,18 @@ import {createRandomEmail, createSignInBackend, createWrongCode, expectRejection
 
 const backend = createSignInBackend();
 const {call, readDocument} = backend;
+let orgId;
+
+beforeAll(async () => {
+  ({orgId} = await addOrganization(backend));
+});
 
 async function requestEmailChange(uid, email = createRandomEmail()) {
   return (await call(uid, 'requestEmailChangeCode', {email})).deliveries[0];
 }
 
 test('a new name is printed on later receipts and not on earlier ones', async () => {
-  const member = await addMember(backend, (await addOrganization(backend)).orgId);
+  const member = await addMember(backend, orgId);
   const {id} = await addReceipt(backend, member);
 
   await call(member.uid, 'changeName', {name: 'रोहन जाधव'});
@@ -19,7 +24,7 @@ test('a new name is printed on later receipts and not on earlier ones', async ()
 });
 
 test('a removed member cannot change their name in the organization', async () => {
-  const {orgId, uid} = await addMember(backend, (await addOrganization(backend)).orgId, {status: 'removed'});
+  const {uid} = await addMember(backend, orgId, {status: 'removed'});
 
   await call(uid, 'changeName', {name: 'Someone Else'});
 
@@ -60,7 +65,17 @@ test("the e-mail of the number's other account is refused", async () => {
 });
 
 test('a collector account cannot add an e-mail', async () => {
-  const {uid} = await addMember(backend, (await addOrganization(backend)).orgId);
+  const {uid} = await addMember(backend, orgId);
 
   await expectRejection(requestEmailChange(uid), 'PERSONAL_ACCOUNT_REQUIRED');
+});
+
+test.each([
+  ['changeName', {name: 'Someone Else'}],
+  ['requestDeletion', {scope: 'account'}],
+])('%s refuses a session from before the removal of a collector who has rejoined', async (name, input) => {
+  const {uid} = await addMember(backend, orgId);
+  await backend.firestore.doc(`organizations/${orgId}/members/${uid}`).update({removedAt: new Date('2100-01-01')});
+
+  await expectRejection(call(uid, name, input), 'NOT_A_MEMBER');
 });
