@@ -33,8 +33,8 @@ export function buildDonorName(index: number): string {
   return `${getItem(givenNames, indexInGroup)} ${getItem(surnames, indexInGroup)}`;
 }
 
-/** Imports households with names in three scripts, and returns their donor ids. */
-export async function importHouseholds(
+/** Imports donors with names in three scripts, and returns their ids. */
+export async function importSampleDonors(
   backend: Backend,
   {orgId, uid}: FixtureMember,
   donorCount: number,

@@ -64,9 +64,9 @@ export async function addPendingExamples(
   }
 
   const donorId = await addDonor(backend, collector, {name: 'श्रीकृष्ण स्वीट मार्ट', mobile: '9000000103'});
-  const pledge = {donorId, amountPaise: 1_500_000, purpose: 'Mahaprasad'};
-  const pendingItemId = await addPendingItem(backend, collector, pledge);
-  await addReceipt(backend, collector, {...pledge, amountPaise: 500_000, pendingItemId, shouldKeepRemainder: true});
+  const itemFields = {donorId, amountPaise: 1_500_000, purpose: 'Mahaprasad'};
+  const pendingItemId = await addPendingItem(backend, collector, itemFields);
+  await addReceipt(backend, collector, {...itemFields, amountPaise: 500_000, pendingItemId, shouldKeepRemainder: true});
 }
 
 /** Adds a handover that was voided, and the partial handover that replaced it. */

@@ -1,10 +1,10 @@
 import {addEmail, joinOrganization, signUpOwner} from './accounts';
 import {createReceiptIssuer} from './dailyReceipts';
-import {importHouseholds} from './donors';
+import {importSampleDonors} from './donors';
 import type {SeedBackend} from './seedBackend';
 import type {TestLogins} from './testLogins';
 
-const HOUSEHOLD_COUNT = 20;
+const DONOR_COUNT = 20;
 
 /** Builds a housing society with 24 receipts, so that its next receipt is the last free one. */
 export async function seedFreeOrganization(backend: SeedBackend, logins: TestLogins): Promise<void> {
@@ -17,7 +17,7 @@ export async function seedFreeOrganization(backend: SeedBackend, logins: TestLog
   const collectors = [owner, await joinOrganization(backend, owner, addEmail(logins.sharedMember))];
   const issueDailyReceipts = createReceiptIssuer(backend, {
     collectors,
-    donorIds: await importHouseholds(backend, owner, HOUSEHOLD_COUNT),
+    donorIds: await importSampleDonors(backend, owner, DONOR_COUNT),
     purposes: ['Maintenance', 'Repair fund', 'Festival fund'],
   });
   await issueDailyReceipts(5, [3, 6, 4, 5, 4, 2]);

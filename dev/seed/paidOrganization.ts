@@ -6,7 +6,7 @@ import {activatePlan, type FixtureMember} from '../fixtures';
 import {addEvent, addHandover} from '../ownerFixtures';
 import {addEmail, inviteMember, joinOrganization, signUpOwner} from './accounts';
 import {createReceiptIssuer} from './dailyReceipts';
-import {importHouseholds} from './donors';
+import {importSampleDonors} from './donors';
 import {
   addCancellationExamples,
   addDonorExamples,
@@ -18,7 +18,7 @@ import {configureReceiptBook} from './receiptBook';
 import type {SeedBackend} from './seedBackend';
 import type {TestLogins} from './testLogins';
 
-const HOUSEHOLD_COUNT = 200;
+const DONOR_COUNT = 200;
 
 /** An owner's phone writes these fields directly. */
 async function updateCurrentEvent({firestore}: Backend, orgId: string, details: EventDetails): Promise<void> {
@@ -60,7 +60,7 @@ export async function seedPaidOrganization(
   ];
   const issueDailyReceipts = createReceiptIssuer(backend, {
     collectors,
-    donorIds: await importHouseholds(backend, owner, HOUSEHOLD_COUNT),
+    donorIds: await importSampleDonors(backend, owner, DONOR_COUNT),
     purposes: ['Vargani', 'Vargani', 'Vargani', 'Vargani', 'Donation', 'Mahaprasad', 'Decoration'],
   });
 

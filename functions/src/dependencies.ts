@@ -18,4 +18,4 @@ export interface FunctionDependencies extends SignInDependencies, PurchaseDepend
   getSupportEmail(): string;
 }
 
-export type StoreDependencies = Pick<FunctionDependencies, 'firestore' | 'clock'>;
+export type DatabaseDependencies = Pick<FunctionDependencies, 'firestore' | 'clock'>;

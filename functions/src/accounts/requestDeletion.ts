@@ -5,7 +5,7 @@ import {isSameName} from '../../../domain/organization';
 import {getOrganizationPath} from '../../../domain/paths';
 import type {Stored} from '../common/documents';
 import {createCallableError} from '../common/errors';
-import type {FunctionDependencies, StoreDependencies} from '../dependencies';
+import type {DatabaseDependencies, FunctionDependencies} from '../dependencies';
 import {completeDeletion} from './completeDeletions';
 import {type DeletionRequest, getDeletionRequestReference} from './deletionRequest';
 import {hasOwnedOrganization, readOwnedOrganization, requireCurrentSession} from './memberships';
@@ -39,7 +39,7 @@ async function deleteAccount(dependencies: FunctionDependencies, uid: string, id
 
 /** Repeating the request keeps its first due time. */
 async function scheduleOrganizationDeletion(
-  {firestore, clock}: StoreDependencies,
+  {firestore, clock}: DatabaseDependencies,
   uid: string,
   {orgId, orgName, shouldDeleteAccount}: Extract<CallableRequest<'requestDeletion'>, {scope: 'organization'}>,
 ): Promise<void> {

@@ -32,9 +32,9 @@ export function createAppStoreVerifier(bundleId: string, {appId, rootCertificate
   );
 
   function decodeInAnyEnvironment<Payload>(
-    decode: (verifier: SignedDataVerifier) => Promise<Payload>,
+    decodePayload: (verifier: SignedDataVerifier) => Promise<Payload>,
   ): Promise<Payload> {
-    return Promise.any(verifiers.map(decode)).catch(throwVerificationError);
+    return Promise.any(verifiers.map(decodePayload)).catch(throwVerificationError);
   }
 
   async function verifyProof(signedTransaction: string): Promise<VerifiedPurchase> {

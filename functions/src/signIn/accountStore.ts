@@ -3,7 +3,7 @@ import {type Account, accountSchema} from '../../../domain/account';
 import {getAccountPath} from '../../../domain/paths';
 import {parseDocument, type Stored} from '../common/documents';
 import {createCallableError} from '../common/errors';
-import type {StoreDependencies} from '../dependencies';
+import type {DatabaseDependencies} from '../dependencies';
 
 const MAX_CODE_TIME_COUNT = 50;
 
@@ -42,7 +42,7 @@ export async function findAccount(
 
 /** Returns the new account's uid. */
 export function createAccount(
-  {firestore, clock}: StoreDependencies,
+  {firestore, clock}: DatabaseDependencies,
   transaction: Transaction,
   fields: AccountIdentity & Partial<Pick<Account, 'name' | 'language'>>,
 ): string {
@@ -60,7 +60,7 @@ export function createAccount(
 }
 
 /** A collector's code lets the owner sign in as that collector, so the collector can see when each was made. */
-export async function recordSignInCode({firestore, clock}: StoreDependencies, uid: string): Promise<void> {
+export async function recordSignInCode({firestore, clock}: DatabaseDependencies, uid: string): Promise<void> {
   const reference = firestore.doc(getAccountPath(uid));
   await firestore.runTransaction(async transaction => {
     const {signInCodeTimes = []} = accountSchema.parse((await transaction.get(reference)).data());

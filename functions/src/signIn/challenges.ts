@@ -6,7 +6,7 @@ import {parseDocument} from '../common/documents';
 import {createCallableError} from '../common/errors';
 import type {FunctionDependencies} from '../dependencies';
 import {computeKeyedHash} from './keyedHash';
-import {refundRequest} from './throttle';
+import {decrementCounters} from './throttle';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -18,7 +18,7 @@ const challengeSchema = z.object({
   uid: z.string().nullable(),
   /** The address that the code proves, unless the account already has it. */
   email: z.string().nullable(),
-  /** The throttle counters that a correct code refunds. */
+  /** The throttle counters that a correct code decrements. */
   counterIds: z.array(z.string()),
 });
 type Challenge = z.infer<typeof challengeSchema>;
@@ -99,7 +99,7 @@ export async function consumeChallenge(
   if (!challenge) {
     throw createCallableError('invalid-argument', 'CODE_INCORRECT', 'code matches no live challenge');
   }
-  await refundRequest(dependencies.firestore, challenge.counterIds);
+  await decrementCounters(dependencies.firestore, challenge.counterIds);
   return challenge;
 }
 

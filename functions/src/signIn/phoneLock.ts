@@ -4,19 +4,19 @@ import type {FunctionDependencies} from '../dependencies';
 import {computeKeyedHash} from './keyedHash';
 
 /**
- * Runs `update` in a transaction that conflicts with every other one for `phone`, so that a uniqueness check by a
+ * Runs `updateDocuments` in a transaction that conflicts with every other one for `phone`, so that a uniqueness check by a
  * plain query holds until the commit. The emulator fails a transactional query under contention, with no retry.
  */
 export function runWithPhoneLock<Result>(
   dependencies: FunctionDependencies,
   phone: string,
-  update: (transaction: Transaction) => Promise<Result>,
+  updateDocuments: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const {firestore, clock} = dependencies;
   const reference = firestore.collection('phoneLocks').doc(computeKeyedHash(dependencies, 'phoneLock', phone));
   return firestore.runTransaction(async transaction => {
     await transaction.get(reference);
-    const result = await update(transaction);
+    const result = await updateDocuments(transaction);
     transaction.set(reference, {expiresAt: new Date(clock.now().getTime() + DAY_MS)});
     return result;
   });

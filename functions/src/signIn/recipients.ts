@@ -33,7 +33,7 @@ function buildPersonalRecipient(request: CodeRequest, account: Account | null): 
   };
 }
 
-/** Returns null for a removed collector, whose account opens nothing. */
+/** Returns null for a removed collector, whose code would go to the owner who removed them. */
 async function findCollectorRecipient(firestore: Firestore, orgId: string, uid: string): Promise<Recipient | null> {
   const [memberSnapshot, organizationSnapshot] = await firestore.getAll(
     firestore.doc(getDocumentPath(orgId, 'members', uid)),

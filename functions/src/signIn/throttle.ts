@@ -18,7 +18,7 @@ const POLICIES = {
   // Mobile carriers put many subscribers behind one address.
   ipAddress: {burstSize: 60, decayIntervalMs: MINUTE_MS},
   ownerCode: {burstSize: 8, decayIntervalMs: 5 * MINUTE_MS},
-  guess: {burstSize: 15, decayIntervalMs: 5 * MINUTE_MS},
+  codeAttempt: {burstSize: 15, decayIntervalMs: 5 * MINUTE_MS},
 };
 type ThrottleScope = keyof typeof POLICIES;
 
@@ -72,7 +72,7 @@ export async function countRequest(dependencies: FunctionDependencies, keys: Thr
 }
 
 /** Reverses `countRequest` for a request that ended in a correct code, so that only failures cause backoff. */
-export async function refundRequest(firestore: Firestore, counterIds: string[]): Promise<void> {
+export async function decrementCounters(firestore: Firestore, counterIds: string[]): Promise<void> {
   await Promise.all(
     counterIds.map(id =>
       firestore

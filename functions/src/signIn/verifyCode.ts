@@ -6,7 +6,7 @@ import {type AccountIdentity, createAccount, findAccount, getAccount} from './ac
 import {consumeChallenge} from './challenges';
 import {runWithPhoneLock} from './phoneLock';
 import {createSignInToken} from './signInToken';
-import {countRequest, refundRequest} from './throttle';
+import {countRequest, decrementCounters} from './throttle';
 
 function findOrCreateAccount(dependencies: FunctionDependencies, identity: AccountIdentity): Promise<string> {
   return runWithPhoneLock(dependencies, identity.phone, async transaction => {
@@ -22,9 +22,9 @@ export async function verifyCode(
 ): Promise<CallableResponse<'verifyCode'>> {
   const {firestore} = dependencies;
   // Without this throttle, one client could exhaust the attempts of each new challenge and lock the phone out.
-  const counterIds = await countRequest(dependencies, {guess: ipAddress && `${ipAddress}/${phone}`});
+  const counterIds = await countRequest(dependencies, {codeAttempt: ipAddress && `${ipAddress}/${phone}`});
   const challenge = await consumeChallenge(dependencies, phone, code);
-  await refundRequest(firestore, counterIds);
+  await decrementCounters(firestore, counterIds);
 
   if (challenge.uid !== null && !(await getAccount(firestore, challenge.uid))) {
     throw createCallableError('failed-precondition', 'CODE_EXPIRED', `Account ${challenge.uid} has been deleted`);
