@@ -1,6 +1,7 @@
 import {createBackend} from '../../dev/backend';
 import {addMember, addOrganization} from '../../dev/fixtures';
 import {CALLABLES} from '../../domain/callables';
+import {getDocumentPath} from '../../domain/paths';
 
 const backend = createBackend();
 const OWNER = ['owner'];
@@ -44,13 +45,21 @@ const OTHER_SIGNED_IN_CALLABLES = [
 ];
 const PUBLIC_CALLABLES = ['requestCode', 'verifyCode'];
 
-async function addEveryRole() {
+let users;
+
+beforeAll(async () => {
   const [owner, otherOwner] = await Promise.all([addOrganization(backend), addOrganization(backend)]);
   const [member, invited, removed] = await Promise.all(
     ['active', 'invited', 'removed'].map(status => addMember(backend, owner.orgId, {status})),
   );
-  return {owner, member, invited, removed, otherOwner, signedOut: {uid: null}};
-}
+  users = {owner, member, invited, removed, otherOwner, signedOut: {uid: null}};
+});
+
+// acceptInvite and declineInvite change this status.
+afterEach(() => {
+  const {orgId, uid} = users.invited;
+  return backend.firestore.doc(getDocumentPath(orgId, 'members', uid)).update({status: 'invited'});
+});
 
 /** A refusal for another declared reason, such as a missing document, comes after the access check. */
 async function hasAccess(uid, name, input) {
@@ -69,7 +78,6 @@ async function hasAccess(uid, name, input) {
 }
 
 test.each(ORGANIZATION_CALLABLES)('%s is open to %j', async (name, expected, input) => {
-  const users = await addEveryRole();
   const allowedRoles = [];
 
   for (const [role, {uid}] of Object.entries(users)) {

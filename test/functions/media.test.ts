@@ -7,6 +7,7 @@ import {getDocumentPath, getOrganizationPath} from '../../domain/paths';
 import {createSignedQuery} from '../../functions/src/media/signedQuery';
 import {createFunctionMediaStore} from '../../src/services/api/mediaStore';
 import {addImage, buildFileBase64, buildFileBytes, createImagePath} from '../support/media';
+import {dumpDocumentTree} from '../support/scanFirestore';
 
 const backend = createBackend();
 let owner;
@@ -17,10 +18,6 @@ beforeAll(async () => {
 
 function updateOrganization(fields) {
   return backend.firestore.doc(getOrganizationPath(owner.orgId)).update(fields);
-}
-
-async function countChunks(path) {
-  return (await backend.firestore.collection(`${path}/chunks`).get()).size;
 }
 
 describe('the function-backed MediaStore', () => {
@@ -66,9 +63,15 @@ describe('putMedia', () => {
 });
 
 describe('a signed URL', () => {
+  let path;
+
+  beforeAll(async () => {
+    path = await addImage(backend, owner);
+  });
+
   async function fetchStatus(ageMs, changes = {}) {
     const clock = {now: () => new Date(Date.now() - ageMs)};
-    const query = createSignedQuery({...backend, clock}, await addImage(backend, owner));
+    const query = createSignedQuery({...backend, clock}, path);
     const parameters = new URLSearchParams({...Object.fromEntries(new URLSearchParams(query)), ...changes});
     return (await fetch(`${FUNCTIONS_URL}/media?${parameters}`)).status;
   }
@@ -158,7 +161,7 @@ describe('an archived PDF', () => {
 
     await cancelReceipt();
 
-    expect(await countChunks(path)).toBe(0);
+    expect(await dumpDocumentTree(backend.firestore.doc(path))).toEqual([]);
     expect(await readPdfPath()).toBeNull();
   });
 

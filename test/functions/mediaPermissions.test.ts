@@ -38,14 +38,14 @@ async function collectOutcomes(name, input) {
   return outcomes;
 }
 
-describe.each(['logo', 'signature', 'upiQr'])('a %s path', kind => {
+describe('the path of an image', () => {
   test.each([
     ['putMedia', 'OWNER_REQUIRED'],
     ['signMediaUrl', 'allowed'],
     ['removeMedia', 'OWNER_REQUIRED'],
   ])('%s is allowed for the owner, and %s for collectors', async (name, expected) => {
     const {orgId, uid} = callers.owner;
-    const input = {path: getDocumentPath(orgId, 'media', `${kind}-${name}`), base64: buildFileBase64('png')};
+    const input = {path: getDocumentPath(orgId, 'media', `image-${name}`), base64: buildFileBase64('png')};
     await backend.call(uid, 'putMedia', input);
 
     expect(await collectOutcomes(name, input)).toEqual({

@@ -1,17 +1,22 @@
 import {createBackend} from '../../dev/backend';
 import {addDonor, addMember, addOrganization, addReceipt} from '../../dev/fixtures';
 import {getDocumentPath} from '../../domain/paths';
+import {createId} from '../../src/services/createId';
 
 const backend = createBackend();
-const pendingItemId = 'item';
 let owner;
 let member;
 let donorId;
+let pendingItemId;
 
-beforeEach(async () => {
+beforeAll(async () => {
   owner = await addOrganization(backend);
   member = await addMember(backend, owner.orgId, {name: 'Rohan Jadhav'});
   donorId = await addDonor(backend, owner);
+});
+
+beforeEach(() => {
+  pendingItemId = createId();
 });
 
 function saveItem({orgId, uid}, fields = {}) {
@@ -55,9 +60,9 @@ test.each([
 });
 
 test('an item for a deleted donor is refused', async () => {
-  await backend.call(owner.uid, 'deleteDonor', {orgId: owner.orgId, donorId});
+  await backend.call(owner.uid, 'deleteDonor', {orgId: owner.orgId, donorId: 'deleted'});
 
-  await expect(saveItem(member)).rejects.toMatchObject({details: {reason: 'DONOR_DELETED'}});
+  await expect(saveItem(member, {donorId: 'deleted'})).rejects.toMatchObject({details: {reason: 'DONOR_DELETED'}});
 });
 
 test('a replayed change does not overwrite a later edit', async () => {

@@ -47,6 +47,7 @@ export const DOCUMENTS = {
   [`${ORG}/donors/donor`]: {createdBy: 'member'},
   [`${ORG}/events/event`]: {name: null, targetPaise: null},
   [`${ORG}/pendingItems/open`]: {collectorUid: 'owner', status: 'open'},
+  [`${ORG}/pendingItems/own`]: {collectorUid: 'member', status: 'open'},
   [`${ORG}/pendingItems/collected`]: {collectorUid: 'member', status: 'collected'},
   [`${ORG}/summaries/organization`]: {collectorUid: null},
   ...Object.fromEntries(
@@ -89,18 +90,15 @@ beforeAll(async () => {
 
 afterAll(() => environment.cleanup());
 
-/** Runs `operation` as every role and returns the roles that the rules allowed. */
-export async function getAllowedRoles(operation) {
-  const allowedRoles = [];
-  for (const role of ROLES) {
-    try {
-      await operation(firestoresByRole[role], role);
-      allowedRoles.push(role);
-    } catch (error) {
-      if (error.code !== 'permission-denied') {
-        throw error;
-      }
-    }
-  }
-  return allowedRoles;
+/** Runs `runOperation` as each of `roles` and returns those that the rules allowed. */
+export async function getAllowedRoles(runOperation, roles = ROLES) {
+  const results = await Promise.all(
+    roles.map(role =>
+      runOperation(firestoresByRole[role], role).then(
+        () => [role],
+        error => (error.code === 'permission-denied' ? [] : Promise.reject(error)),
+      ),
+    ),
+  );
+  return results.flat();
 }
