@@ -10,7 +10,7 @@ export interface DayReport extends Report {
 
 export interface HomeFigures {
   event: Report;
-  today: Report;
+  today: DayReport;
   recentRange: DateRange;
   recent: Report;
   /** One for each day of `recentRange`, oldest first. */
