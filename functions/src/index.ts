@@ -7,7 +7,8 @@ import {createFunctions} from './createFunctions';
 import {createProductionDependencies} from './production';
 import {SECRETS} from './settings';
 
-setGlobalOptions({region: FUNCTIONS_REGION, secrets: SECRETS});
+// maxInstances bounds the cost of each function that sets no lower limit of its own.
+setGlobalOptions({region: FUNCTIONS_REGION, secrets: SECRETS, maxInstances: 10});
 const app = initializeApp();
 
 // The Firebase CLI reads the function names from the keys of the CommonJS exports.
