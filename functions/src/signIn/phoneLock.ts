@@ -4,8 +4,8 @@ import type {FunctionDependencies} from '../dependencies';
 import {computeKeyedHash} from './keyedHash';
 
 /**
- * Runs `updateDocuments` in a transaction that conflicts with every other one for `phone`, so that a uniqueness check by a
- * plain query holds until the commit. The emulator fails a transactional query under contention, with no retry.
+ * Runs `updateDocuments` in a transaction that conflicts with every other one for `phone`, so that a uniqueness
+ * check by a plain query holds until the commit. The emulator fails a transactional query under contention.
  */
 export function runWithPhoneLock<Result>(
   dependencies: FunctionDependencies,
