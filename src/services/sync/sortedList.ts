@@ -21,6 +21,7 @@ interface SortedList<Item> {
  */
 export function createSortedList<Item extends object>(getSortKey: (item: Item) => string): SortedList<Item> {
   const itemsById = new Map<string, Item>();
+  const sortKeysByItem = new Map<Item | undefined, string>();
   let items: Item[] = [];
 
   function findLowerBound(sortKey: string, startIndex: number): number {
@@ -28,7 +29,7 @@ export function createSortedList<Item extends object>(getSortKey: (item: Item) =
     let high = items.length;
     while (low < high) {
       const middle = Math.floor((low + high) / 2);
-      if (getSortKey(items[middle] as Item) < sortKey) {
+      if ((sortKeysByItem.get(items[middle]) ?? '') < sortKey) {
         low = middle + 1;
       } else {
         high = middle;
@@ -43,9 +44,8 @@ export function createSortedList<Item extends object>(getSortKey: (item: Item) =
     let startIndex = 0;
     for (const sortKey of [...replacementsByKey.keys()].sort()) {
       const index = findLowerBound(sortKey, startIndex);
-      const itemAtIndex = items[index];
       segments.push(items.slice(startIndex, index), replacementsByKey.get(sortKey) ?? []);
-      startIndex = itemAtIndex && getSortKey(itemAtIndex) === sortKey ? index + 1 : index;
+      startIndex = sortKeysByItem.get(items[index]) === sortKey ? index + 1 : index;
     }
     // Unlike flat, concat copies each segment as a block.
     return new Array<Item>().concat(...segments, items.slice(startIndex));
@@ -62,11 +62,14 @@ export function createSortedList<Item extends object>(getSortKey: (item: Item) =
       }
       if (previous) {
         itemsById.delete(id);
+        sortKeysByItem.delete(previous);
         replacementsByKey.set(getSortKey(previous), []);
       }
       if (current) {
+        const sortKey = getSortKey(current);
         itemsById.set(id, current);
-        replacementsByKey.set(getSortKey(current), [current]);
+        sortKeysByItem.set(current, sortKey);
+        replacementsByKey.set(sortKey, [current]);
       }
       changes.push({previous, current});
     }
