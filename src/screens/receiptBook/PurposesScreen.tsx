@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import {useFieldArray, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {z} from 'zod';
 import {shortTextSchema} from '../../../domain/fields';
 import {MAX_PURPOSE_COUNT} from '../../../domain/limits';
@@ -12,7 +11,7 @@ import {isSameName} from '../../../domain/organization';
 import {Banner, Button, FormTextField, IconButton, Text} from '../../components/ui';
 import {useOrganization} from '../../hooks/useOrganization';
 import {useSaveProfile} from '../../hooks/useReceiptBook';
-import {colors, spacing} from '../../theme';
+import {colors} from '../../theme';
 import {ProfileEditor} from './ProfileEditor';
 
 const formSchema = z
@@ -43,31 +42,30 @@ export default function PurposesScreen(): React.JSX.Element {
         {t(rows.length === 0 ? 'receiptBook.purposes.empty' : 'receiptBook.purposes.intro')}
       </Text>
       {rows.map(({id}, index) => (
-        <View key={id} style={styles.row}>
-          <View style={styles.field}>
-            <FormTextField
-              form={form}
-              name={`rows.${index}.name`}
-              nextName={index + 1 < rows.length ? `rows.${index + 1}.name` : undefined}
-              label={t('receiptBook.purposes.label', {number: index + 1})}
-            />
-          </View>
-          <View style={styles.actions}>
-            <IconButton
-              icon={ArrowUp}
-              label={t('receiptBook.purposes.moveUp', {number: index + 1})}
-              color={colors.secondaryText}
-              isDisabled={index === 0}
-              onPress={() => swap(index, index - 1)}
-            />
-            <IconButton
-              icon={Trash}
-              label={t('receiptBook.purposes.remove', {number: index + 1})}
-              color={colors.secondaryText}
-              onPress={() => remove(index)}
-            />
-          </View>
-        </View>
+        <FormTextField
+          key={id}
+          form={form}
+          name={`rows.${index}.name`}
+          nextName={index + 1 < rows.length ? `rows.${index + 1}.name` : undefined}
+          label={t('receiptBook.purposes.label', {number: index + 1})}
+          trailing={
+            <>
+              <IconButton
+                icon={ArrowUp}
+                label={t('receiptBook.purposes.moveUp', {number: index + 1})}
+                color={colors.secondaryText}
+                isDisabled={index === 0}
+                onPress={() => swap(index, index - 1)}
+              />
+              <IconButton
+                icon={Trash}
+                label={t('receiptBook.purposes.remove', {number: index + 1})}
+                color={colors.secondaryText}
+                onPress={() => remove(index)}
+              />
+            </>
+          }
+        />
       ))}
       {rows.length < MAX_PURPOSE_COUNT ? (
         <Button
@@ -82,10 +80,3 @@ export default function PurposesScreen(): React.JSX.Element {
     </ProfileEditor>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
-  field: {flex: 1},
-  // The top margin is the height of the field's label.
-  actions: {flexDirection: 'row', marginTop: spacing.xl, marginRight: -spacing.md},
-});
