@@ -62,7 +62,6 @@ export function createSortedList<Item extends object>(getSortKey: (item: Item) =
       }
       if (previous) {
         itemsById.delete(id);
-        sortKeysByItem.delete(previous);
         replacementsByKey.set(getSortKey(previous), []);
       }
       if (current) {
@@ -75,6 +74,7 @@ export function createSortedList<Item extends object>(getSortKey: (item: Item) =
     }
     if (changes.length > 0) {
       items = mergeReplacements(replacementsByKey);
+      changes.forEach(({previous}) => sortKeysByItem.delete(previous));
     }
     return changes;
   }
