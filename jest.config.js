@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 // A zone far from IST exposes any date logic that depends on the phone's time zone.
 process.env.TZ = 'America/New_York';
 
@@ -6,7 +8,8 @@ const REACT_NATIVE_PACKAGES =
   'react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@shopify/flash-list|color[^/]*|gifted-charts-core';
 
 // These tests call the Functions emulator, which serves only the main project.
-const HTTP_TEST_PATTERN = 'test/((browser|sync)/.+|functions/(media|memberSecurity|verification))\\.test\\.ts$';
+const HTTP_TEST_PATTERN = 'test/(browser/.+|sync/outbox|functions/(media|memberSecurity|verification))\\.test\\.ts$';
+const CROSS_PLATFORM_TESTS = ['<rootDir>/test/acceptance/*.test.tsx', '<rootDir>/src/**/*.test.tsx'];
 
 const commonSettings = {
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES})/)`],
@@ -14,15 +17,19 @@ const commonSettings = {
   roots: ['domain', 'src', 'functions/src', 'test'].map(directory => `<rootDir>/${directory}`),
 };
 
-function createPhoneProject(platform, testMatch) {
+function getSupportPath(name) {
+  return `<rootDir>/test/support/${name}.js`;
+}
+
+function createPhoneProject(platform, testMatch, setupNames = []) {
   return {
     ...commonSettings,
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
-    resolver: '<rootDir>/test/support/resolver.js',
-    setupFiles: ['<rootDir>/test/support/mockNativeModules.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/configureScreenTests.js'],
+    resolver: getSupportPath('resolver'),
+    setupFiles: [getSupportPath('mockNativeModules')],
+    setupFilesAfterEnv: ['configureScreenTests', ...setupNames].map(getSupportPath),
     testMatch,
     transformIgnorePatterns: [`node_modules/(?!(${REACT_NATIVE_PACKAGES}|${ESM_PACKAGES})/)`],
   };
@@ -30,10 +37,10 @@ function createPhoneProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
-  // Workers mostly wait for the emulators, so the default of one fewer than the cores leaves a small machine idle.
-  maxWorkers: 3,
-  workerIdleMemoryLimit: '1200MB',
-  // The Firestore SDK keeps timers for up to a minute after its app is deleted.
+  // The default of one fewer than the cores would leave a 2-core machine half idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  // The Firestore SDKs' timers and connections keep each finished test file in memory.
+  workerIdleMemoryLimit: '1500MB',
   forceExit: true,
   projects: [
     {
@@ -41,10 +48,11 @@ module.exports = {
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: [HTTP_TEST_PATTERN],
-      setupFiles: ['<rootDir>/test/support/isolateProject.js'],
+      setupFiles: [getSupportPath('isolateProject')],
     },
     {...commonSettings, displayName: 'http', testRegex: HTTP_TEST_PATTERN},
-    createPhoneProject('android', ['**/*.test.tsx']),
-    createPhoneProject('ios', ['<rootDir>/test/acceptance/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.tsx']),
+    createPhoneProject('android', ['<rootDir>/test/screens/*.test.tsx'], ['isolateProject', 'hostFunctions']),
+    createPhoneProject('android', CROSS_PLATFORM_TESTS),
+    createPhoneProject('ios', CROSS_PLATFORM_TESTS),
   ],
 };

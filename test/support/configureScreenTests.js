@@ -1,12 +1,14 @@
 const {configure} = require('@testing-library/react-native');
 const {format} = require('node:util');
 
-// The Functions emulator starts a process for the first call of each function.
+// The default of one second is too short for a request to the emulators.
 configure({asyncUtilTimeout: 30_000});
 
 // React records a stack for each element that it creates, and Jest raises the depth to 100.
 Error.stackTraceLimit = 10;
 console.createTask = undefined;
+// The preset's mock records every call, and React calls it for each component that it renders.
+performance.now = () => Date.now();
 
 const LIBRARY_MESSAGES = [
   // Firestore listeners deliver between two awaited steps.

@@ -3,12 +3,16 @@ const {transformSync} = require('esbuild');
 const {createHash} = require('node:crypto');
 const {existsSync, mkdirSync, readFileSync, renameSync, writeFileSync} = require('node:fs');
 const {extname, join} = require('node:path');
-const babelConfig = require('../../babel.config');
 
 const CACHE_DIRECTORY = join(__dirname, '../../node_modules/.cache/jest-transformer');
 const ESBUILD_LOADERS = {'.js': 'jsx', '.ts': 'ts', '.tsx': 'tsx'};
 const FLOW_PATH_PATTERN = /node_modules\/(react-native|@react-native|react-native-linear-gradient)\//;
 const BABEL_SOURCE_PATTERN = /['"]worklet['"]|useAnimated|useDerivedValue|@flow|codegenNative|jest\.mock/;
+const SETTINGS_HASH = createHash('sha1')
+  .update(readFileSync(__filename))
+  .update(readFileSync(require.resolve('../../babel.config.js')))
+  .update(readFileSync(require.resolve('../../package-lock.json')))
+  .digest();
 
 const babelTransformer = createTransformer();
 
@@ -25,12 +29,13 @@ function compileFile(source, filePath, options) {
   }).code;
 }
 
+function getCacheKey(source, filePath) {
+  return createHash('sha1').update(SETTINGS_HASH).update(filePath).update(source).digest('hex');
+}
+
 // Jest caches per project, so each project would compile the same files again.
 function processWithSharedCache(source, filePath, options) {
-  const cacheKey = createHash('sha1')
-    .update(JSON.stringify([babelConfig, filePath, source]))
-    .digest('hex');
-  const cachePath = join(CACHE_DIRECTORY, cacheKey);
+  const cachePath = join(CACHE_DIRECTORY, getCacheKey(source, filePath));
   if (!existsSync(cachePath)) {
     const temporaryPath = `${cachePath}.${process.pid}`;
     mkdirSync(CACHE_DIRECTORY, {recursive: true});
@@ -40,4 +45,4 @@ function processWithSharedCache(source, filePath, options) {
   return {code: readFileSync(cachePath, 'utf8')};
 }
 
-module.exports = {getCacheKey: babelTransformer.getCacheKey, process: processWithSharedCache};
+module.exports = {getCacheKey, process: processWithSharedCache};
