@@ -8,7 +8,7 @@ const REACT_NATIVE_PACKAGES =
   'react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@shopify/flash-list|color[^/]*|gifted-charts-core';
 
 // These tests call the Functions emulator, which serves only the main project.
-const HTTP_TEST_PATTERN = 'test/(browser/.+|sync/outbox|functions/(media|memberSecurity|verification))\\.test\\.ts$';
+const HTTP_TEST_PATTERN = 'test/(browser/.+|functions/(media|memberSecurity|verification))\\.test\\.ts$';
 const CROSS_PLATFORM_TESTS = ['<rootDir>/test/acceptance/*.test.tsx', '<rootDir>/src/**/*.test.tsx'];
 
 const commonSettings = {
@@ -42,6 +42,7 @@ module.exports = {
   // The Firestore SDKs' timers and connections keep each finished test file in memory.
   workerIdleMemoryLimit: '1500MB',
   forceExit: true,
+  testSequencer: getSupportPath('sequencer'),
   projects: [
     {
       ...commonSettings,

@@ -5,7 +5,7 @@ const {format} = require('node:util');
 configure({asyncUtilTimeout: 30_000});
 
 // React records a stack for each element that it creates, and Jest raises the depth to 100.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 4;
 console.createTask = undefined;
 // The preset's mock records every call, and React calls it for each component that it renders.
 performance.now = () => Date.now();

@@ -6,8 +6,8 @@ const {extname, join} = require('node:path');
 
 const CACHE_DIRECTORY = join(__dirname, '../../node_modules/.cache/jest-transformer');
 const ESBUILD_LOADERS = {'.js': 'jsx', '.ts': 'ts', '.tsx': 'tsx'};
-const FLOW_PATH_PATTERN = /node_modules\/(react-native|@react-native|react-native-linear-gradient)\//;
-const BABEL_SOURCE_PATTERN = /['"]worklet['"]|useAnimated|useDerivedValue|@flow|codegenNative|jest\.mock/;
+// Flow types, codegen, hoisted mocks, and the hooks whose dependencies the worklets plugin collects.
+const BABEL_SOURCE_PATTERN = /@flow|codegenNative|jest\.mock|useAnimated[A-Z]\w+[(<]|useDerivedValue[(<]/;
 const SETTINGS_HASH = createHash('sha1')
   .update(readFileSync(__filename))
   .update(readFileSync(require.resolve('../../babel.config.js')))
@@ -16,9 +16,9 @@ const SETTINGS_HASH = createHash('sha1')
 
 const babelTransformer = createTransformer();
 
-// Babel is many times slower than esbuild, so a library file gets it only for Flow, worklets, codegen or mocks.
+// Babel is many times slower than esbuild, so a library file gets it only if it needs one of its plugins.
 function compileFile(source, filePath, options) {
-  if (!filePath.includes('node_modules') || FLOW_PATH_PATTERN.test(filePath) || BABEL_SOURCE_PATTERN.test(source)) {
+  if (!filePath.includes('node_modules') || BABEL_SOURCE_PATTERN.test(source)) {
     return babelTransformer.process(source, filePath, options).code;
   }
   return transformSync(source, {
