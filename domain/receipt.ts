@@ -31,6 +31,8 @@ export const receiptSchema = z.object({
   donorAddress: z.string().nullable(),
   amountPaise: z.int(),
   purpose: z.string(),
+  /** False if the summaries count the receipt under OTHER_PURPOSES_KEY. */
+  isPurposeItemized: z.boolean().default(true),
   mode: paymentModeSchema,
   reference: z.string().nullable(),
   verifiedBy: z.string().nullable(),

@@ -3,7 +3,7 @@ import {getMonthStartKey} from './istMonth';
 import type {Member} from './member';
 import {PAYMENT_MODES, type PaymentMode} from './receipt';
 import {getPeriodRange, type ReceiptPeriod} from './receiptFilter';
-import type {Subtotal, Summary} from './summary';
+import {OTHER_PURPOSES_KEY, type Subtotal, type Summary} from './summary';
 
 export interface ReportRow<Key extends string = string> extends Subtotal {
   key: Key;
@@ -87,6 +87,11 @@ export function applyCurrentNames(
   membersByUid: Map<string, Pick<Member, 'name'>>,
 ): NamedReportRow[] {
   return collectors.map(row => ({...row, name: membersByUid.get(row.key)?.name ?? row.name}));
+}
+
+/** The subtotal under OTHER_PURPOSES_KEY is stored without a name. This gives it the translated `name`. */
+export function nameOtherPurposes(purposes: NamedReportRow[], name: string): NamedReportRow[] {
+  return purposes.map(row => (row.key === OTHER_PURPOSES_KEY ? {...row, name} : row));
 }
 
 /** Cancelled receipts count. */

@@ -1,6 +1,10 @@
 import {z} from 'zod';
 import {paymentModeSchema} from './receipt';
 
+/** After this many purposes in an event, further typed ones share the subtotal under OTHER_PURPOSES_KEY. */
+export const MAX_ITEMIZED_PURPOSE_COUNT = 100;
+export const OTHER_PURPOSES_KEY = 'other';
+
 const subtotalSchema = z.object({totalPaise: z.int(), receiptCount: z.int()});
 export type Subtotal = z.infer<typeof subtotalSchema>;
 

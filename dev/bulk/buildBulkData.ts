@@ -77,7 +77,7 @@ export function buildBulkData(
     const payload = buildPayload(organization, donor.id, seq);
     const caller = selectItem(members, `collector ${seq}`);
     const issuedAt = new Date(event.startedAt + ((endMs - event.startedAt) * seq) / receiptCount);
-    const receipt = buildReceipt({payload, caller, organization, donor, event}, issuedAt);
+    const receipt = buildReceipt({payload, caller, organization, donor, event, isPurposeItemized: true}, issuedAt);
     donor.receiptCount += 1;
     if ((seq + 2) % CANCELLATION_INTERVAL === 0) {
       return buildCancelledReceipt(receipt, sources);

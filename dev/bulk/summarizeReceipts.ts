@@ -1,7 +1,8 @@
 import {getIstDateKey} from '../../domain/istDate';
 import type {Receipt} from '../../domain/receipt';
 import {getSummaryId, type Subtotal, type Summary, type SummaryKey} from '../../domain/summary';
-import {hashPurpose, listSummaryKeys} from '../../functions/src/receipts/totals';
+import {hashPurpose} from '../../functions/src/receipts/purposes';
+import {listSummaryKeys} from '../../functions/src/receipts/totals';
 
 const ZERO: Subtotal = {totalPaise: 0, receiptCount: 0};
 

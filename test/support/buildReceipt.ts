@@ -17,6 +17,7 @@ export function buildReceipt({snapshot, ...fields}: ReceiptOverrides = {}): Rece
     donorAddress: null,
     amountPaise: 50_100,
     purpose: 'Contribution',
+    isPurposeItemized: true,
     mode: 'cash',
     reference: null,
     verifiedBy: null,

@@ -8,6 +8,7 @@ import {buildReceipt, writeIssuance} from './issuance';
 import {checkUpiPayment, requireDonor, requireOrganizationWithinLimit} from './issueChecks';
 import {readEvent, readIssueDocuments} from './issueDocuments';
 import {closeCorrectedItem, readCoveredItem} from './pendingItems';
+import {canItemizePurpose} from './purposes';
 import {findReplayedReceipt} from './replay';
 import type {TransactionContext} from './transactionQueues';
 
@@ -43,9 +44,13 @@ export async function correctReceipt(
     readDonorLastReceipt(context, original),
     readCoveredItem(context, original),
   ]);
+  const isPurposeItemized = await canItemizePurpose(context, organization, {
+    eventId: event.id,
+    purpose: payload.purpose,
+  });
 
   const receipt: Receipt = {
-    ...buildReceipt({payload, caller: owner, organization, donor, event}, now),
+    ...buildReceipt({payload, caller: owner, organization, donor, event, isPurposeItemized}, now),
     collectorUid: original.collectorUid,
     collectorName: original.collectorName,
     pendingItemId: original.pendingItemId,

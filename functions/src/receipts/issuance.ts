@@ -20,9 +20,13 @@ interface ReceiptSources {
   organization: Organization;
   donor: Donor;
   event: OrganizationEvent;
+  isPurposeItemized: boolean;
 }
 
-export function buildReceipt({payload, caller, organization, donor, event}: ReceiptSources, now: Date): Receipt {
+export function buildReceipt(
+  {payload, caller, organization, donor, event, isPurposeItemized}: ReceiptSources,
+  now: Date,
+): Receipt {
   const isUpi = payload.mode === 'upi';
   return {
     id: payload.receiptId,
@@ -35,6 +39,7 @@ export function buildReceipt({payload, caller, organization, donor, event}: Rece
     donorAddress: donor.address,
     amountPaise: payload.amountPaise,
     purpose: payload.purpose,
+    isPurposeItemized,
     mode: payload.mode,
     reference: payload.reference,
     verifiedBy: isUpi ? caller.uid : null,

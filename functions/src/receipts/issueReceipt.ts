@@ -6,6 +6,7 @@ import {buildReceipt, writeIssuance} from './issuance';
 import {checkUpiPayment, requireDonor, requireOrganizationWithinLimit} from './issueChecks';
 import {readEvent, readIssueDocuments} from './issueDocuments';
 import {closeItem, requireOpenItem} from './pendingItems';
+import {canItemizePurpose} from './purposes';
 import {findReplayedReceipt} from './replay';
 import type {TransactionContext} from './transactionQueues';
 
@@ -35,8 +36,12 @@ export async function issueReceipt(
   const pendingItem = payload.pendingItemId ? requireOpenItem(documents.pendingItem, payload) : null;
   checkUpiPayment(documents, payload);
   const event = await readEvent(context, documents, organization.currentEventId);
+  const isPurposeItemized = await canItemizePurpose(context, organization, {
+    eventId: event.id,
+    purpose: payload.purpose,
+  });
 
-  const receipt = buildReceipt({payload, caller, organization, donor, event}, now);
+  const receipt = buildReceipt({payload, caller, organization, donor, event, isPurposeItemized}, now);
   writeIssuance(context, receipt);
   if (pendingItem) {
     closeItem(context, pendingItem, payload);

@@ -1,13 +1,9 @@
-import {createHash} from 'node:crypto';
 import {FieldValue} from 'firebase-admin/firestore';
 import type {Receipt} from '../../../domain/receipt';
 import {getIstDateKey} from '../../../domain/istDate';
-import {getSummaryId, type SummaryKey} from '../../../domain/summary';
+import {getSummaryId, OTHER_PURPOSES_KEY, type SummaryKey} from '../../../domain/summary';
+import {hashPurpose} from './purposes';
 import type {TransactionContext} from './transactionQueues';
-
-export function hashPurpose(purpose: string): string {
-  return createHash('sha256').update(purpose).digest('hex').slice(0, 16);
-}
 
 export function listSummaryKeys({issuedAt, eventId, collectorUid}: Receipt): SummaryKey[] {
   return [null, collectorUid].flatMap((uid): SummaryKey[] => [
@@ -30,7 +26,9 @@ export function updateTotals({transaction, getCollection}: TransactionContext, r
     byDay: {[getIstDateKey(receipt.issuedAt)]: subtotal},
     // An old receipt can carry a name that its collector has since changed.
     byCollector: {[collectorUid]: isCancelled ? subtotal : {...subtotal, name: receipt.collectorName}},
-    byPurpose: {[hashPurpose(purpose)]: {...subtotal, name: purpose}},
+    byPurpose: receipt.isPurposeItemized
+      ? {[hashPurpose(purpose)]: {...subtotal, name: purpose}}
+      : {[OTHER_PURPOSES_KEY]: {...subtotal, name: ''}},
   };
   for (const key of listSummaryKeys(receipt)) {
     transaction.set(getCollection('summaries').doc(getSummaryId(key)), {...key, ...changes}, {merge: true});

@@ -24,7 +24,8 @@ export function BreakdownBar({row, reportTotalPaise, maxRowPaise}: BreakdownBarP
   return (
     <Touchable
       label={`${name}, ${formatRupees(totalPaise)}, ${countText}, ${shareText}`}
-      onPress={() => openHistory(filter)}
+      isDisabled={!filter}
+      onPress={() => filter && openHistory(filter)}
       style={styles.row}>
       <View style={styles.line}>
         <Text weight="Medium" numberOfLines={2} style={styles.fill}>

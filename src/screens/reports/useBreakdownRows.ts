@@ -2,7 +2,8 @@ import {useTranslation} from 'react-i18next';
 import type {DateRange} from '../../../domain/istDate';
 import {getMonthRange} from '../../../domain/istMonth';
 import type {ReceiptFilter, ReceiptPeriod} from '../../../domain/receiptFilter';
-import {narrowPeriod, type NamedReportRow, type Report} from '../../../domain/report';
+import {nameOtherPurposes, narrowPeriod, type NamedReportRow, type Report} from '../../../domain/report';
+import {OTHER_PURPOSES_KEY} from '../../../domain/summary';
 import {useTodayKey} from '../../hooks/useClock';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import {modeBarColors} from '../../theme';
@@ -11,8 +12,8 @@ export const GROUPINGS = ['day', 'month', 'purpose', 'collector', 'mode'] as con
 export type Grouping = (typeof GROUPINGS)[number];
 
 export interface BreakdownRow extends NamedReportRow {
-  /** Selects the row's receipts in History. */
-  filter: ReceiptFilter;
+  /** Selects the row's receipts in History. Null if no filter can. */
+  filter: ReceiptFilter | null;
   barColor?: string;
 }
 
@@ -39,7 +40,10 @@ export function useBreakdownRows(report: Report, period: ReceiptPeriod, grouping
         filter: buildRangeFilter(getMonthRange(row.key)),
       }));
     case 'purpose':
-      return report.byPurpose.map(row => ({...row, filter: {period, purpose: row.name}}));
+      return nameOtherPurposes(report.byPurpose, t('reports.otherPurposes')).map(row => ({
+        ...row,
+        filter: row.key === OTHER_PURPOSES_KEY ? null : {period, purpose: row.name},
+      }));
     case 'collector':
       return report.byCollector.map(row => ({...row, filter: {period, collectorUid: row.key}}));
     case 'mode':

@@ -1,4 +1,4 @@
-import {summarySchema} from '../../../domain/summary';
+import {OTHER_PURPOSES_KEY, summarySchema} from '../../../domain/summary';
 import type {FirebaseClients} from '../../platform/firebase';
 import {fetchDocuments} from './documents';
 import type {QueryDescriptor} from './queryDescriptor';
@@ -22,5 +22,6 @@ export async function fetchReceiptPurposes(firebase: FirebaseClients, scope: Sum
     describeEventSummaries(scope),
     summarySchema.pick({byPurpose: true}),
   );
-  return [...new Set(summaries.flatMap(({byPurpose}) => Object.values(byPurpose).map(({name}) => name)))].sort();
+  const entries = summaries.flatMap(({byPurpose}) => Object.entries(byPurpose));
+  return [...new Set(entries.filter(([key]) => key !== OTHER_PURPOSES_KEY).map(([, {name}]) => name))].sort();
 }

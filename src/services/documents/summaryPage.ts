@@ -4,7 +4,7 @@ import {type DateRange, formatIstDate} from '../../../domain/istDate';
 import type {Language} from '../../../domain/language';
 import {formatRupees} from '../../../domain/money';
 import type {Organization} from '../../../domain/organization';
-import {formatShare, type Report, sumSubtotals} from '../../../domain/report';
+import {formatShare, nameOtherPurposes, type Report, sumSubtotals} from '../../../domain/report';
 import type {Subtotal} from '../../../domain/summary';
 import {getTranslator} from '../../i18n';
 import type {HtmlDocument} from './printDocument';
@@ -72,8 +72,9 @@ function buildColumns(t: TFunction, {issued, byMode, byPurpose, byCollector}: Re
   }
 
   const modeRows = byMode.map(row => ({...row, name: t(`common.modes.${row.key}`)}));
+  const purposeRows = nameOtherPurposes(byPurpose, t('reports.otherPurposes'));
   return [
-    {tables: [buildTable('mode', modeRows), buildTable('purpose', limitRows(t, byPurpose, MAX_PURPOSE_ROW_COUNT))]},
+    {tables: [buildTable('mode', modeRows), buildTable('purpose', limitRows(t, purposeRows, MAX_PURPOSE_ROW_COUNT))]},
     {tables: [buildTable('collector', limitRows(t, byCollector, MAX_COLLECTOR_ROW_COUNT))]},
   ];
 }
