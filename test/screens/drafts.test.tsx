@@ -73,6 +73,17 @@ test('a retry of receipt 25 after a dropped response and a restart shows that re
   expect(await readReceipts(backend, owner.orgId)).toMatchObject([{number: 'NMM-25'}]);
 });
 
+test('a retry that the free limit refuses says so on the draft', async () => {
+  await submitWithoutResponse(() => {});
+  await setIssuedCount(backend, owner.orgId, 25);
+
+  await pressControl('Issue');
+  await screen.findByText('25/25 receipts');
+  await pressControl('Back');
+
+  expect(await screen.findByText('All 25 free receipts are used. Upgrade to issue more.')).toBeOnTheScreen();
+});
+
 test('a retry for a donor whose id was merged returns the same receipt', async () => {
   await phone.setOnline(false);
   const existingDonorId = await addDonor(backend, owner, {name: 'Meera Kulkarni', mobile: '9123456789'});

@@ -8,7 +8,7 @@ import {ButtonRow, Header, IconButton, Screen} from '../../components/ui';
 import {useDraft} from '../../hooks/useDrafts';
 import {useIssueDraft} from '../../hooks/useIssueDraft';
 import type {StackScreenProps} from '../../navigation/types';
-import {ConnectionError} from '../../services/api/apiError';
+import {ConnectionError, hasReason} from '../../services/api/apiError';
 import {DiscardDraftSheet} from './DiscardDraftSheet';
 import {DraftIssueButton} from './DraftIssueButton';
 import {DraftPreview} from './DraftPreview';
@@ -77,6 +77,7 @@ export default function DraftScreen({navigation, route}: StackScreenProps<'Draft
       <DraftStatus
         draft={draft}
         hasConnectionFailed={issuing.isIdle ? hasConnectionFailed : issuing.error instanceof ConnectionError}
+        isRefusedByLimit={hasReason(issuing.error, 'FREE_LIMIT_REACHED')}
       />
       <DraftPreview draft={draft} />
       <DiscardDraftSheet

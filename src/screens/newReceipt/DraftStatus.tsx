@@ -18,16 +18,22 @@ export function ConnectBanner({hasConnectionFailed}: {hasConnectionFailed: boole
 interface DraftStatusProps {
   draft: Draft;
   hasConnectionFailed: boolean;
+  isRefusedByLimit: boolean;
 }
 
 /** Says why `draft` is still waiting. */
-export function DraftStatus({draft: {status, rejection}, hasConnectionFailed}: DraftStatusProps): React.JSX.Element {
+export function DraftStatus({
+  draft: {status, rejection},
+  hasConnectionFailed,
+  isRefusedByLimit,
+}: DraftStatusProps): React.JSX.Element {
   const {t} = useTranslation();
-  const {isLimitReached} = usePlan();
+  // A sent draft may itself be the last free receipt, until the server refuses its retry.
+  const isUpgradeRequired = usePlan().isLimitReached && (status !== 'sent' || isRefusedByLimit);
   return (
     <>
       <ConnectBanner hasConnectionFailed={hasConnectionFailed} />
-      {isLimitReached && status !== 'sent' && <FreeLimitBanner />}
+      {isUpgradeRequired && <FreeLimitBanner />}
       {rejection ? (
         <ErrorBanner error={new RejectedError(rejection.reason, rejection.values)} />
       ) : (
