@@ -5,6 +5,7 @@ import {getAccountPath} from '../../domain/paths';
 import {getTranslator} from '../../src/i18n';
 import {createDevDependencies} from '../functions/dependencies';
 import {applyFontScale} from './fontScale';
+import {listUnlabeledControls} from './listUnlabeledControls';
 
 const ANIMATION_TIMEOUT_MS = 400;
 const ACTION_TIMEOUT_MS = 40_000;
@@ -25,7 +26,7 @@ export interface Driver {
   page: Page;
   language: Language;
   t: TFunction;
-  /** The errors and warnings that the app has logged. */
+  /** The errors and warnings that the app has logged, and the captured controls with no role or label. */
   loggedErrors: string[];
   signIn(uid: string): Promise<void>;
   /** Presses the topmost visible control with this accessibility label. */
@@ -107,6 +108,9 @@ export async function createDriver(
     async capture(name) {
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
       await page.screenshot({path: `${outputPrefix}-${name}.png`, style: '#notice {display: none}'});
+      for (const html of await listUnlabeledControls(page)) {
+        loggedErrors.push(`A control in ${name} must have a role and a label: ${html}`);
+      }
     },
   };
 }
