@@ -6,7 +6,7 @@ import {createDevDependencies} from './functions/dependencies';
 
 export interface Backend extends FunctionDependencies {
   /** Runs a callable, with its authentication and request parsing. A null `callerUid` is signed out. */
-  call<Name extends CallableName>(
+  callFunction<Name extends CallableName>(
     callerUid: string | null,
     name: Name,
     input: CallableInput<Name>,
@@ -19,7 +19,7 @@ export function createBackend(overrides: Partial<FunctionDependencies> = {}): Ba
   const functions = createFunctions(dependencies);
   return {
     ...dependencies,
-    async call(callerUid, name, input) {
+    async callFunction(callerUid, name, input) {
       const callable = functions[name] as CallableFunction<unknown, Promise<CallableResponse<typeof name>>>;
       const auth =
         callerUid === null

@@ -47,7 +47,7 @@ export async function addOrganization(
   fields: Partial<CallableInput<'createOrganization'>> = {},
 ): Promise<FixtureMember> {
   const {uid} = await addAccount(backend);
-  const {orgId} = await backend.call(uid, 'createOrganization', {
+  const {orgId} = await backend.callFunction(uid, 'createOrganization', {
     name: 'Navjeevan Mitra Mandal',
     type: 'festival',
     ownerName: 'Sunil Kale',
@@ -92,7 +92,7 @@ export async function addDonor(
   {orgId, uid}: FixtureMember,
   fields: Partial<CallableInput<'saveDonor'>> = {},
 ): Promise<string> {
-  const {donorId} = await backend.call(uid, 'saveDonor', {
+  const {donorId} = await backend.callFunction(uid, 'saveDonor', {
     orgId,
     donorId: createId(),
     name: 'Anjali Deshpande',
@@ -109,7 +109,7 @@ export async function addPendingItem(
   fields: Partial<CallableInput<'savePendingItem'>> & {donorId: string},
 ): Promise<string> {
   const input = {orgId, pendingItemId: createId(), amountPaise: 100_000, purpose: 'Contribution', ...fields};
-  await backend.call(uid, 'savePendingItem', input);
+  await backend.callFunction(uid, 'savePendingItem', input);
   return input.pendingItemId;
 }
 
@@ -120,7 +120,7 @@ export async function addReceipt(
   fields: Partial<CallableInput<'issueReceipt'>['payload']> = {},
 ): Promise<Receipt> {
   const donorId = fields.donorId ?? (await addDonor(backend, collector));
-  const {receipt} = await backend.call(collector.uid, 'issueReceipt', {
+  const {receipt} = await backend.callFunction(collector.uid, 'issueReceipt', {
     orgId: collector.orgId,
     payload: {receiptId: createId(), donorId, amountPaise: 50_100, purpose: 'Contribution', mode: 'cash', ...fields},
   });

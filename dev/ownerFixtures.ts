@@ -13,7 +13,7 @@ export async function addEvent(
   fields: Partial<CallableInput<'startEvent'>> = {},
 ): Promise<string> {
   const input = {orgId, eventId: createId(), name: 'Navratri', ...fields};
-  await backend.call(uid, 'startEvent', input);
+  await backend.callFunction(uid, 'startEvent', input);
   return input.eventId;
 }
 
@@ -24,7 +24,7 @@ export async function addHandover(
   fields: Partial<CallableInput<'recordHandover'>> & {collectorUid: string; amountPaise: number},
 ): Promise<string> {
   const input = {orgId, handoverId: createId(), ...fields};
-  await backend.call(uid, 'recordHandover', input);
+  await backend.callFunction(uid, 'recordHandover', input);
   return input.handoverId;
 }
 

@@ -52,9 +52,9 @@ async function captureScreenshots(): Promise<void> {
     } catch (error) {
       failureCount += 1;
       console.error(`Failed; see ${outputPrefix}-failure.png`, error);
-      await driver.capture('failure');
+      await driver.captureScreen('failure');
     }
-    await driver.close();
+    await driver.closePage();
   }
 
   const limit = pLimit(Math.max(1, availableParallelism() - 1));

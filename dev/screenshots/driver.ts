@@ -30,14 +30,14 @@ export interface Driver {
   loggedErrors: string[];
   signIn(uid: string): Promise<void>;
   /** Presses the topmost visible control with this accessibility label. */
-  press(label: string | RegExp): Promise<void>;
-  fill(label: string, text: string): Promise<void>;
+  pressControl(label: string | RegExp): Promise<void>;
+  enterText(label: string, text: string): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;
   setOnline(isOnline: boolean): Promise<void>;
   /** Keeps the failures that a scenario causes on purpose out of `loggedErrors`. */
   ignoreCrashReports(): Promise<void>;
-  capture(name: string): Promise<void>;
-  close(): Promise<void>;
+  captureScreen(name: string): Promise<void>;
+  closePage(): Promise<void>;
 }
 
 export async function createDriver(
@@ -87,8 +87,8 @@ export async function createDriver(
       await createDevDependencies().firestore.doc(getAccountPath(uid)).update({language});
       await page.evaluate(signedInUid => window.preview.signInAsUser(signedInUid), uid);
     },
-    press: label => findControl(label).click(),
-    async fill(label, text) {
+    pressControl: label => findControl(label).click(),
+    async enterText(label, text) {
       // Unlike fill, click waits until a sheet has stopped moving.
       await findControl(label).click();
       await findControl(label).fill(text);
@@ -98,14 +98,14 @@ export async function createDriver(
     setOnline: isOnline => page.context().setOffline(!isOnline),
     ignoreCrashReports: () =>
       page.evaluate(() => void Object.assign(window.preview.platform.crashReporter, {reportError() {}})),
-    async close() {
+    async closePage() {
       // The emulator keeps evaluating the listeners of a page that closes without ending them.
       await page.context().setOffline(false);
       await page.evaluate(() => window.preview?.disconnect());
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
       await page.close();
     },
-    async capture(name) {
+    async captureScreen(name) {
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
       await page.screenshot({path: `${outputPrefix}-${name}.png`, style: '#notice {display: none}'});
       for (const html of await listUnlabeledControls(page)) {

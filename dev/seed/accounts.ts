@@ -18,8 +18,8 @@ export function addEmail(login: TestLogin): Login {
 /** Returns the account's uid. */
 async function signIn(backend: Backend, {mobile, email}: Login): Promise<string> {
   const phone = convertToE164(mobile);
-  const {codes} = deliverySchema.parse(await backend.call(null, 'requestCode', {phone, email}));
-  const {token} = await backend.call(null, 'verifyCode', {phone, code: codes[0]});
+  const {codes} = deliverySchema.parse(await backend.callFunction(null, 'requestCode', {phone, email}));
+  const {token} = await backend.callFunction(null, 'verifyCode', {phone, code: codes[0]});
   const [, encodedClaims = ''] = token.split('.');
   return tokenClaimsSchema.parse(JSON.parse(Buffer.from(encodedClaims, 'base64url').toString())).uid;
 }
@@ -30,7 +30,11 @@ export async function signUpOwner(
   details: Omit<CallableInput<'createOrganization'>, 'ownerName' | 'language'>,
 ): Promise<FixtureMember> {
   const uid = await signIn(backend, addEmail(login));
-  const {orgId} = await backend.call(uid, 'createOrganization', {...details, ownerName: login.name, language: 'en'});
+  const {orgId} = await backend.callFunction(uid, 'createOrganization', {
+    ...details,
+    ownerName: login.name,
+    language: 'en',
+  });
   return {orgId, uid};
 }
 
@@ -39,13 +43,18 @@ export async function inviteMember(
   owner: FixtureMember,
   {name, mobile, email}: Login,
 ): Promise<void> {
-  await backend.call(owner.uid, 'inviteMember', {orgId: owner.orgId, name, phone: convertToE164(mobile), email});
+  await backend.callFunction(owner.uid, 'inviteMember', {
+    orgId: owner.orgId,
+    name,
+    phone: convertToE164(mobile),
+    email,
+  });
 }
 
 export async function joinOrganization(backend: Backend, owner: FixtureMember, login: Login): Promise<FixtureMember> {
   const {orgId} = owner;
   await inviteMember(backend, owner, login);
   const uid = await signIn(backend, login);
-  await backend.call(uid, 'acceptInvite', {orgId});
+  await backend.callFunction(uid, 'acceptInvite', {orgId});
   return {orgId, uid};
 }

@@ -44,7 +44,7 @@ export async function importSampleDonors(
     mobile: String(FIRST_MOBILE + index * MOBILE_STEP),
     address: `Flat ${101 + index}, ${selectItem(BUILDINGS, `building ${index}`)}`,
   }));
-  await backend.call(uid, 'importDonors', {orgId, donors});
+  await backend.callFunction(uid, 'importDonors', {orgId, donors});
   const {docs} = await backend.firestore.collection(getCollectionPath(orgId, 'donors')).orderBy('mobile').get();
   return docs.map(({id}) => id);
 }

@@ -29,7 +29,7 @@ export async function addCancellationExamples(
     mode: 'cheque',
     reference: '000123',
   });
-  await backend.call(owner.uid, 'cancelReceipt', {
+  await backend.callFunction(owner.uid, 'cancelReceipt', {
     orgId,
     receiptId: chequeReceipt.id,
     reason: 'Cheque returned by the bank',
@@ -37,7 +37,7 @@ export async function addCancellationExamples(
 
   const donorId = await addDonor(backend, collector, {name: 'Anjali Deshpande', mobile: '9876543210'});
   const {id, purpose, mode} = await addReceipt(backend, collector, {donorId, amountPaise: 501_000, purpose: 'Vargani'});
-  await backend.call(owner.uid, 'correctReceipt', {
+  await backend.callFunction(owner.uid, 'correctReceipt', {
     orgId,
     receiptId: id,
     reason: 'Wrong amount',
@@ -76,7 +76,7 @@ export async function addVoidedHandover(
   {uid: collectorUid}: FixtureMember,
 ): Promise<void> {
   const handoverId = await addHandover(backend, owner, {collectorUid, amountPaise: 1_200_000});
-  await backend.call(owner.uid, 'voidHandover', {orgId: owner.orgId, handoverId});
+  await backend.callFunction(owner.uid, 'voidHandover', {orgId: owner.orgId, handoverId});
   await addHandover(backend, owner, {collectorUid, amountPaise: 1_150_000, note: 'Counted again at the mandap'});
 }
 

@@ -82,7 +82,7 @@ export async function seedPaidOrganization(
   await addCancellationExamples(backend, owner, collector);
   await handOverAllCash(backend, owner, settledCollector);
 
-  await backend.call(owner.uid, 'removeMember', {orgId, uid: removedMember.uid});
+  await backend.callFunction(owner.uid, 'removeMember', {orgId, uid: removedMember.uid});
   await inviteMember(backend, owner, logins.invitedMember);
   return {owner, collector};
 }

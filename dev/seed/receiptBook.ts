@@ -46,7 +46,7 @@ function drawSignature(): Buffer {
 export async function configureReceiptBook(backend: Backend, {orgId, uid}: FixtureMember): Promise<void> {
   async function uploadImage(image: Buffer): Promise<string> {
     const path = getDocumentPath(orgId, 'media', createId());
-    await backend.call(uid, 'putMedia', {path, base64: image.toString('base64')});
+    await backend.callFunction(uid, 'putMedia', {path, base64: image.toString('base64')});
     return path;
   }
 

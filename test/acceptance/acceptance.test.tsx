@@ -201,15 +201,15 @@ test('acceptance 8: a member sees only their own receipts, and neither Reports n
   const {orgId} = owner;
   await addReceipt(backend, owner);
   const mobile = createRandomMobile();
-  const {uid} = await backend.call(owner.uid, 'inviteMember', {
+  const {uid} = await backend.callFunction(owner.uid, 'inviteMember', {
     orgId,
     name: 'Rohan Jadhav',
     phone: convertToE164(mobile),
   });
-  await backend.call(uid, 'acceptInvite', {orgId});
+  await backend.callFunction(uid, 'acceptInvite', {orgId});
   await addReceipt(backend, {orgId, uid});
   await addReceipt(backend, owner);
-  const {code} = await backend.call(owner.uid, 'createMemberSignInCode', {orgId, uid});
+  const {code} = await backend.callFunction(owner.uid, 'createMemberSignInCode', {orgId, uid});
 
   await createTestPhone().launchApp();
   await enterText('Mobile number', mobile);

@@ -30,41 +30,41 @@ async function openPreview() {
 test(
   'a new owner signs in, issues a cash receipt, downloads its PDF and finds it in History',
   async () => {
-    const {page, press, fill, waitForText, loggedErrors, close} = await openPreview();
+    const {page, pressControl, enterText, waitForText, loggedErrors, closePage} = await openPreview();
 
-    await fill('Mobile number', createRandomMobile());
-    await press('Continue');
+    await enterText('Mobile number', createRandomMobile());
+    await pressControl('Continue');
     const notice = await page.getByText('Development code').textContent();
-    await fill('6-digit code', notice.slice(-6));
+    await enterText('6-digit code', notice.slice(-6));
 
-    await fill('Your name', 'Sunil Kale');
-    await fill('Organization name', 'Navjeevan Mitra Mandal');
-    await press('Type');
-    await press('Festival group');
-    await press('Create organization');
+    await enterText('Your name', 'Sunil Kale');
+    await enterText('Organization name', 'Navjeevan Mitra Mandal');
+    await pressControl('Type');
+    await pressControl('Festival group');
+    await pressControl('Create organization');
     await waitForText('No receipts yet');
 
-    await press('New receipt');
-    await fill('Donor', '9876543210');
-    await fill('Donor name', 'Anjali Deshpande');
-    await press('Add donor');
-    await fill('Amount', '501');
-    await press('Confirm');
-    await press('Issue');
+    await pressControl('New receipt');
+    await enterText('Donor', '9876543210');
+    await enterText('Donor name', 'Anjali Deshpande');
+    await pressControl('Add donor');
+    await enterText('Amount', '501');
+    await pressControl('Confirm');
+    await pressControl('Issue');
 
     await waitForText('Receipt NMM-1');
     const [download] = await Promise.all([
       page.waitForEvent('download'),
-      press('Save or share PDF').then(() => press('Save to phone')),
+      pressControl('Save or share PDF').then(() => pressControl('Save to phone')),
     ]);
     const pdf = await readPdf(await readFile(await download.path()));
     expect(pdf.text).toMatch(/NMM-1.*Anjali Deshpande.*Five Hundred One Rupees Only/);
 
     await page.reload();
-    await press('History');
+    await pressControl('History');
     await waitForText(/^NMM-1\s· Contribution/);
     expect(loggedErrors).toEqual([]);
-    await close();
+    await closePage();
   },
   TEST_TIMEOUT_MS,
 );

@@ -14,7 +14,7 @@ beforeAll(async () => {
 });
 
 function deleteAccount({uid}) {
-  return backend.call(uid, 'requestDeletion', {scope: 'account'});
+  return backend.callFunction(uid, 'requestDeletion', {scope: 'account'});
 }
 
 test('the account and its Auth user are erased at once', async () => {
@@ -31,7 +31,7 @@ test('no organization keeps the phone number or the e-mail', async () => {
   const {uid, phone, email} = await addAccount(backend);
   const inviters = [await addOrganization(backend), await addOrganization(backend)];
   for (const inviter of inviters) {
-    await backend.call(inviter.uid, 'inviteMember', {orgId: inviter.orgId, name: 'Lata Naik', phone, email});
+    await backend.callFunction(inviter.uid, 'inviteMember', {orgId: inviter.orgId, name: 'Lata Naik', phone, email});
   }
 
   await deleteAccount({uid});
@@ -63,11 +63,11 @@ test('a session that is still open can issue nothing', async () => {
 test('a code that was made before the deletion no longer signs in', async () => {
   const collector = await addMember(backend, owner.orgId);
   const phone = (await firestore.doc(getAccountPath(collector.uid)).get()).get('phone');
-  const {code} = await backend.call(owner.uid, 'createMemberSignInCode', collector);
+  const {code} = await backend.callFunction(owner.uid, 'createMemberSignInCode', collector);
 
   await deleteAccount(collector);
 
-  await expect(backend.call(null, 'verifyCode', {phone, code})).rejects.toMatchObject({
+  await expect(backend.callFunction(null, 'verifyCode', {phone, code})).rejects.toMatchObject({
     details: {reason: 'CODE_EXPIRED'},
   });
 });

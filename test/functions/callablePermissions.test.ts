@@ -64,7 +64,7 @@ afterEach(() => {
 /** A refusal for another declared reason, such as a missing document, comes after the access check. */
 async function hasAccess(uid, name, input) {
   try {
-    await backend.call(uid, name, input);
+    await backend.callFunction(uid, name, input);
     return true;
   } catch (error) {
     if (error.code === 'unauthenticated' || ACCESS_REASONS.includes(error.details?.reason)) {
@@ -90,7 +90,7 @@ test.each(ORGANIZATION_CALLABLES)('%s is open to %j', async (name, expected, inp
 });
 
 test.each(OTHER_SIGNED_IN_CALLABLES)('%s refuses a signed-out caller', async name => {
-  await expect(backend.call(null, name, {})).rejects.toMatchObject({code: 'unauthenticated'});
+  await expect(backend.callFunction(null, name, {})).rejects.toMatchObject({code: 'unauthenticated'});
 });
 
 test('every callable is in this matrix', () => {

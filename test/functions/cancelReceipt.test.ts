@@ -76,7 +76,7 @@ describe('correctReceipt', () => {
   test('the replacement inherits the collector and the event', async () => {
     const member = await addMember(backend, owner.orgId);
     const original = await addReceipt(backend, member);
-    await backend.call(owner.uid, 'startEvent', {orgId: owner.orgId, eventId: 'navratri', name: 'Navratri'});
+    await backend.callFunction(owner.uid, 'startEvent', {orgId: owner.orgId, eventId: 'navratri', name: 'Navratri'});
 
     expect(await correctReceipt(backend, owner, original)).toMatchObject({
       collectorUid: member.uid,

@@ -13,11 +13,11 @@ beforeEach(async () => {
 });
 
 function saveDonor({orgId, uid}, fields = {}) {
-  return backend.call(uid, 'saveDonor', {orgId, donorId: 'anjali', name: 'Anjali', mobile: MOBILE, ...fields});
+  return backend.callFunction(uid, 'saveDonor', {orgId, donorId: 'anjali', name: 'Anjali', mobile: MOBILE, ...fields});
 }
 
 function deleteDonor({orgId, uid}) {
-  return backend.call(uid, 'deleteDonor', {orgId, donorId: 'anjali'});
+  return backend.callFunction(uid, 'deleteDonor', {orgId, donorId: 'anjali'});
 }
 
 async function readDonor(donorId = 'anjali') {
@@ -136,7 +136,11 @@ describe('deleteDonor', () => {
   test('is refused for a donor with a receipt, even a cancelled one', async () => {
     await saveDonor(owner);
     const receipt = await addReceipt(backend, owner, {donorId: 'anjali'});
-    await backend.call(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId: receipt.id, reason: 'Mistake'});
+    await backend.callFunction(owner.uid, 'cancelReceipt', {
+      orgId: owner.orgId,
+      receiptId: receipt.id,
+      reason: 'Mistake',
+    });
 
     await expect(deleteDonor(owner)).rejects.toMatchObject({details: {reason: 'DONOR_HAS_RECEIPTS'}});
   });
@@ -146,7 +150,7 @@ describe('deleteDonor', () => {
     const pendingItemId = await addPendingItem(backend, member, {donorId: 'anjali'});
     await expect(deleteDonor(owner)).rejects.toMatchObject({details: {reason: 'DONOR_HAS_PENDING_ITEMS'}});
 
-    await backend.call(member.uid, 'dropPendingItem', {orgId: owner.orgId, pendingItemId});
+    await backend.callFunction(member.uid, 'dropPendingItem', {orgId: owner.orgId, pendingItemId});
 
     expect(await deleteDonor(owner)).toMatchObject({donor: {isDeleted: true}});
   });

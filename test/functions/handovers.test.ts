@@ -25,7 +25,7 @@ function recordHandover(fields) {
 }
 
 function voidHandover(handoverId) {
-  return backend.call(owner.uid, 'voidHandover', {orgId: owner.orgId, handoverId});
+  return backend.callFunction(owner.uid, 'voidHandover', {orgId: owner.orgId, handoverId});
 }
 
 test('a partial handover leaves the rest in hand', async () => {
@@ -97,7 +97,7 @@ test('cancelling a receipt whose cash was handed over makes the balance negative
 });
 
 test('a removed member can still hand over cash', async () => {
-  await backend.call(owner.uid, 'removeMember', collector);
+  await backend.callFunction(owner.uid, 'removeMember', collector);
 
   await recordHandover({amountPaise: 100_000});
 

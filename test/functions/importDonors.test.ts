@@ -15,9 +15,9 @@ async function readDonorNames(orgId) {
 
 test('a second import of the same donors creates none', async () => {
   const {orgId, uid} = await addOrganization(backend);
-  await backend.call(uid, 'importDonors', {orgId, donors: DONORS});
+  await backend.callFunction(uid, 'importDonors', {orgId, donors: DONORS});
 
-  expect(await backend.call(uid, 'importDonors', {orgId, donors: DONORS})).toEqual({createdCount: 0});
+  expect(await backend.callFunction(uid, 'importDonors', {orgId, donors: DONORS})).toEqual({createdCount: 0});
   expect(await readDonorNames(orgId)).toEqual(['Anjali Deshpande', 'a.b/c']);
 });
 
@@ -25,14 +25,14 @@ test('an import leaves an existing donor unchanged', async () => {
   const owner = await addOrganization(backend);
   await addDonor(backend, owner, {name: 'Anjali D.', mobile: '9876543210'});
 
-  await backend.call(owner.uid, 'importDonors', {orgId: owner.orgId, donors: DONORS});
+  await backend.callFunction(owner.uid, 'importDonors', {orgId: owner.orgId, donors: DONORS});
 
   expect(await readDonorNames(owner.orgId)).toEqual(['Anjali D.', 'a.b/c']);
 });
 
 test('an imported mobile number is not added again by hand', async () => {
   const owner = await addOrganization(backend);
-  await backend.call(owner.uid, 'importDonors', {orgId: owner.orgId, donors: DONORS});
+  await backend.callFunction(owner.uid, 'importDonors', {orgId: owner.orgId, donors: DONORS});
 
   await addDonor(backend, owner, {name: 'Anjali D.', mobile: '9876543210'});
 

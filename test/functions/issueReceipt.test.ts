@@ -75,7 +75,7 @@ test('a purpose that looks like a field path stays text in the summaries', async
 
 test('a deleted donor gets no receipt', async () => {
   const donorId = await addDonor(backend, owner);
-  await backend.call(owner.uid, 'deleteDonor', {orgId: owner.orgId, donorId});
+  await backend.callFunction(owner.uid, 'deleteDonor', {orgId: owner.orgId, donorId});
 
   await expect(addReceipt(backend, owner, {donorId})).rejects.toMatchObject({details: {reason: 'DONOR_UNAVAILABLE'}});
 });
@@ -177,7 +177,7 @@ describe('abortReceiptAttempts', () => {
   const receiptId = 'draft';
 
   function abortAttempts(attemptNumber, {orgId, uid} = owner) {
-    return backend.call(uid, 'abortReceiptAttempts', {orgId, receiptId, attemptNumber});
+    return backend.callFunction(uid, 'abortReceiptAttempts', {orgId, receiptId, attemptNumber});
   }
 
   test('refuses a delayed attempt and accepts the next one', async () => {

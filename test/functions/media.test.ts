@@ -50,13 +50,15 @@ describe('putMedia', () => {
     const base64 = buildFileBase64('png');
     const path = await addImage(backend, owner, base64);
 
-    expect(await backend.call(owner.uid, 'putMedia', {path, base64})).toEqual({});
+    expect(await backend.callFunction(owner.uid, 'putMedia', {path, base64})).toEqual({});
   });
 
   test('never replaces the content of a path', async () => {
     const path = await addImage(backend, owner);
 
-    await expect(backend.call(owner.uid, 'putMedia', {path, base64: buildFileBase64('png')})).rejects.toMatchObject({
+    await expect(
+      backend.callFunction(owner.uid, 'putMedia', {path, base64: buildFileBase64('png')}),
+    ).rejects.toMatchObject({
       details: {reason: 'MEDIA_ALREADY_STORED'},
     });
   });
@@ -102,7 +104,7 @@ describe('removeMedia', () => {
     const path = await addImage(backend, owner);
     await updateOrganization({upiQrPath: path});
 
-    await expect(backend.call(owner.uid, 'removeMedia', {path})).rejects.toMatchObject({
+    await expect(backend.callFunction(owner.uid, 'removeMedia', {path})).rejects.toMatchObject({
       details: {reason: 'MEDIA_IN_USE'},
     });
   });
@@ -113,7 +115,7 @@ describe('removeMedia', () => {
     await addReceipt(backend, owner);
     await updateOrganization({[field]: null});
 
-    await expect(backend.call(owner.uid, 'removeMedia', {path})).rejects.toMatchObject({
+    await expect(backend.callFunction(owner.uid, 'removeMedia', {path})).rejects.toMatchObject({
       details: {reason: 'MEDIA_IN_USE'},
     });
   });
@@ -129,11 +131,11 @@ describe('an archived PDF', () => {
   });
 
   function archiveFile(format) {
-    return backend.call(owner.uid, 'putMedia', {path, base64: buildFileBase64(format)});
+    return backend.callFunction(owner.uid, 'putMedia', {path, base64: buildFileBase64(format)});
   }
 
   function cancelReceipt() {
-    return backend.call(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId, reason: 'Wrong amount'});
+    return backend.callFunction(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId, reason: 'Wrong amount'});
   }
 
   async function readPdfPath() {

@@ -30,7 +30,7 @@ beforeAll(async () => {
 async function collectOutcomes(name, input) {
   const outcomes = {};
   for (const [callerName, {uid}] of Object.entries(callers)) {
-    outcomes[callerName] = await backend.call(uid, name, input).then(
+    outcomes[callerName] = await backend.callFunction(uid, name, input).then(
       () => 'allowed',
       error => error.details?.reason ?? error.code,
     );
@@ -46,7 +46,7 @@ describe('the path of an image', () => {
   ])('%s is allowed for the owner, and %s for collectors', async (name, expected) => {
     const {orgId, uid} = callers.owner;
     const input = {path: getDocumentPath(orgId, 'media', `image-${name}`), base64: buildFileBase64('png')};
-    await backend.call(uid, 'putMedia', input);
+    await backend.callFunction(uid, 'putMedia', input);
 
     expect(await collectOutcomes(name, input)).toEqual({
       owner: 'allowed',
@@ -65,7 +65,7 @@ describe("the path of a collector's receipt PDF", () => {
   ])('%s gives %j', async (name, expected) => {
     const {orgId, id} = await addReceipt(backend, callers.collector);
     const input = {path: getReceiptPdfPath(orgId, id), base64: buildFileBase64('pdf')};
-    await backend.call(callers.collector.uid, 'putMedia', input);
+    await backend.callFunction(callers.collector.uid, 'putMedia', input);
 
     expect(await collectOutcomes(name, input)).toEqual({...expected, ...OUTSIDER_OUTCOMES});
   });

@@ -23,18 +23,18 @@ beforeAll(async () => {
 afterAll(() => Promise.all(connectedClients.map(disconnectClients)));
 
 async function inviteMember(phone, email?) {
-  return (await backend.call(ownerUid, 'inviteMember', {orgId, name: 'Rohan Jadhav', phone, email})).uid;
+  return (await backend.callFunction(ownerUid, 'inviteMember', {orgId, name: 'Rohan Jadhav', phone, email})).uid;
 }
 
 async function connectWithCode(phone, code) {
   const clients = createEmulatorClients(inMemoryPersistence, createId());
   connectedClients.push(clients);
-  await signInWithToken(clients, (await backend.call(null, 'verifyCode', {phone, code})).token);
+  await signInWithToken(clients, (await backend.callFunction(null, 'verifyCode', {phone, code})).token);
   return clients;
 }
 
 async function connectWithOwnerCode(phone, uid) {
-  return connectWithCode(phone, (await backend.call(ownerUid, 'createMemberSignInCode', {orgId, uid})).code);
+  return connectWithCode(phone, (await backend.callFunction(ownerUid, 'createMemberSignInCode', {orgId, uid})).code);
 }
 
 function fetchOrganization(clients, id) {
@@ -64,27 +64,30 @@ test("an owner who invites another owner's number gains nothing in that owner's 
 
   expect(await fetchDocuments(clients, describeMemberships(uid), memberSchema)).toMatchObject([{orgId}]);
   await expect(fetchOrganization(clients, otherOwner.orgId)).rejects.toMatchObject({reason: 'PERMISSION_DENIED'});
-  await expectRejection(backend.call(uid, 'acceptInvite', {orgId: otherOwner.orgId}), 'INVITE_NOT_FOUND');
+  await expectRejection(backend.callFunction(uid, 'acceptInvite', {orgId: otherOwner.orgId}), 'INVITE_NOT_FOUND');
 });
 
 test('createMemberSignInCode refuses a personal account', async () => {
   const uid = await inviteMember(createRandomPhone(), createRandomEmail());
-  await backend.call(uid, 'acceptInvite', {orgId});
+  await backend.callFunction(uid, 'acceptInvite', {orgId});
 
-  await expectRejection(backend.call(ownerUid, 'createMemberSignInCode', {orgId, uid}), 'COLLECTOR_ACCOUNT_REQUIRED');
+  await expectRejection(
+    backend.callFunction(ownerUid, 'createMemberSignInCode', {orgId, uid}),
+    'COLLECTOR_ACCOUNT_REQUIRED',
+  );
 });
 
 test("createMemberSignInCode refuses another organization's collector", async () => {
   const {uid} = await addMember(backend, (await addOrganization(backend)).orgId);
 
-  await expectRejection(backend.call(ownerUid, 'createMemberSignInCode', {orgId, uid}), 'MEMBER_NOT_FOUND');
+  await expectRejection(backend.callFunction(ownerUid, 'createMemberSignInCode', {orgId, uid}), 'MEMBER_NOT_FOUND');
 });
 
 test('a collector account cannot create an organization', async () => {
   const uid = await inviteMember(createRandomPhone());
   const input = {name: 'Jai Hind Mandal', type: 'festival', ownerName: 'Rohan', addressLines: [], language: 'en'};
 
-  await expectRejection(backend.call(uid, 'createOrganization', input), 'PERSONAL_ACCOUNT_REQUIRED');
+  await expectRejection(backend.callFunction(uid, 'createOrganization', input), 'PERSONAL_ACCOUNT_REQUIRED');
 });
 
 test("a removed collector's old session cannot accept a new invite, and a new sign-in can", async () => {
@@ -93,7 +96,7 @@ test("a removed collector's old session cannot accept a new invite, and a new si
   const oldClients = await connectWithOwnerCode(phone, uid);
   await callFunction(oldClients, 'acceptInvite', {orgId});
 
-  await backend.call(ownerUid, 'removeMember', {orgId, uid});
+  await backend.callFunction(ownerUid, 'removeMember', {orgId, uid});
   await inviteMember(phone);
 
   await expect(callFunction(oldClients, 'acceptInvite', {orgId})).rejects.toMatchObject({
@@ -110,8 +113,8 @@ test('removal revokes the tokens of a collector account and not of a personal ac
   const collectorUid = await inviteMember(createRandomPhone());
   const personalUid = await inviteMember(createRandomPhone(), createRandomEmail());
 
-  await backend.call(ownerUid, 'removeMember', {orgId, uid: collectorUid});
-  await backend.call(ownerUid, 'removeMember', {orgId, uid: personalUid});
+  await backend.callFunction(ownerUid, 'removeMember', {orgId, uid: collectorUid});
+  await backend.callFunction(ownerUid, 'removeMember', {orgId, uid: personalUid});
 
   expect(revokeRefreshTokens.mock.calls).toEqual([[collectorUid]]);
 });
@@ -120,7 +123,7 @@ test("a collector's old session stays refused after they rejoin on another phone
   const phone = createRandomPhone();
   const uid = await inviteMember(phone);
   const oldClients = await connectWithOwnerCode(phone, uid);
-  await backend.call(ownerUid, 'removeMember', {orgId, uid});
+  await backend.callFunction(ownerUid, 'removeMember', {orgId, uid});
   await inviteMember(phone);
 
   await callFunction(await connectWithOwnerCode(phone, uid), 'acceptInvite', {orgId});

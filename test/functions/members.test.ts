@@ -2,7 +2,7 @@ import {addDonor, addMember, addOrganization, addReceipt} from '../../dev/fixtur
 import {createRandomEmail, createRandomPhone, createSignInBackend, expectRejection} from '../support/signIn';
 
 const backend = createSignInBackend();
-const {call, readDocument} = backend;
+const {callFunction, readDocument} = backend;
 let orgId;
 let ownerUid;
 let phone;
@@ -16,7 +16,7 @@ beforeEach(() => {
 });
 
 async function inviteMember(fields = {}) {
-  return (await call(ownerUid, 'inviteMember', {orgId, name: 'Rohan Jadhav', phone, ...fields})).uid;
+  return (await callFunction(ownerUid, 'inviteMember', {orgId, name: 'Rohan Jadhav', phone, ...fields})).uid;
 }
 
 function readMember(uid) {
@@ -53,7 +53,7 @@ describe('invites', () => {
   });
 
   test("an active member's number cannot be invited", async () => {
-    await call(await inviteMember(), 'acceptInvite', {orgId});
+    await callFunction(await inviteMember(), 'acceptInvite', {orgId});
 
     await expectRejection(inviteMember(), 'ALREADY_A_MEMBER');
   });
@@ -68,24 +68,24 @@ describe('invites', () => {
   test('accepting twice succeeds', async () => {
     const uid = await inviteMember();
 
-    await call(uid, 'acceptInvite', {orgId});
-    await call(uid, 'acceptInvite', {orgId});
+    await callFunction(uid, 'acceptInvite', {orgId});
+    await callFunction(uid, 'acceptInvite', {orgId});
 
     expect(await readMember(uid)).toMatchObject({status: 'active'});
   });
 
   test('a declined invite cannot be accepted', async () => {
     const uid = await inviteMember();
-    await call(uid, 'declineInvite', {orgId});
+    await callFunction(uid, 'declineInvite', {orgId});
 
-    await expectRejection(call(uid, 'acceptInvite', {orgId}), 'INVITE_NOT_FOUND');
+    await expectRejection(callFunction(uid, 'acceptInvite', {orgId}), 'INVITE_NOT_FOUND');
   });
 
   test('a withdrawn invite cannot be accepted', async () => {
     const uid = await inviteMember();
-    await call(ownerUid, 'removeMember', {orgId, uid});
+    await callFunction(ownerUid, 'removeMember', {orgId, uid});
 
-    await expectRejection(call(uid, 'acceptInvite', {orgId}), 'INVITE_NOT_FOUND');
+    await expectRejection(callFunction(uid, 'acceptInvite', {orgId}), 'INVITE_NOT_FOUND');
   });
 });
 
@@ -94,7 +94,7 @@ describe('removal', () => {
     const member = await addMember(backend, orgId);
     const receipt = await addReceipt(backend, member);
 
-    await call(ownerUid, 'removeMember', member);
+    await callFunction(ownerUid, 'removeMember', member);
 
     await expectRejection(addDonor(backend, member), 'NOT_A_MEMBER');
     expect(await readDocument(`organizations/${orgId}/receipts/${receipt.id}`)).toMatchObject({
@@ -104,24 +104,24 @@ describe('removal', () => {
   });
 
   test('the owner cannot be removed', async () => {
-    await expectRejection(call(ownerUid, 'removeMember', {orgId, uid: ownerUid}), 'OWNER_NOT_REMOVABLE');
+    await expectRejection(callFunction(ownerUid, 'removeMember', {orgId, uid: ownerUid}), 'OWNER_NOT_REMOVABLE');
   });
 
   test('the owner cannot leave by declining', async () => {
-    await expectRejection(call(ownerUid, 'declineInvite', {orgId}), 'INVITE_NOT_FOUND');
+    await expectRejection(callFunction(ownerUid, 'declineInvite', {orgId}), 'INVITE_NOT_FOUND');
   });
 
   test('a removed collector gets no code, from the owner or by e-mail', async () => {
     const uid = await inviteMember();
-    await call(ownerUid, 'removeMember', {orgId, uid});
+    await callFunction(ownerUid, 'removeMember', {orgId, uid});
 
-    await expectRejection(call(ownerUid, 'createMemberSignInCode', {orgId, uid}), 'MEMBER_NOT_FOUND');
+    await expectRejection(callFunction(ownerUid, 'createMemberSignInCode', {orgId, uid}), 'MEMBER_NOT_FOUND');
     expect(await backend.requestCode(phone)).toMatchObject([{email: null, purpose: {type: 'signIn'}}]);
   });
 
   test('a member who is invited again keeps their uid', async () => {
     const uid = await inviteMember();
-    await call(ownerUid, 'removeMember', {orgId, uid});
+    await callFunction(ownerUid, 'removeMember', {orgId, uid});
 
     expect(await inviteMember()).toBe(uid);
   });

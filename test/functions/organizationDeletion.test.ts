@@ -31,7 +31,7 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 function requestDeletion({orgId, uid}, fields = {}) {
-  return backend.call(uid, 'requestDeletion', {
+  return backend.callFunction(uid, 'requestDeletion', {
     scope: 'organization',
     orgId,
     orgName: 'Navjeevan Mitra Mandal',
@@ -53,7 +53,7 @@ function dumpOrganization({orgId}) {
 }
 
 async function inviteByEmail({orgId, uid}, {phone, email}) {
-  return (await backend.call(uid, 'inviteMember', {orgId, name: 'Lata Naik', phone, email})).uid;
+  return (await backend.callFunction(uid, 'inviteMember', {orgId, name: 'Lata Naik', phone, email})).uid;
 }
 
 /** Returns an organization with data of every kind, and the unique values in that data. */
@@ -68,13 +68,13 @@ async function addPopulatedOrganization() {
   const {orgId} = owner;
   const collector = await addMember(backend, orgId, {name: collectorName});
   await inviteByEmail(owner, {phone: `+91${inviteeMobile}`, email});
-  await backend.call(owner.uid, 'createMemberSignInCode', collector);
+  await backend.callFunction(owner.uid, 'createMemberSignInCode', collector);
   await addImage(backend, owner, image);
   const donorId = await addDonor(backend, collector, {name: donorName, mobile: donorMobile});
   await addPendingItem(backend, collector, {donorId, purpose});
   await addReceipt(backend, collector, {donorId, mode: 'upi', reference, isPaymentVerified: true});
   const {id, verificationToken} = await addReceipt(backend, collector, {donorId, purpose});
-  await backend.call(collector.uid, 'putMedia', {path: getReceiptPdfPath(orgId, id), base64: pdf});
+  await backend.callFunction(collector.uid, 'putMedia', {path: getReceiptPdfPath(orgId, id), base64: pdf});
   await addHandover(backend, owner, {collectorUid: collector.uid, amountPaise: 10_000, note});
 
   const accounts = await firestore.getAll(...[owner, collector].map(({uid}) => firestore.doc(getAccountPath(uid))));
@@ -116,7 +116,7 @@ describe('the request', () => {
     await requestDeletion(owner, {shouldDeleteAccount: true});
     currentTime = TIME_BEFORE_DUE;
 
-    await backend.call(owner.uid, 'withdrawDeletion', owner);
+    await backend.callFunction(owner.uid, 'withdrawDeletion', owner);
     await runDailyFunction();
 
     expect(await dumpOrganization(owner)).toEqual(expectedDocuments);
@@ -127,7 +127,7 @@ describe('the request', () => {
     await requestDeletion(owner);
     currentTime = DUE_TIME;
 
-    await expect(backend.call(owner.uid, 'withdrawDeletion', owner)).rejects.toMatchObject({
+    await expect(backend.callFunction(owner.uid, 'withdrawDeletion', owner)).rejects.toMatchObject({
       details: {reason: 'DELETION_ALREADY_DUE'},
     });
   });
@@ -175,7 +175,7 @@ describe('the daily function', () => {
   test('keeps the account of an owner who has another organization', async () => {
     const owner = await addOrganization(backend);
     const secondInput = {name: 'Second', type: 'club', ownerName: 'Sunil Kale', addressLines: [], language: 'en'};
-    await backend.call(owner.uid, 'createOrganization', secondInput);
+    await backend.callFunction(owner.uid, 'createOrganization', secondInput);
     await requestDeletion(owner, {shouldDeleteAccount: true});
 
     await runDailyFunction();
@@ -185,14 +185,14 @@ describe('the daily function', () => {
 
   test('keeps a purchase as redeemed, without its organization', async () => {
     const {orgId, uid} = await addOrganization(backend);
-    const {accountToken} = await backend.call(uid, 'preparePurchase', {orgId, store: 'googlePlay'});
+    const {accountToken} = await backend.callFunction(uid, 'preparePurchase', {orgId, store: 'googlePlay'});
     const proof = JSON.stringify({
       transactionId: createId(),
       productId: YEARLY_PLAN_ID,
       accountToken,
       state: 'purchased',
     });
-    await backend.call(uid, 'verifyPurchase', {orgId, store: 'googlePlay', proof});
+    await backend.callFunction(uid, 'verifyPurchase', {orgId, store: 'googlePlay', proof});
     const [purchase] = (await firestore.collection('purchases').where('orgId', '==', orgId).get()).docs;
     await requestDeletion({orgId, uid});
 

@@ -64,9 +64,9 @@ describe('createOrganization', () => {
 
   test('returns the first organization for a repeated requestId', async () => {
     const {uid} = await addAccount(backend);
-    const firstResponse = await backend.call(uid, 'createOrganization', {...INPUT, requestId: 'r1'});
+    const firstResponse = await backend.callFunction(uid, 'createOrganization', {...INPUT, requestId: 'r1'});
 
-    expect(await backend.call(uid, 'createOrganization', {...INPUT, requestId: 'r1'})).toEqual(firstResponse);
+    expect(await backend.callFunction(uid, 'createOrganization', {...INPUT, requestId: 'r1'})).toEqual(firstResponse);
     expect(await countOrganizations(uid)).toBe(1);
   });
 
@@ -80,7 +80,7 @@ describe('createOrganization', () => {
     const {uid} = await addAccount(backend);
 
     await expect(
-      backend.call(uid, 'createOrganization', {...INPUT, logoBase64: buildFileBase64('gif')}),
+      backend.callFunction(uid, 'createOrganization', {...INPUT, logoBase64: buildFileBase64('gif')}),
     ).rejects.toMatchObject({details: {reason: 'MEDIA_NOT_AN_IMAGE'}});
     expect(await countOrganizations(uid)).toBe(0);
   });
@@ -94,7 +94,7 @@ test.each([
   const member = await addMember(backend, orgId, {status});
   await backend.firestore.doc(getOrganizationPath(orgId)).update({name: 'Jai Hind Mandal'});
 
-  await backend.call(uid, 'syncOrganizationName', {orgId});
+  await backend.callFunction(uid, 'syncOrganizationName', {orgId});
 
   expect((await readDocument(getDocumentPath(orgId, 'members', member.uid))).orgName).toBe(expected);
 });

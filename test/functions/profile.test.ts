@@ -2,7 +2,7 @@ import {addAccount, addMember, addOrganization, addReceipt} from '../../dev/fixt
 import {createRandomEmail, createSignInBackend, createWrongCode, expectRejection} from '../support/signIn';
 
 const backend = createSignInBackend();
-const {call, readDocument} = backend;
+const {callFunction, readDocument} = backend;
 let orgId;
 
 beforeAll(async () => {
@@ -10,14 +10,14 @@ beforeAll(async () => {
 });
 
 async function requestEmailChange(uid, email = createRandomEmail()) {
-  return (await call(uid, 'requestEmailChangeCode', {email})).deliveries[0];
+  return (await callFunction(uid, 'requestEmailChangeCode', {email})).deliveries[0];
 }
 
 test('a new name is printed on later receipts and not on earlier ones', async () => {
   const member = await addMember(backend, orgId);
   const {id} = await addReceipt(backend, member);
 
-  await call(member.uid, 'changeName', {name: 'रोहन जाधव'});
+  await callFunction(member.uid, 'changeName', {name: 'रोहन जाधव'});
 
   expect((await addReceipt(backend, member)).collectorName).toBe('रोहन जाधव');
   expect((await readDocument(`organizations/${member.orgId}/receipts/${id}`)).collectorName).toBe('Rohan Jadhav');
@@ -26,7 +26,7 @@ test('a new name is printed on later receipts and not on earlier ones', async ()
 test('a removed member cannot change their name in the organization', async () => {
   const {uid} = await addMember(backend, orgId, {status: 'removed'});
 
-  await call(uid, 'changeName', {name: 'Someone Else'});
+  await callFunction(uid, 'changeName', {name: 'Someone Else'});
 
   expect((await readDocument(`organizations/${orgId}/members/${uid}`)).name).toBe('Rohan Jadhav');
 });
@@ -36,7 +36,7 @@ test('after the code sent to a new address is entered, sign-in codes go only the
   const email = createRandomEmail();
   const delivery = await requestEmailChange(uid, email);
 
-  await call(uid, 'changeEmail', {code: delivery.code});
+  await callFunction(uid, 'changeEmail', {code: delivery.code});
 
   expect(delivery.email).toBe(email);
   expect(await backend.requestCode(phone)).toMatchObject([{email}]);
@@ -46,7 +46,7 @@ test('a wrong code leaves the e-mail unchanged', async () => {
   const {uid, email} = await addAccount(backend);
   const {code} = await requestEmailChange(uid);
 
-  await expectRejection(call(uid, 'changeEmail', {code: createWrongCode(code)}), 'CODE_INCORRECT');
+  await expectRejection(callFunction(uid, 'changeEmail', {code: createWrongCode(code)}), 'CODE_INCORRECT');
   expect((await readDocument(`accounts/${uid}`)).email).toBe(email);
 });
 
@@ -61,7 +61,7 @@ test("the e-mail of the number's other account is refused", async () => {
   const {uid, phone} = await addAccount(backend);
   const {code} = await requestEmailChange(uid, (await addAccount(backend, {phone})).email);
 
-  await expectRejection(call(uid, 'changeEmail', {code}), 'EMAIL_IN_USE');
+  await expectRejection(callFunction(uid, 'changeEmail', {code}), 'EMAIL_IN_USE');
 });
 
 test('a collector account cannot add an e-mail', async () => {
@@ -77,5 +77,5 @@ test.each([
   const {uid} = await addMember(backend, orgId);
   await backend.firestore.doc(`organizations/${orgId}/members/${uid}`).update({removedAt: new Date('2100-01-01')});
 
-  await expectRejection(call(uid, name, input), 'NOT_A_MEMBER');
+  await expectRejection(callFunction(uid, name, input), 'NOT_A_MEMBER');
 });

@@ -64,7 +64,12 @@ function createRequest({owner, collectors, donorIds, receiptsById, handoverIds, 
 
   async function recordHandover() {
     const {collectorUid} = receipt;
-    await backend.call(uid, 'recordHandover', {orgId, handoverId: id, collectorUid, amountPaise: receipt.amountPaise});
+    await backend.callFunction(uid, 'recordHandover', {
+      orgId,
+      handoverId: id,
+      collectorUid,
+      amountPaise: receipt.amountPaise,
+    });
     handoverIds.push(id);
   }
 
@@ -74,8 +79,8 @@ function createRequest({owner, collectors, donorIds, receiptsById, handoverIds, 
     cancel: receipt && (() => cancelReceipt(backend, owner, receipt)),
     correct: receipt && (() => correctReceipt(backend, owner, receipt, fields).then(recordReceipt)),
     handOver: receipt && recordHandover,
-    voidHandover: handoverId && (() => backend.call(uid, 'voidHandover', {orgId, handoverId})),
-    startEvent: () => backend.call(uid, 'startEvent', {orgId, eventId: id, name: 'Festival'}),
+    voidHandover: handoverId && (() => backend.callFunction(uid, 'voidHandover', {orgId, handoverId})),
+    startEvent: () => backend.callFunction(uid, 'startEvent', {orgId, eventId: id, name: 'Festival'}),
   }[step.type];
 }
 

@@ -21,11 +21,11 @@ beforeEach(() => {
 
 function saveItem({orgId, uid}, fields = {}) {
   const request = {orgId, pendingItemId, donorId, amountPaise: 100_000, purpose: 'Vargani', ...fields};
-  return backend.call(uid, 'savePendingItem', request);
+  return backend.callFunction(uid, 'savePendingItem', request);
 }
 
 function dropItem({orgId, uid}) {
-  return backend.call(uid, 'dropPendingItem', {orgId, pendingItemId});
+  return backend.callFunction(uid, 'dropPendingItem', {orgId, pendingItemId});
 }
 
 function collectItem() {
@@ -60,7 +60,7 @@ test.each([
 });
 
 test('an item for a deleted donor is refused', async () => {
-  await backend.call(owner.uid, 'deleteDonor', {orgId: owner.orgId, donorId: 'deleted'});
+  await backend.callFunction(owner.uid, 'deleteDonor', {orgId: owner.orgId, donorId: 'deleted'});
 
   await expect(saveItem(member, {donorId: 'deleted'})).rejects.toMatchObject({details: {reason: 'DONOR_DELETED'}});
 });

@@ -11,11 +11,11 @@ const SETTINGS = {SIGNING_SECRET: 'secret', MAIL_FROM: 'codes@example.org', APP_
 let owner;
 
 function requestCode() {
-  return backend.call(null, 'requestCode', {phone: '+919876543210', email: 'owner@example.org'});
+  return backend.callFunction(null, 'requestCode', {phone: '+919876543210', email: 'owner@example.org'});
 }
 
 function callStoreFunction(store, name = 'preparePurchase') {
-  return backend.call(owner.uid, name, {orgId: owner.orgId, store, proof: 'proof'});
+  return backend.callFunction(owner.uid, name, {orgId: owner.orgId, store, proof: 'proof'});
 }
 
 const REQUESTS_BY_SETTING = {

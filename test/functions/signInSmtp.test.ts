@@ -42,7 +42,7 @@ beforeEach(() => {
 });
 
 function requestCode(input) {
-  return backend.call(null, 'requestCode', input);
+  return backend.callFunction(null, 'requestCode', input);
 }
 
 test('the code arrives by e-mail, signs in, and is not in the response', async () => {
@@ -66,7 +66,7 @@ test.each([
 
 test("the owner's e-mail names the collector as plain text, in the organization's language", async () => {
   const {orgId, uid} = await addOrganization(backend, {language: 'mr'});
-  await backend.call(uid, 'inviteMember', {orgId, name: '<b>रोहन</b>', phone});
+  await backend.callFunction(uid, 'inviteMember', {orgId, name: '<b>रोहन</b>', phone});
 
   await requestCode({phone});
 

@@ -88,11 +88,11 @@ test("one client's repeated guesses are throttled without blocking another clien
 
 test("an owner's codes are counted apart from requests for the collector's number", async () => {
   const {orgId, uid: ownerUid} = await addOrganization(backend);
-  const {uid} = await backend.call(ownerUid, 'inviteMember', {orgId, name: 'Rohan Jadhav', phone});
+  const {uid} = await backend.callFunction(ownerUid, 'inviteMember', {orgId, name: 'Rohan Jadhav', phone});
   await repeatAction(8, () => requestCode(phone));
   await expectRejection(requestCode(phone), 'TOO_MANY_REQUESTS');
 
-  const {code} = await backend.call(ownerUid, 'createMemberSignInCode', {orgId, uid});
+  const {code} = await backend.callFunction(ownerUid, 'createMemberSignInCode', {orgId, uid});
 
   expect(await backend.verifyCode(phone, code)).toBe(uid);
 });

@@ -28,7 +28,11 @@ test("a receipt's link opens a page with its details", async () => {
 test('the page of a cancelled receipt says so and holds nothing about the donor', async () => {
   const donorId = await addDonor(backend, owner, {name: 'Meera', mobile: '9123456789', address: 'Kothrud'});
   const receipt = await addReceipt(backend, owner, {donorId, purpose: 'Memorial', mode: 'cheque', reference: '004512'});
-  await backend.call(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId: receipt.id, reason: 'Bounced'});
+  await backend.callFunction(owner.uid, 'cancelReceipt', {
+    orgId: owner.orgId,
+    receiptId: receipt.id,
+    reason: 'Bounced',
+  });
 
   const {texts, html} = await fetchPage(receipt);
 

@@ -73,7 +73,7 @@ beforeAll(async () => {
     now = new Date(`${time}+05:30`);
     await activatePlan(backend, orgId);
     if (time === SECOND_EVENT_START_TIME) {
-      await backend.call(uid, 'startEvent', {orgId, eventId: SECOND_EVENT_ID, name: 'Navratri'});
+      await backend.callFunction(uid, 'startEvent', {orgId, eventId: SECOND_EVENT_ID, name: 'Navratri'});
     }
     for (let index = 0; index < RECEIPTS_PER_TIME; index += 1) {
       await issueVariedReceipt(`${time} ${index}`);

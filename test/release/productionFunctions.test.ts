@@ -16,7 +16,7 @@ beforeAll(async () => {
   emulator = await startProductionEmulator();
   expect(await emulator.waitForOutput('All emulators ready')).toContain('Loaded functions definitions');
 });
-afterAll(() => emulator.stop());
+afterAll(() => emulator.stopProcess());
 
 test('the production entry serves every callable in Mumbai with its secrets', async () => {
   const {backends} = await (await fetch(`${emulator.url}/backends`)).json();

@@ -49,7 +49,7 @@ beforeAll(async () => {
   });
   const cancelledReceipt = await addReceipt(backend, renamedCollector, {amountPaise: 70_000, purpose: 'a.b/c'});
   now = AT_IST_MIDNIGHT;
-  await backend.call(renamedCollector.uid, 'changeName', {name: 'Sneha K'});
+  await backend.callFunction(renamedCollector.uid, 'changeName', {name: 'Sneha K'});
   await addReceipt(backend, renamedCollector, {
     amountPaise: 200_000,
     purpose: '__x__',
@@ -57,11 +57,11 @@ beforeAll(async () => {
     reference: '000123',
   });
   await addReceipt(backend, owner, {amountPaise: 25_100, purpose: '__proto__'});
-  await backend.call(renamedCollector.uid, 'changeName', {name: 'Sneha Patil'});
+  await backend.callFunction(renamedCollector.uid, 'changeName', {name: 'Sneha Patil'});
   await cancelReceipt(backend, owner, cancelledReceipt);
   // The replacement is dated today and belongs to the earlier event.
   await correctReceipt(backend, owner, earlierEventReceipt, {amountPaise: 1_100});
-  await backend.call(owner.uid, 'removeMember', removedCollector);
+  await backend.callFunction(owner.uid, 'removeMember', removedCollector);
   await addPendingItem(backend, owner, {donorId: await addDonor(backend, owner), amountPaise: 100_000});
   await addPendingItem(backend, renamedCollector, {donorId: await addDonor(backend, owner), amountPaise: 30_000});
 

@@ -141,7 +141,7 @@ describe('Donors', () => {
 
   test('"Not yet this event" lists a donor whose only receipt is from an earlier event', async () => {
     await addReceipt(backend, owner, {donorId: await addDonor(backend, owner, {name: 'Vikram Pawar'})});
-    await backend.call(owner.uid, 'startEvent', {orgId: owner.orgId, eventId: 'navratri', name: 'Navratri'});
+    await backend.callFunction(owner.uid, 'startEvent', {orgId: owner.orgId, eventId: 'navratri', name: 'Navratri'});
     await addReceipt(backend, owner);
     await openTab('Donors', '2 donors');
 

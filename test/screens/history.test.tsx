@@ -88,7 +88,7 @@ test('the search finds receipts of an earlier event by number, UTR, mobile and n
   await addReceipt(backend, owner, {donorId: sureshId});
   await addReceipt(backend, owner, {...UPI, reference: '612345678901'});
   await addReceipt(backend, owner, {donorId: await addDonor(backend, owner, {name: 'माधुरी पाटील'})});
-  await backend.call(owner.uid, 'startEvent', {orgId: owner.orgId, eventId: 'navratri', name: 'Navratri'});
+  await backend.callFunction(owner.uid, 'startEvent', {orgId: owner.orgId, eventId: 'navratri', name: 'Navratri'});
   await addReceipt(backend, owner, {donorId: sureshId});
   await openHistory(owner);
 

@@ -24,7 +24,7 @@ async function openMembers() {
 
 async function invitePersonalAccount(account) {
   const input = {orgId: owner.orgId, name: 'Meera Joshi', phone: account.phone, email: account.email};
-  return (await backend.call(owner.uid, 'inviteMember', input)).uid;
+  return (await backend.callFunction(owner.uid, 'inviteMember', input)).uid;
 }
 
 /** Leaves the app offline on Home, with a ₹501 draft and its new donor unsent. */
@@ -140,7 +140,7 @@ test('an owner joins a second organization and switches back, with no donor shar
 test('a removed collector can pass unsent work to the owner before it is erased, also after a restart', async () => {
   const member = await addMember(backend, owner.orgId);
   await launchWithUnsentWork(member.uid);
-  await backend.call(owner.uid, 'removeMember', member);
+  await backend.callFunction(owner.uid, 'removeMember', member);
   await phone.setOnline(true);
   await screen.findByText('Access ended');
   await phone.setOnline(false);
@@ -163,9 +163,9 @@ test('a phone that was offline during a removal stays out after the collector re
   await phone.launchAsUser(uid);
   await screen.findByText('No receipts yet');
   await phone.setOnline(false);
-  await backend.call(owner.uid, 'removeMember', {orgId, uid});
-  await backend.call(owner.uid, 'inviteMember', {orgId, name: 'Rohan Jadhav', phone: account.phone});
-  await backend.call(uid, 'acceptInvite', {orgId});
+  await backend.callFunction(owner.uid, 'removeMember', {orgId, uid});
+  await backend.callFunction(owner.uid, 'inviteMember', {orgId, name: 'Rohan Jadhav', phone: account.phone});
+  await backend.callFunction(uid, 'acceptInvite', {orgId});
 
   await phone.setOnline(true);
 

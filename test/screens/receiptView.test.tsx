@@ -148,7 +148,7 @@ test('the record of a corrected receipt names each actor and links both receipts
   const collector = await addMember(backend, owner.orgId);
   const {id, donorId} = await showReceipt(createTestPhone(), {mode: 'upi', isPaymentVerified: true}, collector);
 
-  await backend.call(owner.uid, 'correctReceipt', {
+  await backend.callFunction(owner.uid, 'correctReceipt', {
     orgId: owner.orgId,
     receiptId: id,
     reason: 'Wrong amount',

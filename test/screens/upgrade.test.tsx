@@ -25,7 +25,7 @@ async function openUpgrade({uid}, billingState = {}, label = 'Upgrade') {
 }
 
 async function addUnfinishedPurchase({billing}, {orgId, uid}) {
-  const {accountToken} = await backend.call(uid, 'preparePurchase', {orgId, store: billing.store});
+  const {accountToken} = await backend.callFunction(uid, 'preparePurchase', {orgId, store: billing.store});
   await billing.purchase('saabhar_plan_1_year', accountToken);
 }
 

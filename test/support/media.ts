@@ -21,6 +21,6 @@ export function createImagePath(orgId) {
 /** Stores an image and returns its path. */
 export async function addImage(backend, {orgId, uid}, base64 = buildFileBase64('png')) {
   const path = createImagePath(orgId);
-  await backend.call(uid, 'putMedia', {path, base64});
+  await backend.callFunction(uid, 'putMedia', {path, base64});
   return path;
 }

@@ -66,7 +66,7 @@ export async function startProductionEmulator() {
       }
       return output;
     },
-    async stop() {
+    async stopProcess() {
       child.kill('SIGINT');
       await exit;
       rmSync(directory, {recursive: true});

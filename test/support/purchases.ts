@@ -3,13 +3,13 @@ import {addOrganization} from '../../dev/fixtures';
 /** Returns the owner of a new organization, ready to buy from `store`. */
 export async function addBuyer(backend, store) {
   const {orgId, uid} = await addOrganization(backend);
-  const {accountToken} = await backend.call(uid, 'preparePurchase', {orgId, store});
+  const {accountToken} = await backend.callFunction(uid, 'preparePurchase', {orgId, store});
   return {
     orgId,
     accountToken,
     /** Resolves to `granted` or to the reason of the refusal. */
     submitProof: proof =>
-      backend.call(uid, 'verifyPurchase', {orgId, store, proof}).then(
+      backend.callFunction(uid, 'verifyPurchase', {orgId, store, proof}).then(
         () => 'granted',
         error => error.details?.reason ?? Promise.reject(error),
       ),

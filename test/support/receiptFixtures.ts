@@ -8,14 +8,14 @@ export function setIssuedCount({firestore}, orgId, count) {
 }
 
 export async function cancelReceipt(backend, {orgId, uid}, {id}, reason = 'Wrong amount') {
-  const {receipt} = await backend.call(uid, 'cancelReceipt', {orgId, receiptId: id, reason});
+  const {receipt} = await backend.callFunction(uid, 'cancelReceipt', {orgId, receiptId: id, reason});
   return receipt;
 }
 
 /** Returns the replacement, which repeats `original` apart from `fields`. */
 export async function correctReceipt(backend, {orgId, uid}, original, fields = {}) {
   const {donorId, amountPaise, purpose, mode, reference} = original;
-  const {receipt} = await backend.call(uid, 'correctReceipt', {
+  const {receipt} = await backend.callFunction(uid, 'correctReceipt', {
     orgId,
     receiptId: original.id,
     reason: 'Wrong amount',

@@ -27,12 +27,12 @@ export function createSignInBackend(overrides = {}) {
   });
 
   async function requestCode(phone, email?) {
-    return (await backend.call(null, 'requestCode', {phone, email})).deliveries;
+    return (await backend.callFunction(null, 'requestCode', {phone, email})).deliveries;
   }
 
   /** Returns the uid that the custom token signs in. */
   async function verifyCode(phone, code) {
-    const {token} = await backend.call(null, 'verifyCode', {phone, code});
+    const {token} = await backend.callFunction(null, 'verifyCode', {phone, code});
     return JSON.parse(Buffer.from(token.split('.')[1], 'base64url').toString()).uid;
   }
 

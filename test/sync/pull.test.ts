@@ -48,7 +48,7 @@ test('a pull applies a new total and a deletion', async () => {
   const deletedId = await addDonor(backend, owner);
   await phone.sync.pullChanges();
   await addReceipt(backend, owner, {donorId});
-  await backend.call(owner.uid, 'deleteDonor', {orgId: owner.orgId, donorId: deletedId});
+  await backend.callFunction(owner.uid, 'deleteDonor', {orgId: owner.orgId, donorId: deletedId});
 
   await phone.sync.pullChanges();
 
@@ -65,7 +65,7 @@ test('watchServer applies an added, an edited and a dropped pending item', async
   await waitUntil(() => phone.getState().hasDownloadedPendingItems);
 
   await saveItem('c', 400);
-  await backend.call(owner.uid, 'dropPendingItem', {orgId: owner.orgId, pendingItemId: 'b'});
+  await backend.callFunction(owner.uid, 'dropPendingItem', {orgId: owner.orgId, pendingItemId: 'b'});
   await saveItem('a', 100);
   await waitUntil(() => phone.getState().pendingItems.some(({id}) => id === 'a'));
   stopWatching();

@@ -37,7 +37,7 @@ export async function createSyncPhone(backend, {orgId, uid}) {
     if (fault === 'dropRequest') {
       throw new ConnectionError('The request was dropped');
     }
-    const [result] = await Promise.allSettled([backend.call(uid, name, input)]);
+    const [result] = await Promise.allSettled([backend.callFunction(uid, name, input)]);
     if (fault === 'dropResponse') {
       throw new ConnectionError('The response was dropped');
     }

@@ -3,47 +3,47 @@ import {addMember, addOrganization} from '../../fixtures';
 import type {Driver} from '../driver';
 
 export async function captureScreens(
-  {t, signIn, press, fill, capture, waitForText, setOnline}: Driver,
+  {t, signIn, pressControl, enterText, captureScreen, waitForText, setOnline}: Driver,
   backend: Backend,
 ): Promise<void> {
   const owner = await addOrganization(backend);
   const member = await addMember(backend, owner.orgId, {status: 'invited'});
-  await backend.call(owner.uid, 'createMemberSignInCode', member);
+  await backend.callFunction(owner.uid, 'createMemberSignInCode', member);
   await signIn(member.uid);
   await waitForText(t('members.join.accept'));
-  await capture('join');
-  await press(t('members.join.accept'));
+  await captureScreen('join');
+  await pressControl(t('members.join.accept'));
   await waitForText(t('home.emptyTitle'));
 
-  await press(t('common.tabs.NewReceipt'));
+  await pressControl(t('common.tabs.NewReceipt'));
   await setOnline(false);
-  await fill(t('newReceipt.donor.label'), '9876543210');
-  await fill(t('newReceipt.donor.name'), 'Anjali Deshpande');
-  await press(t('donors.add'));
-  await fill(t('newReceipt.amount'), '501');
-  await press(t('newReceipt.confirm'));
-  await press(t('newReceipt.issue'));
+  await enterText(t('newReceipt.donor.label'), '9876543210');
+  await enterText(t('newReceipt.donor.name'), 'Anjali Deshpande');
+  await pressControl(t('donors.add'));
+  await enterText(t('newReceipt.amount'), '501');
+  await pressControl(t('newReceipt.confirm'));
+  await pressControl(t('newReceipt.issue'));
   await waitForText(t('newReceipt.drafts.connect'));
-  await press(t('common.back'));
+  await pressControl(t('common.back'));
 
-  await press(t('home.settings'));
-  await press(t('members.signOut.action'));
+  await pressControl(t('home.settings'));
+  await pressControl(t('members.signOut.action'));
   await waitForText(t('members.signOut.eraseAction'));
-  await capture('sign-out-unsent');
-  await press(t('common.notNow'));
-  await press(t('settings.profile'));
-  await capture('profile');
+  await captureScreen('sign-out-unsent');
+  await pressControl(t('common.notNow'));
+  await pressControl(t('settings.profile'));
+  await captureScreen('profile');
 
-  await backend.call(owner.uid, 'removeMember', member);
+  await backend.callFunction(owner.uid, 'removeMember', member);
   await setOnline(true);
   await waitForText(t('members.accessEnded.share'));
-  await capture('access-ended-unsent');
-  await press(t('members.accessEnded.erase'));
-  await capture('access-ended-erase');
-  await press(t('members.accessEnded.confirmErase'));
+  await captureScreen('access-ended-unsent');
+  await pressControl(t('members.accessEnded.erase'));
+  await captureScreen('access-ended-erase');
+  await pressControl(t('members.accessEnded.confirmErase'));
   await waitForText(t('signIn.headline'));
 
   await signIn((await addMember(backend, owner.orgId, {status: 'removed'})).uid);
   await waitForText(t('members.accessEnded.message'));
-  await capture('access-ended');
+  await captureScreen('access-ended');
 }

@@ -6,82 +6,82 @@ import type {Driver} from '../driver';
 // Every variant shows the same organization, so the scenario saves no change to it.
 const seededOrganization = seedPaidOrganization(createSeedBackend(), createRandomLogins());
 
-async function captureOwnerHome({t, page, press, capture, waitForText}: Driver): Promise<void> {
+async function captureOwnerHome({t, page, pressControl, captureScreen, waitForText}: Driver): Promise<void> {
   await waitForText('Ganeshotsav');
   await waitForText(t('common.donorCount', {count: 5}));
   await page.locator('img').first().waitFor({state: 'attached'});
-  await capture('home');
+  await captureScreen('home');
   const chart = page.getByLabel(t('home.chooseDay'));
   await chart.evaluate(element => element.scrollIntoView({block: 'center'}));
   await chart.click();
-  await press(t('home.nextDay'));
-  await capture('home-day');
+  await pressControl(t('home.nextDay'));
+  await captureScreen('home-day');
   await chart.dragTo(chart, {targetPosition: {x: 1, y: 40}, steps: 5});
-  await capture('home-first-day');
-  await press(t('home.showRecentDays'));
+  await captureScreen('home-first-day');
+  await pressControl(t('home.showRecentDays'));
   await page.getByText(t('home.eventsHint')).evaluate(element => element.scrollIntoView());
-  await capture('home-collectors');
+  await captureScreen('home-collectors');
 }
 
-async function captureReports({t, press, capture, waitForText}: Driver): Promise<void> {
-  await press(t('reports.title'));
+async function captureReports({t, pressControl, captureScreen, waitForText}: Driver): Promise<void> {
+  await pressControl(t('reports.title'));
   await waitForText(t('reports.summary.open'));
   for (const grouping of ['day', 'month', 'purpose', 'collector', 'mode'] as const) {
-    await press(t(`reports.groupings.${grouping}`));
-    await capture(`reports-${grouping}`);
+    await pressControl(t(`reports.groupings.${grouping}`));
+    await captureScreen(`reports-${grouping}`);
   }
-  await press(t('common.back'));
+  await pressControl(t('common.back'));
 }
 
-async function captureEvents({t, press, fill, capture, waitForText}: Driver): Promise<void> {
-  await press(t('events.title'));
+async function captureEvents({t, pressControl, enterText, captureScreen, waitForText}: Driver): Promise<void> {
+  await pressControl(t('events.title'));
   await waitForText(t('events.past'));
-  await capture('events');
-  await press(t('events.edit'));
-  await capture('events-edit');
-  await press(t('common.back'));
-  await press(t('events.startNext'));
-  await fill(t('events.target'), '10,50');
-  await press(t('common.continue'));
-  await capture('events-start-invalid');
-  await fill(t('events.name'), 'Navratri');
-  await fill(t('events.target'), '2,00,000');
-  await press(t('common.continue'));
-  await capture('events-start-confirm');
-  await press(t('common.notNow'));
-  await press(t('common.back'));
-  await press(t('common.discard'));
-  await press(t('common.back'));
+  await captureScreen('events');
+  await pressControl(t('events.edit'));
+  await captureScreen('events-edit');
+  await pressControl(t('common.back'));
+  await pressControl(t('events.startNext'));
+  await enterText(t('events.target'), '10,50');
+  await pressControl(t('common.continue'));
+  await captureScreen('events-start-invalid');
+  await enterText(t('events.name'), 'Navratri');
+  await enterText(t('events.target'), '2,00,000');
+  await pressControl(t('common.continue'));
+  await captureScreen('events-start-confirm');
+  await pressControl(t('common.notNow'));
+  await pressControl(t('common.back'));
+  await pressControl(t('common.discard'));
+  await pressControl(t('common.back'));
 }
 
-async function captureCash({t, press, fill, capture, waitForText}: Driver): Promise<void> {
-  await press(t('cash.title'));
+async function captureCash({t, pressControl, enterText, captureScreen, waitForText}: Driver): Promise<void> {
+  await pressControl(t('cash.title'));
   await waitForText(t('cash.totalHeld'));
-  await capture('cash');
-  await press(/^Rohan Jadhav,/);
+  await captureScreen('cash');
+  await pressControl(/^Rohan Jadhav,/);
   await waitForText('First three weeks');
-  await capture('cash-collector');
-  await press(t('cash.void'));
-  await capture('cash-void');
-  await press(t('common.notNow'));
-  await press(t('cash.record'));
-  await capture('cash-record');
-  await fill(t('cash.amount'), '9,00,000');
-  await press(t('common.save'));
+  await captureScreen('cash-collector');
+  await pressControl(t('cash.void'));
+  await captureScreen('cash-void');
+  await pressControl(t('common.notNow'));
+  await pressControl(t('cash.record'));
+  await captureScreen('cash-record');
+  await enterText(t('cash.amount'), '9,00,000');
+  await pressControl(t('common.save'));
   await waitForText(t('reasons.HANDOVER_EXCEEDS_BALANCE'));
-  await capture('cash-record-refused');
+  await captureScreen('cash-record-refused');
 }
 
-async function captureCollectorHome({t, press, capture, waitForText, setOnline}: Driver): Promise<void> {
+async function captureCollectorHome({t, pressControl, captureScreen, waitForText, setOnline}: Driver): Promise<void> {
   await waitForText(t('common.donorCount', {count: 3}));
   await waitForText(t('cash.notHandedOver'));
-  await capture('home-collector');
-  await press(new RegExp(`^${t('cash.title')},`));
+  await captureScreen('home-collector');
+  await pressControl(new RegExp(`^${t('cash.title')},`));
   await waitForText('First three weeks');
-  await capture('cash-own');
-  await press(t('common.back'));
+  await captureScreen('cash-own');
+  await pressControl(t('common.back'));
   await setOnline(false);
-  await capture('home-offline');
+  await captureScreen('home-offline');
 }
 
 export async function captureScreens(driver: Driver): Promise<void> {

@@ -16,11 +16,11 @@ async function addCashBalances(backend: Backend, owner: FixtureMember): Promise<
   for (let index = 0; index < HANDOVER_COUNT; index += 1) {
     await addHandover(backend, owner, {collectorUid: collector.uid, amountPaise: 10_000});
   }
-  await backend.call(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId, reason: 'Entered twice'});
+  await backend.callFunction(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId, reason: 'Entered twice'});
 }
 
 async function captureHome(
-  {t, page, signIn, capture, waitForText}: Driver,
+  {t, page, signIn, captureScreen, waitForText}: Driver,
   backend: Backend,
   owner: FixtureMember,
 ): Promise<void> {
@@ -30,57 +30,64 @@ async function captureHome(
   const resumeRequests = await delayRequests(page, 'summaries');
   await signIn(owner.uid);
   await waitForText(t('common.tabs.History'));
-  await capture('home-loading');
+  await captureScreen('home-loading');
   resumeRequests();
   await waitForText(t('common.errorTitle'));
-  await capture('home-error');
+  await captureScreen('home-error');
   await invalidSummary.delete();
 }
 
-async function captureReports({t, page, press, capture, waitForText}: Driver): Promise<void> {
-  await press(t('reports.title'));
+async function captureReports({t, page, pressControl, captureScreen, waitForText}: Driver): Promise<void> {
+  await pressControl(t('reports.title'));
   await page.route('**/print-pdf', route => route.abort(), {times: 1});
-  await press(t('reports.summary.open'));
+  await pressControl(t('reports.summary.open'));
   await waitForText(t('common.unexpectedError'));
-  await capture('reports-pdf-failed');
+  await captureScreen('reports-pdf-failed');
   const resumeRequests = await delayRequests(page, 'summaries');
-  await press(t('history.periods.thisEvent'));
-  await press(t('history.periods.yesterday'));
-  await capture('reports-loading');
+  await pressControl(t('history.periods.thisEvent'));
+  await pressControl(t('history.periods.yesterday'));
+  await captureScreen('reports-loading');
   resumeRequests();
-  await press(t('common.back'));
+  await pressControl(t('common.back'));
 }
 
-async function captureNegativeBalance({t, page, press, capture, waitForText, setOnline}: Driver): Promise<void> {
+async function captureNegativeBalance({
+  t,
+  page,
+  pressControl,
+  captureScreen,
+  waitForText,
+  setOnline,
+}: Driver): Promise<void> {
   await waitForText('Imran Shaikh');
-  await capture('cash-negative');
-  await press(/^Imran Shaikh,/);
+  await captureScreen('cash-negative');
+  await pressControl(/^Imran Shaikh,/);
   await waitForText(t('cash.showOlder'));
-  await capture('cash-collector-negative');
+  await captureScreen('cash-collector-negative');
   await page.getByLabel(t('cash.showOlder')).scrollIntoViewIfNeeded();
-  await capture('cash-older');
+  await captureScreen('cash-older');
   await setOnline(false);
-  await press(t('cash.showOlder'));
+  await pressControl(t('cash.showOlder'));
   await page.getByText(t('common.offlineMessage')).scrollIntoViewIfNeeded();
-  await capture('cash-older-offline');
+  await captureScreen('cash-older-offline');
 }
 
-async function captureHandover({t, page, press, fill, capture, waitForText}: Driver): Promise<void> {
-  await press(t('cash.title'));
-  await press(/^Rohan Jadhav,/);
-  await press(t('cash.record'));
-  await fill(t('cash.amount'), '5000');
+async function captureHandover({t, page, pressControl, enterText, captureScreen, waitForText}: Driver): Promise<void> {
+  await pressControl(t('cash.title'));
+  await pressControl(/^Rohan Jadhav,/);
+  await pressControl(t('cash.record'));
+  await enterText(t('cash.amount'), '5000');
   await page.route('**/recordHandover', route => route.abort(), {times: 1});
-  await press(t('common.save'));
+  await pressControl(t('common.save'));
   await waitForText(t('common.connectionError'));
-  await capture('cash-record-failed');
+  await captureScreen('cash-record-failed');
   const resumeRequests = await delayRequests(page, 'handoverId');
-  await press(t('common.save'));
-  await capture('cash-record-saving');
+  await pressControl(t('common.save'));
+  await captureScreen('cash-record-saving');
   resumeRequests();
   await waitForText(t('cash.recorded', {amount: '₹5,000'}));
-  await capture('cash-recorded');
-  await press(t('common.back'));
+  await captureScreen('cash-recorded');
+  await pressControl(t('common.back'));
 }
 
 export async function captureScreens(driver: Driver, backend: Backend): Promise<void> {

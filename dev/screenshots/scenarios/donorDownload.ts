@@ -10,13 +10,16 @@ const SURNAME_BATCHES = [
 
 /** The states of the first download, forced by stalling the phone's storage. */
 export async function captureScreens(
-  {page, t, signIn, press, capture, waitForText, setOnline, ignoreCrashReports}: Driver,
+  {page, t, signIn, pressControl, captureScreen, waitForText, setOnline, ignoreCrashReports}: Driver,
   backend: Backend,
 ): Promise<void> {
   const {orgId, uid} = await addOrganization(backend);
   for (const surnames of SURNAME_BATCHES) {
     const names = surnames.split(' ').flatMap(surname => GIVEN_NAMES.map(givenName => `${givenName} ${surname}`));
-    await backend.call(uid, 'importDonors', {orgId, donors: names.map(name => ({name, mobile: createRandomMobile()}))});
+    await backend.callFunction(uid, 'importDonors', {
+      orgId,
+      donors: names.map(name => ({name, mobile: createRandomMobile()})),
+    });
   }
   await ignoreCrashReports();
   const controls = await page.evaluateHandle(() => {
@@ -33,21 +36,21 @@ export async function captureScreens(
   });
 
   await signIn(uid);
-  await press(t('common.tabs.Pending'));
-  await capture('pending-loading');
-  await press(t('common.tabs.Donors'));
-  await capture('loading');
+  await pressControl(t('common.tabs.Pending'));
+  await captureScreen('pending-loading');
+  await pressControl(t('common.tabs.Donors'));
+  await captureScreen('loading');
   await controls.evaluate(({failReads}) => failReads());
   await waitForText(t('common.errorTitle'));
-  await capture('error');
+  await captureScreen('error');
   await setOnline(false);
   await waitForText(t('common.offlineTitle'));
-  await capture('offline');
+  await captureScreen('offline');
   await controls.evaluate(({restoreReads}) => restoreReads());
   await setOnline(true);
   await waitForText(t('donors.downloading', {downloadedCount: 250}));
-  await capture('progress');
+  await captureScreen('progress');
   await setOnline(false);
   await waitForText(t('donors.downloadIncomplete'));
-  await capture('interrupted');
+  await captureScreen('interrupted');
 }

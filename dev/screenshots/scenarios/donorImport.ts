@@ -14,38 +14,38 @@ No.,नाव,मोबाईल,पत्ता
 7,Vikram Pawar,9000000013,`;
 
 export async function captureScreens(driver: Driver, backend: Backend): Promise<void> {
-  const {t, page, press, capture, waitForText} = driver;
+  const {t, page, pressControl, captureScreen, waitForText} = driver;
 
   async function chooseFile(buffer: Buffer): Promise<void> {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(t('donorImport.chooseFile'))]);
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(t('donorImport.chooseFile'))]);
     await chooser.setFiles({name: 'donors.csv', mimeType: 'text/csv', buffer});
   }
 
   const owner = await addOrganization(backend);
   await addDonor(backend, owner, {mobile: '9876543210'});
   await driver.signIn(owner.uid);
-  await press(t('common.tabs.Donors'));
-  await press(t('donorImport.title'));
-  await capture('start');
+  await pressControl(t('common.tabs.Donors'));
+  await pressControl(t('donorImport.title'));
+  await captureScreen('start');
   await chooseFile(Buffer.from(DONOR_LIST, 'utf16le'));
   await waitForText(t('donorImport.fileProblems.notUtf8'));
-  await capture('wrong-format');
+  await captureScreen('wrong-format');
   await chooseFile(Buffer.from(DONOR_LIST));
   await waitForText('Farhan Khan');
-  await capture('preview');
-  await press(t('donorImport.fields.notes'));
-  await capture('column');
-  await press(t('donorImport.noColumn'));
-  await press(`${t('donorImport.groups.unreadable')}: 3`);
-  await capture('unreadable');
+  await captureScreen('preview');
+  await pressControl(t('donorImport.fields.notes'));
+  await captureScreen('column');
+  await pressControl(t('donorImport.noColumn'));
+  await pressControl(`${t('donorImport.groups.unreadable')}: 3`);
+  await captureScreen('unreadable');
 
   const stalledRoute = new Promise<Route>(resolve => void page.route('**/importDonors', resolve, {times: 1}));
-  await press(t('donorImport.import', {count: 3}));
-  await capture('sending');
+  await pressControl(t('donorImport.import', {count: 3}));
+  await captureScreen('sending');
   await (await stalledRoute).abort();
   await waitForText(t('common.connectionError'));
-  await capture('interrupted');
-  await press(t('donorImport.import', {count: 3}));
+  await captureScreen('interrupted');
+  await pressControl(t('donorImport.import', {count: 3}));
   await waitForText(t('donorImport.imported', {count: 3}));
-  await capture('done');
+  await captureScreen('done');
 }

@@ -24,72 +24,72 @@ async function addDonors(backend: Backend, owner: FixtureMember): Promise<void> 
   }
 }
 
-async function captureDetail({t, press, capture, waitForText}: Driver): Promise<void> {
-  await press(DONOR_NAME);
+async function captureDetail({t, pressControl, captureScreen, waitForText}: Driver): Promise<void> {
+  await pressControl(DONOR_NAME);
   await waitForText('₹2,100');
-  await capture('detail');
-  await press(t('common.more'));
-  await capture('menu');
-  await press(t('common.delete'));
-  await capture('delete-refused');
-  await press(t('donors.archive'));
+  await captureScreen('detail');
+  await pressControl(t('common.more'));
+  await captureScreen('menu');
+  await pressControl(t('common.delete'));
+  await captureScreen('delete-refused');
+  await pressControl(t('donors.archive'));
   await waitForText(t('donors.archivedNotice'));
-  await capture('detail-archived');
-  await press(t('donors.restore'));
-  await press(t('common.back'));
+  await captureScreen('detail-archived');
+  await pressControl(t('donors.restore'));
+  await pressControl(t('common.back'));
 }
 
-async function captureForm({t, press, fill, capture, waitForText, setOnline}: Driver): Promise<void> {
-  await fill(t('donors.searchPlaceholder'), NEW_DONOR_NAME);
+async function captureForm({t, pressControl, enterText, captureScreen, waitForText, setOnline}: Driver): Promise<void> {
+  await enterText(t('donors.searchPlaceholder'), NEW_DONOR_NAME);
   await waitForText(t('donors.noMatchTitle'));
-  await capture('no-match');
-  await press(t('donors.add'));
-  await press(t('common.save'));
-  await capture('form-error');
-  await fill(t('donors.mobile'), '98765 43210');
-  await capture('form-duplicate');
+  await captureScreen('no-match');
+  await pressControl(t('donors.add'));
+  await pressControl(t('common.save'));
+  await captureScreen('form-error');
+  await enterText(t('donors.mobile'), '98765 43210');
+  await captureScreen('form-duplicate');
   await setOnline(false);
-  await fill(t('donors.mobile'), '91234 56789');
-  await fill(t('donors.address'), '4 Laxmi Road');
-  await press(t('common.save'));
+  await enterText(t('donors.mobile'), '91234 56789');
+  await enterText(t('donors.address'), '4 Laxmi Road');
+  await pressControl(t('common.save'));
   await waitForText(formatMobileNumber('9123456789'));
-  await capture('detail-unsent');
+  await captureScreen('detail-unsent');
 }
 
 export async function captureScreens(driver: Driver, backend: Backend): Promise<void> {
-  const {t, signIn, press, capture, waitForText, setOnline} = driver;
+  const {t, signIn, pressControl, captureScreen, waitForText, setOnline} = driver;
   const owner = await addOrganization(backend);
   await signIn(owner.uid);
-  await press(t('common.tabs.Donors'));
+  await pressControl(t('common.tabs.Donors'));
   await waitForText(t('donors.empty.all.title'));
-  await capture('empty');
+  await captureScreen('empty');
 
   await addDonors(backend, owner);
   await waitForText('₹11,000');
-  await capture('list');
-  await press(t('donors.notYetThisEvent'));
-  await capture('not-yet-this-event');
-  await press(t('common.all'));
+  await captureScreen('list');
+  await pressControl(t('donors.notYetThisEvent'));
+  await captureScreen('not-yet-this-event');
+  await pressControl(t('common.all'));
   await captureDetail(driver);
   await captureForm(driver);
 
-  await press(t('common.more'));
-  await press(t('common.delete'));
-  await capture('delete');
-  await press(t('common.notNow'));
-  await press(t('common.back'));
-  await press(t('common.clear'));
-  await capture('list-offline');
-  await press(t('sync.offlineWithChanges', {count: 1}));
-  await capture('unsent-queued');
+  await pressControl(t('common.more'));
+  await pressControl(t('common.delete'));
+  await captureScreen('delete');
+  await pressControl(t('common.notNow'));
+  await pressControl(t('common.back'));
+  await pressControl(t('common.clear'));
+  await captureScreen('list-offline');
+  await pressControl(t('sync.offlineWithChanges', {count: 1}));
+  await captureScreen('unsent-queued');
 
   await addDonor(backend, owner, {name: 'सुरेश पाटील', mobile: '9123456789'});
   await setOnline(true);
   await waitForText(t('sync.donorMerged'));
-  await capture('unsent-rejected');
-  await press(t('sync.fix'));
-  await capture('form-edit');
-  await press(t('common.save'));
+  await captureScreen('unsent-rejected');
+  await pressControl(t('sync.fix'));
+  await captureScreen('form-edit');
+  await pressControl(t('common.save'));
   await waitForText(t('sync.emptyTitle'));
-  await capture('unsent-empty');
+  await captureScreen('unsent-empty');
 }

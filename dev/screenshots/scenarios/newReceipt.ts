@@ -23,115 +23,130 @@ function getFirstPurpose(language: Language): string {
 async function uploadUpiQr(backend: Backend, {orgId, uid}: FixtureMember): Promise<void> {
   const upiQrPath = getDocumentPath(orgId, 'media', 'upiQr-1');
   const image = await QRCode.toBuffer('upi://pay?pa=navjeevan@example', {width: 600, margin: 1});
-  await backend.call(uid, 'putMedia', {path: upiQrPath, base64: image.toString('base64')});
+  await backend.callFunction(uid, 'putMedia', {path: upiQrPath, base64: image.toString('base64')});
   await backend.firestore.doc(getOrganizationPath(orgId)).update({upiQrPath, upiId: 'navjeevan@example'});
 }
 
-async function captureForm({t, press, fill, capture, waitForText}: Driver): Promise<void> {
-  await press(t('common.tabs.NewReceipt'));
-  await capture('01-empty');
-  await press(t('newReceipt.confirm'));
-  await capture('02-errors');
-  await fill(t('newReceipt.donor.label'), '9876');
+async function captureForm({t, pressControl, enterText, captureScreen, waitForText}: Driver): Promise<void> {
+  await pressControl(t('common.tabs.NewReceipt'));
+  await captureScreen('01-empty');
+  await pressControl(t('newReceipt.confirm'));
+  await captureScreen('02-errors');
+  await enterText(t('newReceipt.donor.label'), '9876');
   await waitForText('Anjali Deshpande');
-  await capture('03-matches');
-  await press(t('newReceipt.donor.searchByName'));
-  await fill(t('newReceipt.donor.label'), 'Meera Kulkarni');
-  await capture('04-no-match');
-  await press(t('donors.add'));
-  await fill(t('newReceipt.donor.label'), '9123456789');
-  await capture('05-new-donor');
-  await press(t('donors.add'));
-  await fill(t('newReceipt.amount'), '999999.50');
-  await press(t('newReceipt.other'));
-  await fill(t('newReceipt.otherPurpose'), 'Silver crown');
-  await press(t('common.modes.cheque'));
-  await capture('06-cheque');
-  await press(t('common.modes.cash'));
-  await press(t('newReceipt.confirm'));
-  await capture('07-restricted-cash');
+  await captureScreen('03-matches');
+  await pressControl(t('newReceipt.donor.searchByName'));
+  await enterText(t('newReceipt.donor.label'), 'Meera Kulkarni');
+  await captureScreen('04-no-match');
+  await pressControl(t('donors.add'));
+  await enterText(t('newReceipt.donor.label'), '9123456789');
+  await captureScreen('05-new-donor');
+  await pressControl(t('donors.add'));
+  await enterText(t('newReceipt.amount'), '999999.50');
+  await pressControl(t('newReceipt.other'));
+  await enterText(t('newReceipt.otherPurpose'), 'Silver crown');
+  await pressControl(t('common.modes.cheque'));
+  await captureScreen('06-cheque');
+  await pressControl(t('common.modes.cash'));
+  await pressControl(t('newReceipt.confirm'));
+  await captureScreen('07-restricted-cash');
 }
 
-async function captureOfflineDrafts({t, press, fill, capture, waitForText, setOnline}: Driver): Promise<void> {
+async function captureOfflineDrafts({
+  t,
+  pressControl,
+  enterText,
+  captureScreen,
+  waitForText,
+  setOnline,
+}: Driver): Promise<void> {
   await setOnline(false);
-  await press(t('newReceipt.acceptRestrictedCash'));
-  await press(t('newReceipt.issue'));
+  await pressControl(t('newReceipt.acceptRestrictedCash'));
+  await pressControl(t('newReceipt.issue'));
   await waitForText(t('newReceipt.drafts.connect'));
-  await capture('08-offline-draft');
-  await press(t('receipt.actions.next'));
-  await fill(t('newReceipt.donor.label'), '9876501234');
-  await capture('09-pending-offered');
-  await press(t('newReceipt.pending.collect'));
-  await fill(t('newReceipt.amount'), '400');
-  await capture('10-pending-remainder');
-  await press(t('newReceipt.confirm'));
-  await press(t('newReceipt.issue'));
-  await press(t('receipt.actions.next'));
+  await captureScreen('08-offline-draft');
+  await pressControl(t('receipt.actions.next'));
+  await enterText(t('newReceipt.donor.label'), '9876501234');
+  await captureScreen('09-pending-offered');
+  await pressControl(t('newReceipt.pending.collect'));
+  await enterText(t('newReceipt.amount'), '400');
+  await captureScreen('10-pending-remainder');
+  await pressControl(t('newReceipt.confirm'));
+  await pressControl(t('newReceipt.issue'));
+  await pressControl(t('receipt.actions.next'));
   await setOnline(true);
 }
 
-async function captureUpi({t, language, press, fill, capture, waitForText, page}: Driver): Promise<void> {
-  await fill(t('newReceipt.donor.label'), '9876543210');
-  await press('₹501');
-  await press(getFirstPurpose(language));
+async function captureUpi({
+  t,
+  language,
+  pressControl,
+  enterText,
+  captureScreen,
+  waitForText,
+  page,
+}: Driver): Promise<void> {
+  await enterText(t('newReceipt.donor.label'), '9876543210');
+  await pressControl('₹501');
+  await pressControl(getFirstPurpose(language));
   await page.getByLabel(t('newReceipt.upi.uploadQr')).waitFor({state: 'detached'});
-  await capture('11-filled');
-  await press(t('common.modes.upi'));
+  await captureScreen('11-filled');
+  await pressControl(t('common.modes.upi'));
   await page.getByLabel(t('newReceipt.upi.qrCode')).first().waitFor();
-  await capture('12-qr-panel');
-  await press(t('newReceipt.upi.amountQr'));
-  await fill(t('newReceipt.references.upi.label'), '6123');
-  await press(t('newReceipt.upi.verify'));
-  await capture('13-qr-with-amount');
-  await fill(t('newReceipt.references.upi.label'), UTR);
-  await press(t('newReceipt.upi.verify'));
-  await capture('14-preview');
-  await press(t('newReceipt.issue'));
+  await captureScreen('12-qr-panel');
+  await pressControl(t('newReceipt.upi.amountQr'));
+  await enterText(t('newReceipt.references.upi.label'), '6123');
+  await pressControl(t('newReceipt.upi.verify'));
+  await captureScreen('13-qr-with-amount');
+  await enterText(t('newReceipt.references.upi.label'), UTR);
+  await pressControl(t('newReceipt.upi.verify'));
+  await captureScreen('14-preview');
+  await pressControl(t('newReceipt.issue'));
   await waitForText(t('newReceipt.drafts.issueWithSameUtr'));
-  await capture('15-duplicate-utr');
+  await captureScreen('15-duplicate-utr');
 }
 
-async function captureDraftList({t, press, capture, waitForText}: Driver): Promise<void> {
-  await press(t('receipt.actions.next'));
-  await press('₹251');
-  await press(t('common.close'));
-  await capture('16-keep-draft');
-  await press(t('newReceipt.drafts.keep'));
-  await press(t('newReceipt.drafts.waiting', {count: 4}));
-  await capture('17-drafts');
-  await press(t('newReceipt.drafts.issueAll', {draftCount: 2}));
+async function captureDraftList({t, pressControl, captureScreen, waitForText}: Driver): Promise<void> {
+  await pressControl(t('receipt.actions.next'));
+  await pressControl('₹251');
+  await pressControl(t('common.close'));
+  await captureScreen('16-keep-draft');
+  await pressControl(t('newReceipt.drafts.keep'));
+  await pressControl(t('newReceipt.drafts.waiting', {count: 4}));
+  await captureScreen('17-drafts');
+  await pressControl(t('newReceipt.drafts.issueAll', {draftCount: 2}));
   await waitForText(/NMM-22/);
-  await capture('18-drafts-issued');
-  await press(t('newReceipt.drafts.discard'));
-  await capture('19-discard');
-  await press(t('common.discard'));
+  await captureScreen('18-drafts-issued');
+  await pressControl(t('newReceipt.drafts.discard'));
+  await captureScreen('19-discard');
+  await pressControl(t('common.discard'));
 }
 
-async function captureCancellation({t, press, capture}: Driver): Promise<void> {
-  await press(/^NMM-22/);
-  await press(t('common.more'));
-  await press(t('newReceipt.cancel.confirm'));
-  await press(t('newReceipt.cancel.suggestions.wrongAmount'));
-  await capture('20-cancel');
-  await press(t('newReceipt.cancel.correct'));
-  await press('₹251');
-  await capture('21-correction');
+async function captureCancellation({t, pressControl, captureScreen}: Driver): Promise<void> {
+  await pressControl(/^NMM-22/);
+  await pressControl(t('common.more'));
+  await pressControl(t('newReceipt.cancel.confirm'));
+  await pressControl(t('newReceipt.cancel.suggestions.wrongAmount'));
+  await captureScreen('20-cancel');
+  await pressControl(t('newReceipt.cancel.correct'));
+  await pressControl('₹251');
+  await captureScreen('21-correction');
 }
 
-async function captureFailedCorrection({t, press, capture, waitForText, page}: Driver): Promise<void> {
+async function captureFailedCorrection({t, pressControl, captureScreen, waitForText, page}: Driver): Promise<void> {
   await page.route('**/correctReceipt', route => route.abort(), {times: 1});
-  await press(t('newReceipt.confirm'));
-  await press(t('newReceipt.issue'));
+  await pressControl(t('newReceipt.confirm'));
+  await pressControl(t('newReceipt.issue'));
   await waitForText(t('newReceipt.drafts.sentHint'));
-  await capture('22-unknown-outcome');
+  await captureScreen('22-unknown-outcome');
 }
 
-async function captureFreeLimit({t, press, capture, waitForText, page}: Driver): Promise<void> {
-  await press(t('newReceipt.issue'));
+async function captureFreeLimit({t, pressControl, captureScreen, waitForText, page}: Driver): Promise<void> {
+  await pressControl(t('newReceipt.issue'));
   await page.getByRole('heading', {name: t('upgrade.title'), exact: true}).waitFor();
-  await press(t('common.back'));
+  await pressControl(t('common.back'));
   await waitForText(t('reasons.FREE_LIMIT_REACHED'));
-  await capture('23-free-limit');
+  await captureScreen('23-free-limit');
 }
 
 export async function captureScreens(driver: Driver, backend: Backend): Promise<void> {

@@ -4,16 +4,16 @@ import {addDonor, addMember, addOrganization, addPendingItem} from '../../fixtur
 import type {Driver} from '../driver';
 
 export async function captureScreens(
-  {page, t, language, signIn, press, fill, capture, waitForText, setOnline}: Driver,
+  {page, t, language, signIn, pressControl, enterText, captureScreen, waitForText, setOnline}: Driver,
   backend: Backend,
 ): Promise<void> {
   const {orgId} = await addOrganization(backend, {language});
   const member = await addMember(backend, orgId, {name: 'रोहन जाधव'});
   const otherMember = await addMember(backend, orgId, {name: 'Sneha Kulkarni'});
   await signIn(member.uid);
-  await press(t('common.tabs.Pending'));
+  await pressControl(t('common.tabs.Pending'));
   await waitForText(t('pending.empty.all.title'));
-  await capture('empty');
+  await captureScreen('empty');
 
   await addDonor(backend, member, {name: 'Meera Shah', mobile: '9876543210'});
   for (const {collector, name, dueInDays, ...fields} of [
@@ -29,38 +29,38 @@ export async function captureScreens(
     });
   }
   await waitForText('माधुरी जोशी');
-  await capture('list');
-  await press(t('pending.scopes.overdue'));
-  await capture('overdue');
+  await captureScreen('list');
+  await pressControl(t('pending.scopes.overdue'));
+  await captureScreen('overdue');
 
   await setOnline(false);
-  await press('सुरेश पाटील, ₹1,000');
-  await capture('actions');
-  await press(t('common.delete'));
-  await capture('delete');
-  await press(t('common.delete'));
+  await pressControl('सुरेश पाटील, ₹1,000');
+  await captureScreen('actions');
+  await pressControl(t('common.delete'));
+  await captureScreen('delete');
+  await pressControl(t('common.delete'));
   await waitForText(t('pending.empty.overdue.title'));
-  await capture('overdue-empty');
-  await press(t('common.all'));
+  await captureScreen('overdue-empty');
+  await pressControl(t('common.all'));
 
-  await press(t('pending.add'));
-  await press(t('common.save'));
-  await capture('form-errors');
-  await fill(t('newReceipt.donor.label'), '9876543210');
-  await fill(t('newReceipt.amount'), '11,000');
-  await press(t('pending.dueDate'));
-  await capture('due-date');
+  await pressControl(t('pending.add'));
+  await pressControl(t('common.save'));
+  await captureScreen('form-errors');
+  await enterText(t('newReceipt.donor.label'), '9876543210');
+  await enterText(t('newReceipt.amount'), '11,000');
+  await pressControl(t('pending.dueDate'));
+  await captureScreen('due-date');
   // The top of the backdrop closes the sheet.
   await page.mouse.click(200, 5);
-  await press(t('pending.tomorrow'));
-  await capture('form');
-  await press(t('common.save'));
+  await pressControl(t('pending.tomorrow'));
+  await captureScreen('form');
+  await pressControl(t('common.save'));
   await waitForText(t('sync.offlineWithChanges', {count: 2}));
-  await capture('offline');
+  await captureScreen('offline');
 
-  await press('Omkar Hardware, ₹5,000');
-  await capture('actions-denied');
-  await press(t('pending.viewDonor'));
-  await press(t('common.more'));
-  await capture('donor-menu-denied');
+  await pressControl('Omkar Hardware, ₹5,000');
+  await captureScreen('actions-denied');
+  await pressControl(t('pending.viewDonor'));
+  await pressControl(t('common.more'));
+  await captureScreen('donor-menu-denied');
 }

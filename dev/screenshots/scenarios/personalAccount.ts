@@ -5,7 +5,7 @@ import {addOrganization} from '../../fixtures';
 import type {Driver} from '../driver';
 
 export async function captureScreens(
-  {t, signIn, press, fill, capture, waitForText}: Driver,
+  {t, signIn, pressControl, enterText, captureScreen, waitForText}: Driver,
   backend: Backend,
 ): Promise<void> {
   const {uid} = await addOrganization(backend);
@@ -13,44 +13,44 @@ export async function captureScreens(
 
   async function addInvite(name: string): Promise<string> {
     const {orgId, uid: ownerUid} = await addOrganization(backend, {name});
-    await backend.call(ownerUid, 'inviteMember', {orgId, name: 'Sunil Kale', phone, email});
+    await backend.callFunction(ownerUid, 'inviteMember', {orgId, name: 'Sunil Kale', phone, email});
     return orgId;
   }
 
   await signIn(uid);
   await waitForText(t('home.emptyTitle'));
   const joinedOrgName = 'श्री ज्ञानेश्वर ट्रस्ट';
-  await backend.call(uid, 'acceptInvite', {orgId: await addInvite(joinedOrgName)});
+  await backend.callFunction(uid, 'acceptInvite', {orgId: await addInvite(joinedOrgName)});
   const orgName = 'Sahyadri Co-operative Housing Society';
   await addInvite(orgName);
-  await press(t('members.switcher.open'));
+  await pressControl(t('members.switcher.open'));
   await waitForText(orgName);
-  await capture('switcher');
-  await press(t('members.join.title', {orgName}));
-  await press(t('members.join.decline'));
-  await capture('decline');
-  await press(t('members.join.decline'));
+  await captureScreen('switcher');
+  await pressControl(t('members.join.title', {orgName}));
+  await pressControl(t('members.join.decline'));
+  await captureScreen('decline');
+  await pressControl(t('members.join.decline'));
   await waitForText(t('members.join.none'));
-  await capture('no-invites');
-  await press(t('common.done'));
+  await captureScreen('no-invites');
+  await pressControl(t('common.done'));
 
-  await press(t('members.switcher.open'));
-  await press(joinedOrgName);
-  await press(t('home.settings'));
-  await press(t('settings.deletion'));
-  await capture('delete-account-refused');
-  await press(t('settings.deleteAccount.openOrganization'));
+  await pressControl(t('members.switcher.open'));
+  await pressControl(joinedOrgName);
+  await pressControl(t('home.settings'));
+  await pressControl(t('settings.deletion'));
+  await captureScreen('delete-account-refused');
+  await pressControl(t('settings.deleteAccount.openOrganization'));
 
-  await press(t('home.settings'));
-  await press(t('members.signOut.action'));
-  await capture('sign-out');
-  await press(t('common.notNow'));
-  await press(t('settings.profile'));
-  await capture('profile');
-  await press(t('members.profile.changeEmail'));
-  await fill(t('members.profile.newEmail'), `sunil${phone.slice(-4)}@example.com`);
-  await capture('email');
-  await press(t('members.profile.sendCode'));
+  await pressControl(t('home.settings'));
+  await pressControl(t('members.signOut.action'));
+  await captureScreen('sign-out');
+  await pressControl(t('common.notNow'));
+  await pressControl(t('settings.profile'));
+  await captureScreen('profile');
+  await pressControl(t('members.profile.changeEmail'));
+  await enterText(t('members.profile.newEmail'), `sunil${phone.slice(-4)}@example.com`);
+  await captureScreen('email');
+  await pressControl(t('members.profile.sendCode'));
   await waitForText(t('signIn.code.label'));
-  await capture('email-code');
+  await captureScreen('email-code');
 }

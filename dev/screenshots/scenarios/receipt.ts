@@ -34,7 +34,7 @@ async function addScenarioData(backend: Backend, language: Language): Promise<Sc
   } as const;
   const cancelledReceipt = await addReceipt(backend, collector, {...payment, amountPaise: 97_777_777});
   await configureReceiptBook(backend, owner);
-  const {receipt: replacement} = await backend.call(owner.uid, 'correctReceipt', {
+  const {receipt: replacement} = await backend.callFunction(owner.uid, 'correctReceipt', {
     orgId: owner.orgId,
     receiptId: cancelledReceipt.id,
     reason: 'Wrong amount',
@@ -44,38 +44,38 @@ async function addScenarioData(backend: Backend, language: Language): Promise<Sc
   return {ownerUid: owner.uid, cancelledReceipt, replacement};
 }
 
-async function captureNewReceipt({t, page, press, capture, waitForText}: Driver): Promise<void> {
-  await press(t('common.tabs.Donors'));
-  await press('Anjali Deshpande');
-  await press(t('common.tabs.NewReceipt'));
-  await press('₹501');
-  await press(t('newReceipt.confirm'));
-  await press(t('newReceipt.issue'));
+async function captureNewReceipt({t, page, pressControl, captureScreen, waitForText}: Driver): Promise<void> {
+  await pressControl(t('common.tabs.Donors'));
+  await pressControl('Anjali Deshpande');
+  await pressControl(t('common.tabs.NewReceipt'));
+  await pressControl('₹501');
+  await pressControl(t('newReceipt.confirm'));
+  await pressControl(t('newReceipt.issue'));
   await waitForText(t('receipt.actions.next'));
   await page.waitForFunction(() => document.getAnimations().length === 0);
-  await capture('issued');
-  await press(t('receipt.actions.saveOrShare'));
-  await capture('pdf-sheet');
-  await press(t('receipt.pdf.save'));
+  await captureScreen('issued');
+  await pressControl(t('receipt.actions.saveOrShare'));
+  await captureScreen('pdf-sheet');
+  await pressControl(t('receipt.pdf.save'));
   await waitForText(t('receipt.pdf.saved'));
-  await capture('saved');
-  await press(t('receipt.pdf.archived'));
+  await captureScreen('saved');
+  await pressControl(t('receipt.pdf.archived'));
   await waitForText(t('receipt.pdf.share'));
   await page.waitForTimeout(PDF_VIEWER_TIMEOUT_MS);
-  await capture('pdf-as-shared');
+  await captureScreen('pdf-as-shared');
   // PDF preview, Receipt view and Donor detail.
   for (let screenCount = 3; screenCount > 0; screenCount -= 1) {
-    await press(t('common.back'));
+    await pressControl(t('common.back'));
   }
 }
 
-async function captureCorrectedReceipt({t, page, press, capture, waitForText}: Driver): Promise<void> {
-  await press(t('common.tabs.History'));
-  await press(/^NMM-1,/);
-  await capture('cancelled');
+async function captureCorrectedReceipt({t, page, pressControl, captureScreen, waitForText}: Driver): Promise<void> {
+  await pressControl(t('common.tabs.History'));
+  await pressControl(/^NMM-1,/);
+  await captureScreen('cancelled');
   const replacementLabel = t('receipt.replacedBy', {number: 'NMM-2'});
   await page.getByLabel(replacementLabel).scrollIntoViewIfNeeded();
-  await capture('record');
+  await captureScreen('record');
   await page.evaluate(() => {
     const {pdfGenerator} = window.preview.platform;
     const {generatePdf} = pdfGenerator;
@@ -84,49 +84,56 @@ async function captureCorrectedReceipt({t, page, press, capture, waitForText}: D
       return Promise.reject(new Error('The scenario fails one conversion'));
     };
   });
-  await press(replacementLabel);
+  await pressControl(replacementLabel);
   await waitForText(t('receipt.pdf.failed'));
-  await capture('pdf-failed');
-  await press(t('common.retry'));
-  await press(t('common.more'));
-  await capture('menu');
+  await captureScreen('pdf-failed');
+  await pressControl(t('common.retry'));
+  await pressControl(t('common.more'));
+  await captureScreen('menu');
 }
 
-async function captureStatement({t, page, press, capture, waitForText, setOnline}: Driver): Promise<void> {
+async function captureStatement({t, page, pressControl, captureScreen, waitForText, setOnline}: Driver): Promise<void> {
   const previousYear = formatFinancialYear(getFinancialYear(Date.now()) - 1);
-  await press(t('receipt.actions.openDonor'));
-  await press(t('donors.statement'));
+  await pressControl(t('receipt.actions.openDonor'));
+  await pressControl(t('donors.statement'));
   await waitForText(t('receipt.statement.create'));
-  await capture('statement');
-  await press(t('receipt.statement.create'));
+  await captureScreen('statement');
+  await pressControl(t('receipt.statement.create'));
   await waitForText(t('receipt.pdf.share'));
   await page.waitForTimeout(PDF_VIEWER_TIMEOUT_MS);
-  await capture('statement-pdf');
-  await press(t('common.back'));
-  await press(previousYear);
+  await captureScreen('statement-pdf');
+  await pressControl(t('common.back'));
+  await pressControl(previousYear);
   await waitForText(t('receipt.statement.emptyMessage'));
-  await capture('statement-empty');
+  await captureScreen('statement-empty');
   await setOnline(false);
-  await capture('statement-offline');
+  await captureScreen('statement-offline');
   await setOnline(true);
 }
 
-async function captureMissingLogo({t, page, language, press, capture, waitForText}: Driver): Promise<void> {
-  await press(t('common.back'));
-  await press(t('common.back'));
+async function captureMissingLogo({
+  t,
+  page,
+  language,
+  pressControl,
+  captureScreen,
+  waitForText,
+}: Driver): Promise<void> {
+  await pressControl(t('common.back'));
+  await pressControl(t('common.back'));
   await page.evaluate(async () => {
     const {files, mediaStore} = window.preview.platform;
     mediaStore.getUrl = () => Promise.reject(new Error('The scenario fails every download'));
     await files.removePath(files.documentDirectory);
   });
-  await press(LANGUAGE_NAMES[language === 'hi' ? 'mr' : 'hi']);
+  await pressControl(LANGUAGE_NAMES[language === 'hi' ? 'mr' : 'hi']);
   await waitForText(t('receipt.pdf.incomplete'));
-  await capture('pdf-incomplete');
+  await captureScreen('pdf-incomplete');
 }
 
-async function captureVerificationPage({page, capture}: Driver, name: string, token: string): Promise<void> {
+async function captureVerificationPage({page, captureScreen}: Driver, name: string, token: string): Promise<void> {
   await page.goto(buildVerificationUrl(FUNCTIONS_URL, token));
-  await capture(`verification-${name}`);
+  await captureScreen(`verification-${name}`);
 }
 
 export async function captureScreens(driver: Driver, backend: Backend): Promise<void> {

@@ -6,65 +6,65 @@ import {configureReceiptBook} from '../../seed/receiptBook';
 import type {Driver} from '../driver';
 import {setImagePickResult} from '../imagePicker';
 
-async function captureDesign({page, t, press, fill, capture}: Driver): Promise<void> {
-  await press(t('receiptBook.design.title'));
-  await capture('design');
-  await press(t('receiptBook.design.colors.green'));
-  await fill(t('receiptBook.design.prefix'), 'GU-27');
-  await press(t('common.save'));
-  await capture('design-error');
+async function captureDesign({page, t, pressControl, enterText, captureScreen}: Driver): Promise<void> {
+  await pressControl(t('receiptBook.design.title'));
+  await captureScreen('design');
+  await pressControl(t('receiptBook.design.colors.green'));
+  await enterText(t('receiptBook.design.prefix'), 'GU-27');
+  await pressControl(t('common.save'));
+  await captureScreen('design-error');
   await page.getByText(t('receiptBook.newReceiptsOnly')).scrollIntoViewIfNeeded();
-  await capture('design-images');
-  await press(t('receiptBook.design.preview'));
-  await capture('design-preview');
-  await press(t('common.keepEditing'));
-  await press(t('common.back'));
-  await capture('discard');
-  await press(t('common.discard'));
+  await captureScreen('design-images');
+  await pressControl(t('receiptBook.design.preview'));
+  await captureScreen('design-preview');
+  await pressControl(t('common.keepEditing'));
+  await pressControl(t('common.back'));
+  await captureScreen('discard');
+  await pressControl(t('common.discard'));
 }
 
-async function captureUpi({page, t, press, capture, waitForText, setOnline}: Driver): Promise<void> {
-  await press(t('receiptBook.upi.title'));
-  await capture('upi');
-  await press(t('receiptBook.images.upiQr.remove'));
-  await capture('upi-empty');
+async function captureUpi({page, t, pressControl, captureScreen, waitForText, setOnline}: Driver): Promise<void> {
+  await pressControl(t('receiptBook.upi.title'));
+  await captureScreen('upi');
+  await pressControl(t('receiptBook.images.upiQr.remove'));
+  await captureScreen('upi-empty');
   await setImagePickResult(page, {status: 'denied'});
-  await press(t('receiptBook.images.upiQr.choose'));
-  await capture('upi-denied');
-  await press(t('common.notNow'));
+  await pressControl(t('receiptBook.images.upiQr.choose'));
+  await captureScreen('upi-denied');
+  await pressControl(t('common.notNow'));
 
   const qrCode = await renderQrCode('upi://pay?pa=example@invalid', {width: 640});
   await setImagePickResult(page, {status: 'picked', base64: qrCode.toString('base64')});
-  await press(t('receiptBook.images.upiQr.choose'));
+  await pressControl(t('receiptBook.images.upiQr.choose'));
   await setOnline(false);
-  await press(t('common.save'));
+  await pressControl(t('common.save'));
   await waitForText(t('common.connectionError'));
-  await capture('upi-failed');
+  await captureScreen('upi-failed');
   await setOnline(true);
-  await press(t('common.retry'));
+  await pressControl(t('common.retry'));
   await waitForText(t('common.saved'));
-  await capture('upi-saved');
+  await captureScreen('upi-saved');
 }
 
 export async function captureScreens(driver: Driver, backend: Backend): Promise<void> {
-  const {page, t, signIn, press, fill, capture, waitForText} = driver;
+  const {page, t, signIn, pressControl, enterText, captureScreen, waitForText} = driver;
   const owner = await addOrganization(backend, {regNo: 'F-00000/Pune'});
   await configureReceiptBook(backend, owner);
   await signIn(owner.uid);
   await page.locator('img').first().waitFor({state: 'attached'});
-  await press(t('home.settings'));
+  await pressControl(t('home.settings'));
 
-  await press(t('receiptBook.details.title'));
-  await capture('details');
-  await press(t('common.back'));
+  await pressControl(t('receiptBook.details.title'));
+  await captureScreen('details');
+  await pressControl(t('common.back'));
 
-  await press(t('receiptBook.purposes.title'));
-  await capture('purposes');
-  await fill(t('receiptBook.purposes.label', {number: 2}), 'vargani');
-  await press(t('common.save'));
-  await capture('purposes-error');
-  await press(t('common.back'));
-  await press(t('common.discard'));
+  await pressControl(t('receiptBook.purposes.title'));
+  await captureScreen('purposes');
+  await enterText(t('receiptBook.purposes.label', {number: 2}), 'vargani');
+  await pressControl(t('common.save'));
+  await captureScreen('purposes-error');
+  await pressControl(t('common.back'));
+  await pressControl(t('common.discard'));
 
   await captureDesign(driver);
   await captureUpi(driver);
@@ -73,10 +73,10 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
   const upiQrPath = getDocumentPath(owner.orgId, 'media', 'upiQr-uncached');
   await backend.firestore.doc(getOrganizationPath(owner.orgId)).update({upiQrPath, purposes: []});
   await waitForText(t('settings.noPurposes'));
-  await press(t('receiptBook.purposes.title'));
-  await capture('purposes-empty');
-  await press(t('common.back'));
-  await press(t('receiptBook.upi.title'));
+  await pressControl(t('receiptBook.purposes.title'));
+  await captureScreen('purposes-empty');
+  await pressControl(t('common.back'));
+  await pressControl(t('receiptBook.upi.title'));
   await page.getByText(t('receiptBook.images.loadError')).scrollIntoViewIfNeeded();
-  await capture('image-unavailable');
+  await captureScreen('image-unavailable');
 }

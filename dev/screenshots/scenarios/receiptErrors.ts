@@ -5,7 +5,7 @@ import {delayRequests} from '../delayRequests';
 import type {Driver} from '../driver';
 
 export async function captureScreens(
-  {page, t, signIn, press, capture, waitForText, ignoreCrashReports}: Driver,
+  {page, t, signIn, pressControl, captureScreen, waitForText, ignoreCrashReports}: Driver,
   backend: Backend,
 ): Promise<void> {
   const owner = await addOrganization(backend);
@@ -18,20 +18,20 @@ export async function captureScreens(
     replacedBy: {id: ownerReceipt.id, number: 'NMM-2'},
   });
   await signIn(collector.uid);
-  await press(t('common.tabs.History'));
-  await press(/^NMM-1,/);
+  await pressControl(t('common.tabs.History'));
+  await pressControl(/^NMM-1,/);
 
   const resumeRequests = await delayRequests(page, 'missing');
-  await press(t('receipt.replaces', {number: 'NMM-0'}));
-  await capture('loading');
+  await pressControl(t('receipt.replaces', {number: 'NMM-0'}));
+  await captureScreen('loading');
   resumeRequests();
   await waitForText(t('receipt.notFoundTitle'));
-  await capture('not-found');
-  await press(t('common.back'));
-  await press(t('receipt.replacedBy', {number: 'NMM-2'}));
+  await captureScreen('not-found');
+  await pressControl(t('common.back'));
+  await pressControl(t('receipt.replacedBy', {number: 'NMM-2'}));
   await waitForText(t('receipt.deniedTitle'));
-  await capture('denied');
-  await press(t('common.back'));
+  await captureScreen('denied');
+  await pressControl(t('common.back'));
 
   await ignoreCrashReports();
   await page.evaluate(() => {
@@ -39,11 +39,11 @@ export async function captureScreens(
     platform.sharing.shareFile = () => Promise.reject(new Error('The scenario fails every share'));
     platform.PdfViewer = ({onError}) => void setTimeout(onError);
   });
-  await press(t('receipt.actions.saveOrShare'));
-  await press(t('receipt.pdf.preview'));
+  await pressControl(t('receipt.actions.saveOrShare'));
+  await pressControl(t('receipt.pdf.preview'));
   await waitForText(t('receipt.pdf.viewerFailedTitle'));
-  await capture('viewer-failed');
-  await press(t('receipt.pdf.share'));
+  await captureScreen('viewer-failed');
+  await pressControl(t('receipt.pdf.share'));
   await waitForText(t('receipt.actions.failed'));
-  await capture('share-failed');
+  await captureScreen('share-failed');
 }

@@ -7,7 +7,7 @@ import type {Driver} from '../driver';
 const ORGANIZATION_NAME = 'Navjeevan Mitra Mandal';
 
 export async function captureScreens(
-  {page, language, t, signIn, press, fill, capture, waitForText}: Driver,
+  {page, language, t, signIn, pressControl, enterText, captureScreen, waitForText}: Driver,
   backend: Backend,
 ): Promise<void> {
   const owner = await addOrganization(backend, {name: ORGANIZATION_NAME, language});
@@ -18,36 +18,36 @@ export async function captureScreens(
   }
 
   await signIn(owner.uid);
-  await press(t('home.settings'));
+  await pressControl(t('home.settings'));
   await waitForText(t('settings.invitedMembers', {invitedCount: 1}));
-  await capture('owner');
-  await press(t('settings.language'));
-  await capture('language');
-  await press(LANGUAGE_NAMES[language]);
+  await captureScreen('owner');
+  await pressControl(t('settings.language'));
+  await captureScreen('language');
+  await pressControl(LANGUAGE_NAMES[language]);
   await page.getByLabel(t('members.signOut.action')).scrollIntoViewIfNeeded();
-  await capture('owner-account');
-  await press(t('settings.privacy'));
-  await capture('privacy');
-  await press(t('common.back'));
+  await captureScreen('owner-account');
+  await pressControl(t('settings.privacy'));
+  await captureScreen('privacy');
+  await pressControl(t('common.back'));
 
-  await press(t('settings.deletion'));
-  await capture('delete-organization');
-  await press(t('settings.deleteOrganization.deleteAccount'));
-  await press(t('settings.deleteOrganization.confirm'));
-  await capture('delete-organization-error');
-  await fill(t('settings.deleteOrganization.nameLabel', {name: ORGANIZATION_NAME}), ORGANIZATION_NAME);
-  await press(t('settings.deleteOrganization.confirm'));
+  await pressControl(t('settings.deletion'));
+  await captureScreen('delete-organization');
+  await pressControl(t('settings.deleteOrganization.deleteAccount'));
+  await pressControl(t('settings.deleteOrganization.confirm'));
+  await captureScreen('delete-organization-error');
+  await enterText(t('settings.deleteOrganization.nameLabel', {name: ORGANIZATION_NAME}), ORGANIZATION_NAME);
+  await pressControl(t('settings.deleteOrganization.confirm'));
   await waitForText(t('settings.deleteOrganization.scheduledTitle'));
-  await capture('deletion-scheduled');
+  await captureScreen('deletion-scheduled');
 
   await signIn(collector.uid);
-  await press(t('home.settings'));
-  await capture('collector');
-  await press(t('settings.deletion'));
-  await capture('delete-account');
-  await press(t('settings.deleteAccount.title'));
-  await capture('delete-account-confirm');
+  await pressControl(t('home.settings'));
+  await captureScreen('collector');
+  await pressControl(t('settings.deletion'));
+  await captureScreen('delete-account');
+  await pressControl(t('settings.deleteAccount.title'));
+  await captureScreen('delete-account-confirm');
 
   await page.goto(`${FUNCTIONS_URL}/privacy?language=${language}`);
-  await capture('privacy-page');
+  await captureScreen('privacy-page');
 }

@@ -6,7 +6,7 @@ import {addMember, addOrganization, addReceipt} from '../../fixtures';
 import type {Driver} from '../driver';
 
 export async function captureScreens(
-  {page, language, t, signIn, press, capture, waitForText, setOnline, ignoreCrashReports}: Driver,
+  {page, language, t, signIn, pressControl, captureScreen, waitForText, setOnline, ignoreCrashReports}: Driver,
   backend: Backend,
 ): Promise<void> {
   const owner = await addOrganization(backend, {language});
@@ -22,24 +22,24 @@ export async function captureScreens(
 
   async function captureText(text: string, name: string): Promise<void> {
     await waitForText(text);
-    await capture(name);
+    await captureScreen(name);
   }
 
   await signIn(owner.uid);
-  await press(t('home.settings'));
+  await pressControl(t('home.settings'));
   await setOnline(false);
-  await press(t('upgrade.title'));
+  await pressControl(t('upgrade.title'));
   await captureText(t('common.offlineTitle'), 'offline');
 
   await ignoreCrashReports();
   await configureBilling({isAvailable: false, delayMs: 3000});
   await setOnline(true);
-  await capture('loading');
+  await captureScreen('loading');
   await captureText(t('upgrade.storeUnavailableTitle'), 'store-unavailable');
   await configureBilling({isAvailable: true, delayMs: 0});
-  await press(t('common.retry'));
+  await pressControl(t('common.retry'));
   await captureText(t('upgrade.priceTerms'), 'offer');
-  await press(t('upgrade.restore'));
+  await pressControl(t('upgrade.restore'));
   await captureText(t('upgrade.nothingToRestore'), 'nothing-to-restore');
 
   for (const [outcome, message] of [
@@ -48,30 +48,30 @@ export async function captureScreens(
     ['pending', t('reasons.PURCHASE_PENDING')],
   ] as const) {
     await configureBilling({outcome});
-    await press(buyLabel);
+    await pressControl(buyLabel);
     await captureText(message, `payment-${outcome}`);
   }
 
   await page.route('**/verifyPurchase', route => route.abort());
   await page.evaluate(() => window.preview.platform.billing.completePendingPayments());
-  await press(t('upgrade.checkPayment'));
+  await pressControl(t('upgrade.checkPayment'));
   await captureText(t('reasons.STORE_UNAVAILABLE'), 'payment-unconfirmed');
   await page.unroute('**/verifyPurchase');
-  await press(t('upgrade.checkPayment'));
+  await pressControl(t('upgrade.checkPayment'));
   await captureText(t('upgrade.successTitle'), 'success');
-  await press(t('common.continue'));
-  await capture('settings-paid');
-  await press(t('common.back'));
+  await pressControl(t('common.continue'));
+  await captureScreen('settings-paid');
+  await pressControl(t('common.back'));
 
   await organizationReference.update({planExpiresAt: new Date(Date.now() + 9 * DAY_MS)});
   await captureText(t('upgrade.renew'), 'home-reminder');
-  await press(t('upgrade.renew'));
+  await pressControl(t('upgrade.renew'));
   await captureText(t('upgrade.priceTerms'), 'renew');
 
   await organizationReference.update({planExpiresAt: new Date(Date.now() - 2 * DAY_MS)});
   await signIn(member.uid);
   await waitForText(t('common.tabs.History'));
   await captureText(t('upgrade.renew'), 'home-expired');
-  await press(t('upgrade.renew'));
+  await pressControl(t('upgrade.renew'));
   await captureText(t('upgrade.askOwnerTitle'), 'member');
 }

@@ -111,7 +111,7 @@ export function parseTable(fileText: string): DonorTable {
   const text = fileText.replace(/\r\n?/g, '\n');
   const delimiter = selectDelimiter(text);
   const {rows: allRows, malformedRowNumber} = parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1);
-  // An open quote swallows the rows after it, so no part of such a file can be trusted.
+  // An unclosed quote extends over the rows after it, so no part of such a file can be trusted.
   if (malformedRowNumber !== undefined) {
     throw new ImportFileError('unbalancedQuote', malformedRowNumber);
   }
