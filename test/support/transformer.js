@@ -6,8 +6,8 @@ const {extname, join} = require('node:path');
 
 const CACHE_DIRECTORY = join(__dirname, '../../node_modules/.cache/jest-transformer');
 const ESBUILD_LOADERS = {'.js': 'jsx', '.ts': 'ts', '.tsx': 'tsx'};
-// Flow types, codegen, hoisted mocks, and the hooks whose dependencies the worklets plugin collects.
 const BABEL_SOURCE_PATTERN = /@flow|codegenNative|jest\.mock|useAnimated[A-Z]\w+[(<]|useDerivedValue[(<]/;
+const WORKLET_PATTERN = /['"]worklet['"]/;
 const SETTINGS_HASH = createHash('sha1')
   .update(readFileSync(__filename))
   .update(readFileSync(require.resolve('../../babel.config.js')))
@@ -16,9 +16,15 @@ const SETTINGS_HASH = createHash('sha1')
 
 const babelTransformer = createTransformer();
 
-// Babel is many times slower than esbuild, so a library file gets it only if it needs one of its plugins.
+// Babel is many times slower than esbuild, so a library file gets it only for Flow, codegen, mocks or worklets.
+function needsBabel(source, filePath) {
+  // Reanimated checks that its callers' handlers are worklets; its own run as plain functions.
+  const hasWorklets = WORKLET_PATTERN.test(source) && !filePath.includes('react-native-reanimated');
+  return !filePath.includes('node_modules') || hasWorklets || BABEL_SOURCE_PATTERN.test(source);
+}
+
 function compileFile(source, filePath, options) {
-  if (!filePath.includes('node_modules') || BABEL_SOURCE_PATTERN.test(source)) {
+  if (needsBabel(source, filePath)) {
     return babelTransformer.process(source, filePath, options).code;
   }
   return transformSync(source, {
