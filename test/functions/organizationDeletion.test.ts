@@ -218,6 +218,9 @@ describe('an interrupted erasure', () => {
     await expect(runDailyFunction()).rejects.toThrow(`${owner.orgId} failed: Error: Auth is unavailable`);
   });
 
+  // A request left open would take the next test's injected failure.
+  afterEach(() => runDailyFunction());
+
   test('is finished by the next run', async () => {
     await runDailyFunction();
 
