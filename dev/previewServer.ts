@@ -2,7 +2,17 @@ import {type TransformOptions, transformAsync} from '@babel/core';
 import {join} from 'node:path';
 import {json} from 'node:stream/consumers';
 import type {Browser} from 'playwright-core';
-import {createServer, type Plugin, type ServerOptions, type ViteDevServer} from 'vite';
+import {
+  build,
+  createServer,
+  type InlineConfig,
+  type Plugin,
+  preview,
+  type PreviewServer,
+  type Rolldown,
+  type ServerOptions,
+  type ViteDevServer,
+} from 'vite';
 import type {PdfRequest} from '../src/platform/pdf';
 import {printPdf} from './chromium';
 import {LOOPBACK_HOST} from './emulatorSettings';
@@ -35,42 +45,65 @@ const flowPlugin = createBabelPlugin('flow', /node_modules\/react-native-linear-
 });
 
 function createPrintPlugin(browser: Browser): Plugin {
-  return {
-    name: 'print-pdf',
-    configureServer(server) {
-      server.middlewares.use('/print-pdf', (request, response, next) => {
-        json(request)
-          .then(body => printPdf(browser, body as PdfRequest))
-          .then(pdf => response.end(pdf), next);
-      });
-    },
-  };
+  function addPrintEndpoint({middlewares}: ViteDevServer | PreviewServer): void {
+    middlewares.use('/print-pdf', (request, response, next) => {
+      json(request)
+        .then(body => printPdf(browser, body as PdfRequest))
+        .then(pdf => response.end(pdf), next);
+    });
+  }
+  return {name: 'print-pdf', configureServer: addPrintEndpoint, configurePreviewServer: addPrintEndpoint};
 }
 
-/** Serves the app through react-native-web. `browser` prints its PDFs. */
-export async function startPreviewServer(
-  browser: Browser,
-  serverOptions: ServerOptions,
-): Promise<{server: ViteDevServer; url: string}> {
-  const server = await createServer({
+const LIBRARY_OPTIONS: Pick<Rolldown.InputOptions, 'moduleTypes' | 'plugins'> = {
+  moduleTypes: {'.js': 'jsx'},
+  plugins: [workletsPlugin, flowPlugin],
+};
+
+function createConfig(browser: Browser): InlineConfig {
+  return {
     configFile: false,
     root: join(__dirname, 'browser'),
     cacheDir: join(PROJECT_DIRECTORY, '.cache/vite'),
     logLevel: 'warn',
     plugins: [createPrintPlugin(browser)],
-    define: {__DEV__: 'true', global: 'globalThis'},
-    server: {host: LOOPBACK_HOST, forwardConsole: false, ...serverOptions},
+    define: {__DEV__: 'true', global: 'globalThis', 'process.env.NODE_ENV': '"development"'},
     resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions: EXTENSIONS},
+  };
+}
+
+/** Serves the app's modules through react-native-web. `browser` prints its PDFs. */
+export async function startPreviewServer(
+  browser: Browser,
+  serverOptions: ServerOptions,
+): Promise<{server: ViteDevServer; url: string}> {
+  const server = await createServer({
+    ...createConfig(browser),
+    server: {host: LOOPBACK_HOST, forwardConsole: false, ...serverOptions},
     optimizeDeps: {
       // Each icon is its own entry, so using a new one would otherwise bundle every dependency again.
       exclude: ['lucide-react-native'],
-      rolldownOptions: {
-        resolve: {extensions: EXTENSIONS},
-        moduleTypes: {'.js': 'jsx'},
-        plugins: [workletsPlugin, flowPlugin],
-      },
+      rolldownOptions: {...LIBRARY_OPTIONS, resolve: {extensions: EXTENSIONS}},
     },
   });
   await server.listen();
+  return {server, url: String(server.resolvedUrls?.local[0])};
+}
+
+/** Serves the same app as one bundle, which loads several times faster for a script that opens many pages. */
+export async function startBundledPreviewServer(browser: Browser): Promise<{server: PreviewServer; url: string}> {
+  const config: InlineConfig = {
+    ...createConfig(browser),
+    build: {
+      outDir: join(PROJECT_DIRECTORY, '.cache/preview'),
+      emptyOutDir: true,
+      minify: false,
+      chunkSizeWarningLimit: Infinity,
+      rolldownOptions: LIBRARY_OPTIONS,
+    },
+    preview: {host: LOOPBACK_HOST},
+  };
+  await build(config);
+  const server = await preview(config);
   return {server, url: String(server.resolvedUrls?.local[0])};
 }

@@ -8,7 +8,6 @@ import {createFunctionMediaStore} from '../../src/services/api/mediaStore';
 import {createFakeBilling} from '../../test/fakes/billing';
 import {watchDeliveredCodes} from '../deliveredCodes';
 import {createEmulatorClients, signInAsUser} from '../emulatorClients';
-import {disconnectClients} from '../nodeClients';
 import {registerFonts} from './fonts';
 import {showNotice} from './notice';
 import {browserStandIns} from './standIns';
@@ -24,11 +23,16 @@ const platform = {
   billing: createFakeBilling(),
 };
 watchSignedInUid(firebase, () => showNotice(''));
+
+AppRegistry.registerComponent(appName, () => App);
+// Unlike React Native's, react-native-web's runApplication returns the React root.
+const root = AppRegistry.runApplication(appName, {
+  rootTag: document.getElementById('root'),
+  initialProps: {platform},
+}) as unknown as {unmount(): void};
+
 window.preview = {
   platform,
   signInAsUser: uid => signInAsUser(firebase, uid),
-  disconnect: () => disconnectClients(firebase),
+  unmountApp: () => root.unmount(),
 };
-
-AppRegistry.registerComponent(appName, () => App);
-AppRegistry.runApplication(appName, {rootTag: document.getElementById('root'), initialProps: {platform}});

@@ -7,7 +7,7 @@ declare global {
     preview: {
       platform: PlatformServices & {billing: FakeBilling};
       signInAsUser(uid: string): Promise<void>;
-      disconnect(): Promise<void>;
+      unmountApp(): void;
     };
   }
 }

@@ -7,7 +7,7 @@ import pLimit from 'p-limit';
 import {LANGUAGES} from '../../domain/language';
 import {type Backend, createBackend} from '../backend';
 import {launchChromium} from '../chromium';
-import {startPreviewServer} from '../previewServer';
+import {startBundledPreviewServer} from '../previewServer';
 import {createDriver, type Driver, type Variant} from './driver';
 
 // Usage: npm run screenshots -- [scenario ...] [--variant en-390] [--variant mr-360] [--variant mr-360-large]
@@ -38,7 +38,7 @@ async function captureScreenshots(): Promise<void> {
   const variants = VARIANTS.filter(variant => values.variant?.includes(getVariantName(variant)) ?? true);
   const backend = createBackend();
   const browser = await launchChromium();
-  const {server, url} = await startPreviewServer(browser, {port: 5200, hmr: false, watch: null});
+  const {server, url} = await startBundledPreviewServer(browser);
   let failureCount = 0;
 
   async function runScenario(scenarioName: string, variant: Variant): Promise<void> {
@@ -57,7 +57,7 @@ async function captureScreenshots(): Promise<void> {
     await driver.closePage();
   }
 
-  const limit = pLimit(Math.max(1, availableParallelism() - 1));
+  const limit = pLimit(availableParallelism() + 1);
   await Promise.all(variants.flatMap(variant => scenarioNames.map(name => limit(runScenario, name, variant))));
   await Promise.all([server.close(), browser.close()]);
   process.exit(failureCount === 0 ? 0 : 1);

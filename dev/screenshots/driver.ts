@@ -8,6 +8,7 @@ import {applyFontScale} from './fontScale';
 import {listUnlabeledControls} from './listUnlabeledControls';
 
 const ANIMATION_TIMEOUT_MS = 400;
+const UNSUBSCRIBE_TIMEOUT_MS = 2000;
 const ACTION_TIMEOUT_MS = 40_000;
 const LOAD_TIMEOUT_MS = 180_000;
 // What the browser and the libraries log about lost connections, reduced motion and running on react-native-web.
@@ -99,10 +100,10 @@ export async function createDriver(
     ignoreCrashReports: () =>
       page.evaluate(() => void Object.assign(window.preview.platform.crashReporter, {reportError() {}})),
     async closePage() {
-      // The emulator keeps evaluating the listeners of a page that closes without ending them.
+      // The emulator keeps evaluating the listeners of a closed page. Unmounting the app removes them.
       await page.context().setOffline(false);
-      await page.evaluate(() => window.preview?.disconnect());
-      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      await page.evaluate(() => window.preview?.unmountApp());
+      await page.waitForTimeout(UNSUBSCRIBE_TIMEOUT_MS);
       await page.close();
     },
     async captureScreen(name) {
