@@ -2,6 +2,8 @@ const {availableParallelism} = require('node:os');
 
 // A zone far from IST exposes any date logic that depends on the phone's time zone.
 process.env.TZ = 'America/New_York';
+// Rendering allocates quickly, so workers with a larger young generation spend less time collecting garbage.
+process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
 
 const ESM_PACKAGES = 'p-limit|p-timeout|yocto-queue';
 const REACT_NATIVE_PACKAGES =
@@ -28,7 +30,7 @@ function createPhoneProject(platform, testMatch, setupNames = []) {
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
     resolver: getSupportPath('resolver'),
-    setupFiles: [getSupportPath('mockNativeModules')],
+    setupFiles: ['shareLibraries', 'mockNativeModules'].map(getSupportPath),
     setupFilesAfterEnv: ['configureScreenTests', ...setupNames].map(getSupportPath),
     testMatch,
     transformIgnorePatterns: [`node_modules/(?!(${REACT_NATIVE_PACKAGES}|${ESM_PACKAGES})/)`],
@@ -49,9 +51,14 @@ module.exports = {
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: [HTTP_TEST_PATTERN],
-      setupFiles: [getSupportPath('isolateProject')],
+      setupFiles: ['shareLibraries', 'isolateProject'].map(getSupportPath),
     },
-    {...commonSettings, displayName: 'http', testRegex: HTTP_TEST_PATTERN},
+    {
+      ...commonSettings,
+      displayName: 'http',
+      testRegex: HTTP_TEST_PATTERN,
+      setupFiles: [getSupportPath('shareLibraries')],
+    },
     createPhoneProject('android', ['<rootDir>/test/screens/*.test.tsx'], ['isolateProject', 'hostFunctions']),
     createPhoneProject('android', CROSS_PLATFORM_TESTS),
     createPhoneProject('ios', CROSS_PLATFORM_TESTS),

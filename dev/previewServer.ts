@@ -94,11 +94,12 @@ export async function startPreviewServer(
 export async function startBundledPreviewServer(browser: Browser): Promise<{server: PreviewServer; url: string}> {
   const config: InlineConfig = {
     ...createConfig(browser),
+    // The libraries' 'use client' directives and the bundle's size each cause a warning.
+    logLevel: 'error',
     build: {
       outDir: join(PROJECT_DIRECTORY, '.cache/preview'),
       emptyOutDir: true,
       minify: false,
-      chunkSizeWarningLimit: Infinity,
       rolldownOptions: LIBRARY_OPTIONS,
     },
     preview: {host: LOOPBACK_HOST},

@@ -1,8 +1,5 @@
-// PDF.js is ESM only. Node's own require can load it; Jest's cannot.
-const requireWithNode = process.getBuiltinModule('module').createRequire(__filename);
-const {getDocument, OPS} = requireWithNode('pdfjs-dist/legacy/build/pdf.mjs');
-// jsQR is many times slower inside Jest's sandbox.
-const jsQR = requireWithNode('jsqr');
+import jsQR from 'jsqr';
+import {getDocument, OPS} from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 const FONT_NAME_PATTERN = /(?<=\/FontName \/[A-Z]{6}\+)\S+/g;
 
