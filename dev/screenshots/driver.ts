@@ -96,7 +96,11 @@ export async function createDriver(
     },
     waitForText: text =>
       page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({visible: true}).first().waitFor(),
-    setOnline: isOnline => page.context().setOffline(!isOnline),
+    async setOnline(isOnline) {
+      await page.context().setOffline(!isOnline);
+      // Chromium fires neither event on a computer with no network.
+      await page.evaluate(type => window.dispatchEvent(new Event(type)), isOnline ? 'online' : 'offline');
+    },
     ignoreCrashReports: () =>
       page.evaluate(() => void Object.assign(window.preview.platform.crashReporter, {reportError() {}})),
     async closePage() {

@@ -13,7 +13,7 @@ const {startLocalServer} = require('./localServer');
 // The Functions emulator serves only the main project, so a test file with its own project serves the functions itself.
 const app = express().use(express.json({limit: '32mb'}));
 for (const [name, handler] of Object.entries(createFunctions(createDevDependencies()))) {
-  app.use(`/${name}`, handler);
+  app.use(`/${name}`, (request, response) => void handler(request, response));
 }
 
 const realFetch = global.fetch;
