@@ -10,6 +10,8 @@ type SearchableDonor = Pick<Donor, 'name' | 'mobile'>;
 interface SearchEntry {
   words: string;
   phoneticKeys: string;
+  wordInitials: number;
+  keyInitials: number;
   script: Script | 'mixed';
 }
 
@@ -31,6 +33,11 @@ function detectCommonScript(words: string[]): SearchEntry['script'] {
   return otherScripts.every(script => script === firstScript) ? firstScript : 'mixed';
 }
 
+/** Sets one of 30 bits for the first character of each word. Several characters share a bit. */
+function getInitialsMask(words: string[]): number {
+  return words.reduce((mask, word) => mask | (1 << (word.charCodeAt(0) % 30)), 0);
+}
+
 function indexDonor(donor: SearchableDonor, keysByWord: Map<string, string>): SearchEntry {
   const words = splitWords(donor.name);
   const phoneticKeys = words.map(word => {
@@ -42,6 +49,8 @@ function indexDonor(donor: SearchableDonor, keysByWord: Map<string, string>): Se
   const entry = {
     words: ['', ...words].join(' '),
     phoneticKeys: ['', ...phoneticKeys].join(' '),
+    wordInitials: getInitialsMask(words),
+    keyInitials: getInitialsMask(phoneticKeys),
     script: detectCommonScript(words),
   };
   entriesByDonor.set(donor, entry);
@@ -77,25 +86,33 @@ export function searchDonors<Item extends SearchableDonor>(
   const [firstWord = '', ...otherWords] = words.map(word => ` ${word}`);
   const [firstKey = '', ...otherKeys] = words.map(word => ` ${getPhoneticKey(word)}`);
   const canMatchPhonetically = ![firstKey, ...otherKeys].includes(' ');
+  const wordInitial = getInitialsMask([firstWord.trim()]);
+  const keyInitial = canMatchPhonetically ? getInitialsMask([firstKey.trim()]) : 0;
   const script = detectScript(searchText);
 
   const keysByWord = new Map<string, string>();
   const exactMatches: Item[] = [];
   const phoneticMatches: Item[] = [];
-  // The first word is tested inline: it rejects most donors, and calls are slow in an interpreter.
-  donors.forEach(donor => {
+  const hasOneWord = otherWords.length === 0;
+  // Calls are slow in an interpreter, so this is an indexed loop, and a bit test rejects most donors.
+  for (let index = 0; index < donors.length; index += 1) {
+    const donor = donors[index] as Item;
     const entry = entriesByDonor.get(donor) ?? indexDonor(donor, keysByWord);
-    const isMobileMatch = mobilePrefix !== null && donor.mobile?.startsWith(mobilePrefix);
-    if (isMobileMatch || (entry.words.includes(firstWord) && includesAll(entry.words, otherWords))) {
+    if (
+      (mobilePrefix !== null && donor.mobile?.startsWith(mobilePrefix)) ||
+      (entry.wordInitials & wordInitial &&
+        entry.words.includes(firstWord) &&
+        (hasOneWord || includesAll(entry.words, otherWords)))
+    ) {
       exactMatches.push(donor);
     } else if (
-      canMatchPhonetically &&
+      entry.keyInitials & keyInitial &&
       entry.script !== script &&
       entry.phoneticKeys.includes(firstKey) &&
-      includesAll(entry.phoneticKeys, otherKeys)
+      (hasOneWord || includesAll(entry.phoneticKeys, otherKeys))
     ) {
       phoneticMatches.push(donor);
     }
-  });
+  }
   return exactMatches.concat(phoneticMatches);
 }
