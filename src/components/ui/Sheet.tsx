@@ -7,6 +7,7 @@ import {spacing} from '../../theme';
 import {useHideScreens} from './SheetHost';
 import {Backdrop, Background, Handle, LockedBackdrop} from './SheetParts';
 import {Text} from './Text';
+import {useDismissToast} from './Toast';
 
 // Under reduced motion, Reanimated completes the animation in its first frame.
 const ANIMATION = {duration: 220};
@@ -88,6 +89,7 @@ export function Sheet(props: SheetProps): React.JSX.Element | null {
   }
 
   useHideScreens(isOpen);
+  useDismissToast(isOpen);
   useEffect(() => {
     if (isOpen) {
       Keyboard.dismiss();

@@ -18,9 +18,6 @@ const FADE_IN: CSSAnimationProperties = {animationName: {from: {opacity: 0}}, an
 type ToastType = 'success' | 'error';
 type ShowToast = (message: string, type?: ToastType) => void;
 
-const [ToastContext, useToast] = createRequiredContext<ShowToast>('ToastContext');
-export {useToast};
-
 type FooterLayout = {height: number} | null;
 
 const [FooterContext, useSetFooter] = createRequiredContext<Dispatch<SetStateAction<FooterLayout>>>('FooterContext');
@@ -43,6 +40,24 @@ interface ToastContent {
   type: ToastType;
 }
 
+const [ToastContext, useSetToast] =
+  createRequiredContext<Dispatch<SetStateAction<ToastContent | null>>>('ToastContext');
+
+/** Removes a success toast when a sheet opens, because it would cover the sheet's buttons. */
+export function useDismissToast(isSheetOpen: boolean): void {
+  const setToast = useSetToast();
+  useEffect(() => {
+    if (isSheetOpen) {
+      setToast(toast => (toast?.type === 'error' ? toast : null));
+    }
+  }, [isSheetOpen, setToast]);
+}
+
+export function useToast(): ShowToast {
+  const setToast = useSetToast();
+  return useCallback((message, type = 'success') => setToast({message, type}), [setToast]);
+}
+
 function Toast({message, type, footerHeight}: ToastContent & {footerHeight: number}): React.JSX.Element {
   const bottom = useSafeAreaInsets().bottom + Math.max(MIN_BOTTOM_OFFSET, footerHeight) + spacing.sm;
   const Icon = type === 'error' ? CircleAlert : CircleCheck;
@@ -61,7 +76,6 @@ function Toast({message, type, footerHeight}: ToastContent & {footerHeight: numb
 export function ToastProvider({children}: {children: ReactNode}): React.JSX.Element {
   const [toast, setToast] = useState<ToastContent | null>(null);
   const [footer, setFooter] = useState<FooterLayout>(null);
-  const showToast = useCallback<ShowToast>((message, type = 'success') => setToast({message, type}), []);
 
   useEffect(() => {
     if (!toast) {
@@ -73,7 +87,7 @@ export function ToastProvider({children}: {children: ReactNode}): React.JSX.Elem
   }, [toast]);
 
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={setToast}>
       <FooterContext value={setFooter}>{children}</FooterContext>
       {toast && <Toast {...toast} footerHeight={footer?.height ?? 0} />}
     </ToastContext>
