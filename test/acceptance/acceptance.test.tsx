@@ -3,9 +3,9 @@ import Papa from 'papaparse';
 import {Platform} from 'react-native';
 import Share from 'react-native-share';
 import {createBackend} from '../../dev/backend';
-import {FUNCTIONS_URL} from '../../dev/emulatorSettings';
 import {addDonor, addMember, addOrganization, addPendingItem, addReceipt, createRandomMobile} from '../../dev/fixtures';
 import {createMemoryMediaStore} from '../../dev/standIns/memoryMediaStore';
+import {startFunctions} from '../../dev/startFunctions';
 import {convertToE164} from '../../domain/mobileNumber';
 import {getDocumentPath, getOrganizationPath} from '../../domain/paths';
 import {nativeSharing} from '../../src/platform/native/sharing';
@@ -24,9 +24,8 @@ jest.mock('react-native-blob-util', () => ({}));
 
 const backend = createBackend();
 
-// The Functions emulator starts a process for a function's first request, which can outlast the app's timeout.
-beforeAll(async () => {
-  const functionNames = [
+beforeAll(() =>
+  startFunctions([
     'requestCode',
     'verifyCode',
     'createOrganization',
@@ -34,11 +33,8 @@ beforeAll(async () => {
     'saveDonor',
     'issueReceipt',
     'cancelReceipt',
-  ];
-  for (const functionName of functionNames) {
-    await fetch(`${FUNCTIONS_URL}/${functionName}`, {method: 'OPTIONS'});
-  }
-});
+  ]),
+);
 
 async function addOrganizationWithDonor() {
   const owner = await addOrganization(backend);

@@ -3,6 +3,7 @@ import {getDocumentPath} from '../../../domain/paths';
 import type {Backend} from '../../backend';
 import {addMember, addOrganization, addReceipt, type FixtureMember} from '../../fixtures';
 import {addHandover} from '../../ownerFixtures';
+import {startFunctions} from '../../startFunctions';
 import {delayRequests} from '../delayRequests';
 import type {Driver} from '../driver';
 
@@ -96,6 +97,7 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
   await captureHome(driver, backend, owner);
   await driver.ignoreCrashReports();
   await captureReports(driver);
+  await startFunctions(['recordHandover']);
   await captureHandover(driver);
   await captureNegativeBalance(driver);
 }

@@ -1,3 +1,4 @@
+import {CODE_LIFETIME_MS} from '../../../domain/signInCode';
 import type {Backend} from '../../backend';
 import {addMember, addOrganization, addReceipt, createRandomMobile} from '../../fixtures';
 import type {Driver} from '../driver';
@@ -27,6 +28,12 @@ export async function captureScreens(
   await pressControl(t('members.code.get'));
   await waitForText(t('members.code.share'));
   await captureScreen('code');
+  await page.evaluate(offsetMs => {
+    const getNowMs = Date.now;
+    Date.now = () => getNowMs() + offsetMs;
+  }, CODE_LIFETIME_MS);
+  await waitForText(t('members.code.expired'));
+  await captureScreen('code-expired');
   // The top-left corner is the sheet's backdrop.
   await page.mouse.click(1, 1);
   await pressControl(t('common.back'));

@@ -5,7 +5,7 @@ import {delayRequests} from '../delayRequests';
 import type {Driver} from '../driver';
 
 export async function captureScreens(
-  {page, t, signIn, pressControl, captureScreen, waitForText, ignoreCrashReports}: Driver,
+  {page, t, signIn, pressControl, captureScreen, waitForText, setOnline, ignoreCrashReports}: Driver,
   backend: Backend,
 ): Promise<void> {
   const owner = await addOrganization(backend);
@@ -24,6 +24,9 @@ export async function captureScreens(
   const resumeRequests = await delayRequests(page, 'missing');
   await pressControl(t('receipt.replaces', {number: 'NMM-0'}));
   await captureScreen('loading');
+  await setOnline(false);
+  await captureScreen('offline');
+  await setOnline(true);
   resumeRequests();
   await waitForText(t('receipt.notFoundTitle'));
   await captureScreen('not-found');
