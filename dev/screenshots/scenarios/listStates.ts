@@ -11,10 +11,13 @@ async function captureList(
 ): Promise<void> {
   await waitForText(t('common.errorTitle'));
   await captureScreen(`${collection}-error`);
-  const resumeRequests = await delayRequests(page, collection);
-  await pressControl(t('common.retry'));
-  await captureScreen(`${collection}-loading`);
-  resumeRequests();
+  // Settings also listens to the members, so their retry is answered at once.
+  if (collection !== 'members') {
+    const resumeRequests = await delayRequests(page, collection);
+    await pressControl(t('common.retry'));
+    await captureScreen(`${collection}-loading`);
+    resumeRequests();
+  }
   await setOnline(false);
   await captureScreen(`${collection}-offline`);
   await setOnline(true);
