@@ -39,8 +39,8 @@ function createPhoneProject(platform, testMatch, setupNames = []) {
 
 module.exports = {
   testTimeout: 120_000,
-  // The default of one fewer than the cores would leave a 2-core machine half idle.
-  maxWorkers: Math.max(2, availableParallelism() - 1),
+  // Workers often wait for the emulators, so the default of one fewer than the cores leaves a small machine idle.
+  maxWorkers: Math.max(3, availableParallelism() - 1),
   // The Firestore SDKs' timers and connections keep each finished test file in memory.
   workerIdleMemoryLimit: '1500MB',
   forceExit: true,
