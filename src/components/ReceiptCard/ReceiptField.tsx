@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   value: {flexGrow: 1, flexShrink: 1},
   valueText: {paddingHorizontal: 2},
   underline: {position: 'absolute', left: 0, right: 0, bottom: 0, height: 1},
-  suffix: {maxWidth: '60%', flexShrink: 0},
+  suffix: {maxWidth: '80%', flexShrink: 0},
 });
