@@ -87,6 +87,7 @@ async function captureExports({page, t, pressControl, captureScreen, waitForText
   await captureScreen('register-failed');
   await pressControl(t('common.retry'));
   await captureScreen('register-progress');
+  await waitForText(t('history.register.volume', {number: 1}));
   await waitForText(t('history.register.volume', {number: 2}));
   await captureScreen('register-volumes');
   await pressControl(t('common.back'));
