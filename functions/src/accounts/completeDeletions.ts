@@ -2,7 +2,7 @@ import type {FunctionDependencies} from '../dependencies';
 import {type DeletionRequest, getDeletionRequestReference, listOpenDeletionRequests} from './deletionRequest';
 import {eraseAccount} from './eraseAccount';
 import {eraseOrganization} from './eraseOrganization';
-import {hasOwnedOrganization} from './memberships';
+import {hasOwnedOrganization, listMemberships} from './memberships';
 
 /** Every step is idempotent and the request is closed last, so a rerun resumes an interrupted deletion. */
 export async function completeDeletion(
@@ -13,7 +13,7 @@ export async function completeDeletion(
   if (orgId !== null) {
     await eraseOrganization(dependencies, orgId);
   }
-  if (shouldDeleteAccount && !(await hasOwnedOrganization(firestore, uid))) {
+  if (shouldDeleteAccount && !hasOwnedOrganization(await listMemberships(firestore, uid))) {
     await eraseAccount(dependencies, uid);
   }
   await getDeletionRequestReference(firestore, id).update({status: 'done'});

@@ -8,14 +8,15 @@ import {createCallableError} from '../common/errors';
 import type {DatabaseDependencies, FunctionDependencies} from '../dependencies';
 import {completeDeletion} from './completeDeletions';
 import {type DeletionRequest, getDeletionRequestReference} from './deletionRequest';
-import {hasOwnedOrganization, readOwnedOrganization, requireCurrentSession} from './memberships';
+import {hasOwnedOrganization, listMemberships, readOwnedOrganization, requireCurrentSession} from './memberships';
 
 const WITHDRAWAL_PERIOD_MS = 7 * DAY_MS;
 
 async function deleteAccount(dependencies: FunctionDependencies, uid: string, idToken: DecodedIdToken): Promise<void> {
   const {firestore, clock} = dependencies;
-  await requireCurrentSession(firestore, uid, idToken);
-  if (await hasOwnedOrganization(firestore, uid)) {
+  const memberships = await listMemberships(firestore, uid);
+  requireCurrentSession(memberships, idToken);
+  if (hasOwnedOrganization(memberships)) {
     throw createCallableError(
       'failed-precondition',
       'ACCOUNT_OWNS_ORGANIZATION',

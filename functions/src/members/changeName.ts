@@ -1,7 +1,7 @@
 import type {DecodedIdToken} from 'firebase-admin/auth';
 import type {CallableRequest} from '../../../domain/callables';
 import {getAccountPath, getDocumentPath} from '../../../domain/paths';
-import {requireCurrentSession} from '../accounts/memberships';
+import {listMemberships, requireCurrentSession} from '../accounts/memberships';
 import {createCallableError} from '../common/errors';
 import type {DatabaseDependencies} from '../dependencies';
 import {getAccount} from '../signIn/accountStore';
@@ -16,7 +16,7 @@ export async function changeName(
   if (!(await getAccount(firestore, callerUid))) {
     throw createCallableError('permission-denied', 'PERMISSION_DENIED', `Account ${callerUid} has been deleted`);
   }
-  const memberships = await requireCurrentSession(firestore, callerUid, idToken);
+  const memberships = requireCurrentSession(await listMemberships(firestore, callerUid), idToken);
   const batch = firestore.batch().update(firestore.doc(getAccountPath(callerUid)), {name});
   for (const {orgId} of memberships) {
     batch.update(firestore.doc(getDocumentPath(orgId, 'members', callerUid)), {name});
