@@ -9,7 +9,7 @@ import {colors, radii, spacing} from '../../theme';
 
 // These replace the library's defaults, which announce English labels.
 
-export function Backdrop(props: BottomSheetBackdropProps): React.JSX.Element {
+export function Backdrop(props: BottomSheetBackdropProps & {pressBehavior?: 'none'}): React.JSX.Element {
   const {t} = useTranslation();
   return (
     <BottomSheetBackdrop
@@ -25,7 +25,7 @@ export function Backdrop(props: BottomSheetBackdropProps): React.JSX.Element {
 export function LockedBackdrop(props: BottomSheetBackdropProps): React.JSX.Element {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <BottomSheetBackdrop appearsOnIndex={0} disappearsOnIndex={-1} pressBehavior="none" {...props} />
+      <Backdrop pressBehavior="none" {...props} />
     </View>
   );
 }

@@ -58,11 +58,7 @@ export function RecentDaysCard({figures}: {figures: HomeFigures}): React.JSX.Ele
           isOwner && <Link label={t('reports.title')} onPress={() => navigation.navigate('Reports')} />
         )}
       </View>
-      <DailyBarChart
-        days={recentDays}
-        highlightedDay={selectedDay ?? {...today, dateKey: recentRange.endKey}}
-        onSelectIndex={setSelectedIndex}
-      />
+      <DailyBarChart days={recentDays} highlightedDay={selectedDay ?? today} onSelectIndex={setSelectedIndex} />
       {selectedDay ? (
         <View style={styles.row}>
           <IconButton

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {KeyValueStorage} from '../../platform/storage';
-import {readCachedValue, readStoredValue, writeStoredValue} from '../storage/storedValue';
+import {listKeys, readCachedValue, readStoredValue, writeStoredValue} from '../storage/storedValue';
 import {type Draft, draftSchema} from './draft';
 
 // One key for each draft: no value approaches the size limit, and an unreadable draft is never overwritten.
@@ -33,7 +33,7 @@ export async function readDrafts(
   storage: KeyValueStorage,
   onUnreadableDraft?: (error: unknown) => void,
 ): Promise<Draft[]> {
-  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(DRAFT_KEY_PREFIX));
+  const keys = await listKeys(storage, DRAFT_KEY_PREFIX);
   const drafts = await Promise.all(
     keys.map(key => readStoredValue(storage, key, draftSchema).catch(error => onUnreadableDraft?.(error))),
   );

@@ -83,11 +83,12 @@ export function searchDonors<Item extends SearchableDonor>(
     return donors;
   }
   const mobilePrefix = parseMobilePrefix(searchText);
+  const keys = words.map(getPhoneticKey);
   const [firstWord = '', ...otherWords] = words.map(word => ` ${word}`);
-  const [firstKey = '', ...otherKeys] = words.map(word => ` ${getPhoneticKey(word)}`);
-  const canMatchPhonetically = ![firstKey, ...otherKeys].includes(' ');
-  const wordInitial = getInitialsMask([firstWord.trim()]);
-  const keyInitial = canMatchPhonetically ? getInitialsMask([firstKey.trim()]) : 0;
+  const [firstKey = '', ...otherKeys] = keys.map(key => ` ${key}`);
+  const canMatchPhonetically = !keys.includes('');
+  const wordInitial = getInitialsMask(words.slice(0, 1));
+  const keyInitial = canMatchPhonetically ? getInitialsMask(keys.slice(0, 1)) : 0;
   const script = detectScript(searchText);
 
   const keysByWord = new Map<string, string>();
