@@ -90,10 +90,10 @@ beforeAll(async () => {
 
 afterAll(() => environment.cleanup());
 
-/** Runs `runOperation` as each of `roles` and returns those that the rules allowed. */
-export async function getAllowedRoles(runOperation, roles = ROLES) {
+/** Runs `runOperation` as each of ROLES and returns those that the rules allowed. */
+export async function getAllowedRoles(runOperation) {
   const results = await Promise.all(
-    roles.map(role =>
+    ROLES.map(role =>
       runOperation(firestoresByRole[role], role).then(
         () => [role],
         error => (error.code === 'permission-denied' ? [] : Promise.reject(error)),

@@ -48,8 +48,8 @@ const SAMPLE_PATHS = [
   ...SERVER_ONLY_COLLECTIONS.map(path => `${path}/document`),
 ];
 
-function getRolesThatCanUpdate(path, fields, roles?) {
-  return getAllowedRoles(firestore => updateDoc(doc(firestore, path), fields), roles);
+function getRolesThatCanUpdate(path, fields) {
+  return getAllowedRoles(firestore => updateDoc(doc(firestore, path), fields));
 }
 
 describe.each(SAMPLE_PATHS)('%s', path => {
@@ -74,13 +74,13 @@ describe.each(CLIENT_WRITABLE_DOCUMENTS)('$path', ({path, schema, fields, writer
   test.each(Object.keys(schema.shape).filter(field => !(field in fields)))(
     'has the server-only field %s',
     async field => {
-      expect(await getRolesThatCanUpdate(path, {[field]: 'paid'}, [writer])).toEqual([]);
+      expect(await getRolesThatCanUpdate(path, {[field]: 'paid'})).toEqual([]);
     },
   );
 });
 
 test.each(Object.keys(memberSchema.shape))('a member has the server-only field %s', async field => {
-  expect(await getRolesThatCanUpdate(`${ORG}/members/member`, {[field]: 'owner'}, ['owner', 'member'])).toEqual([]);
+  expect(await getRolesThatCanUpdate(`${ORG}/members/member`, {[field]: 'owner'})).toEqual([]);
 });
 
 test('no user can write their own membership', async () => {
@@ -112,7 +112,5 @@ test.each([
   [`${ORG}/events/event`, {targetPaise: -100}],
   ['accounts/member', {name: 5}],
 ])('%s refuses the value %j', async (path, fields) => {
-  const {writer} = CLIENT_WRITABLE_DOCUMENTS.find(document => document.path === path);
-
-  expect(await getRolesThatCanUpdate(path, fields, [writer])).toEqual([]);
+  expect(await getRolesThatCanUpdate(path, fields)).toEqual([]);
 });
