@@ -10,7 +10,7 @@ const REACT_NATIVE_PACKAGES =
   'react-native[^/]*|@react-native[^/]*|@react-navigation|@gorhom|@shopify/flash-list|color[^/]*|gifted-charts-core';
 
 // These tests call the Functions emulator, which serves only the main project.
-const HTTP_TEST_PATTERN = 'test/(browser/.+|functions/(media|memberSecurity|verification))\\.test\\.ts$';
+const HTTP_TEST_PATTERN = 'test/(browser/.+|functions/(media|memberSecurity|privacyPage|verification))\\.test\\.ts$';
 const CROSS_PLATFORM_TESTS = ['<rootDir>/test/acceptance/*.test.tsx', '<rootDir>/src/**/*.test.tsx'];
 
 const commonSettings = {
