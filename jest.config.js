@@ -12,6 +12,7 @@ const REACT_NATIVE_PACKAGES =
 // These tests call the Functions emulator, which serves only the main project.
 const HTTP_TEST_PATTERN = 'test/(browser/.+|functions/(media|memberSecurity|privacyPage|verification))\\.test\\.ts$';
 const CROSS_PLATFORM_TESTS = ['<rootDir>/test/acceptance/*.test.tsx', '<rootDir>/src/**/*.test.tsx'];
+const COMMON_SETUP_NAMES = ['shareLibraries', 'disableKeepAlive'];
 
 const commonSettings = {
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES})/)`],
@@ -30,7 +31,7 @@ function createPhoneProject(platform, testMatch, setupNames = []) {
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
     resolver: getSupportPath('resolver'),
-    setupFiles: ['shareLibraries', 'mockNativeModules'].map(getSupportPath),
+    setupFiles: [...COMMON_SETUP_NAMES, 'mockNativeModules'].map(getSupportPath),
     setupFilesAfterEnv: ['configureScreenTests', ...setupNames].map(getSupportPath),
     testMatch,
     transformIgnorePatterns: [`node_modules/(?!(${REACT_NATIVE_PACKAGES}|${ESM_PACKAGES})/)`],
@@ -51,13 +52,13 @@ module.exports = {
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: [HTTP_TEST_PATTERN],
-      setupFiles: ['shareLibraries', 'isolateProject'].map(getSupportPath),
+      setupFiles: [...COMMON_SETUP_NAMES, 'isolateProject'].map(getSupportPath),
     },
     {
       ...commonSettings,
       displayName: 'http',
       testRegex: HTTP_TEST_PATTERN,
-      setupFiles: [getSupportPath('shareLibraries')],
+      setupFiles: COMMON_SETUP_NAMES.map(getSupportPath),
     },
     createPhoneProject('android', ['<rootDir>/test/screens/*.test.tsx'], ['isolateProject', 'hostFunctions']),
     createPhoneProject('android', CROSS_PLATFORM_TESTS),
