@@ -1,3 +1,4 @@
+import type {DocumentReference} from 'firebase-admin/firestore';
 import {getIstDateKey} from '../../../domain/istDate';
 import {getDocumentPath} from '../../../domain/paths';
 import type {Backend} from '../../backend';
@@ -20,14 +21,19 @@ async function addCashBalances(backend: Backend, owner: FixtureMember): Promise<
   await backend.callFunction(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId, reason: 'Entered twice'});
 }
 
+/** Makes today's figures fail to load until the returned document is deleted. */
+async function addInvalidSummary({firestore}: Backend, orgId: string): Promise<DocumentReference> {
+  const reference = firestore.doc(getDocumentPath(orgId, 'summaries', 'invalid'));
+  await reference.set({period: 'day', periodKey: getIstDateKey(Date.now()), collectorUid: null, totalPaise: ''});
+  return reference;
+}
+
 async function captureHome(
   {t, page, signIn, captureScreen, waitForText}: Driver,
   backend: Backend,
   owner: FixtureMember,
 ): Promise<void> {
-  // A document that is not a summary makes the figures fail.
-  const invalidSummary = backend.firestore.doc(getDocumentPath(owner.orgId, 'summaries', 'invalid'));
-  await invalidSummary.set({period: 'day', periodKey: getIstDateKey(Date.now()), collectorUid: null, totalPaise: ''});
+  const invalidSummary = await addInvalidSummary(backend, owner.orgId);
   const resumeRequests = await delayRequests(page, 'summaries');
   await signIn(owner.uid);
   await waitForText(t('common.tabs.History'));
@@ -38,17 +44,25 @@ async function captureHome(
   await invalidSummary.delete();
 }
 
-async function captureReports({t, page, pressControl, captureScreen, waitForText}: Driver): Promise<void> {
+async function captureReports(
+  {t, page, pressControl, captureScreen, waitForText}: Driver,
+  backend: Backend,
+  owner: FixtureMember,
+): Promise<void> {
   await pressControl(t('reports.title'));
   await page.route('**/print-pdf', route => route.abort(), {times: 1});
   await pressControl(t('reports.summary.open'));
   await waitForText(t('common.unexpectedError'));
   await captureScreen('reports-pdf-failed');
+  const invalidSummary = await addInvalidSummary(backend, owner.orgId);
   const resumeRequests = await delayRequests(page, 'summaries');
   await pressControl(t('history.periods.thisEvent'));
-  await pressControl(t('history.periods.yesterday'));
+  await pressControl(t('history.periods.today'));
   await captureScreen('reports-loading');
   resumeRequests();
+  await waitForText(t('common.errorTitle'));
+  await captureScreen('reports-error');
+  await invalidSummary.delete();
   await pressControl(t('common.back'));
 }
 
@@ -96,7 +110,7 @@ export async function captureScreens(driver: Driver, backend: Backend): Promise<
   await addCashBalances(backend, owner);
   await captureHome(driver, backend, owner);
   await driver.ignoreCrashReports();
-  await captureReports(driver);
+  await captureReports(driver, backend, owner);
   await startFunctions(['recordHandover']);
   await captureHandover(driver);
   await captureNegativeBalance(driver);

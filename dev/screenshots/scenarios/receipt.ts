@@ -8,9 +8,7 @@ import {FUNCTIONS_URL} from '../../emulatorSettings';
 import {addDonor, addMember, addOrganization, addReceipt} from '../../fixtures';
 import {configureReceiptBook} from '../../seed/receiptBook';
 import type {Driver} from '../driver';
-
-// Chromium's PDF viewer raises no event when it has drawn the page.
-const PDF_VIEWER_TIMEOUT_MS = 3500;
+import {waitForPdfPage} from '../waitForPdfPage';
 
 interface ScenarioData {
   ownerUid: string;
@@ -61,7 +59,7 @@ async function captureNewReceipt({t, page, pressControl, captureScreen, waitForT
   await captureScreen('saved');
   await pressControl(t('receipt.pdf.archived'));
   await waitForText(t('receipt.pdf.share'));
-  await page.waitForTimeout(PDF_VIEWER_TIMEOUT_MS);
+  await waitForPdfPage(page);
   await captureScreen('pdf-as-shared');
   // PDF preview, Receipt view and Donor detail.
   for (let screenCount = 3; screenCount > 0; screenCount -= 1) {
@@ -100,7 +98,7 @@ async function captureStatement({t, page, pressControl, captureScreen, waitForTe
   await captureScreen('statement');
   await pressControl(t('receipt.statement.create'));
   await waitForText(t('receipt.pdf.share'));
-  await page.waitForTimeout(PDF_VIEWER_TIMEOUT_MS);
+  await waitForPdfPage(page);
   await captureScreen('statement-pdf');
   await pressControl(t('common.back'));
   await pressControl(previousYear);
