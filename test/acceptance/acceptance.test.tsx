@@ -262,8 +262,7 @@ test('acceptance 10: collecting a pending item closes it, links it to the receip
 
   // The item without a due date is the last card, which pressControl picks.
   await pressControl('Collect');
-  await pressControl('Confirm');
-  await pressControl('Issue');
+  await submitReceiptForm();
   await screen.findByLabelText('Share to WhatsApp');
   await pressControl(/^(Back|Close)$/);
 

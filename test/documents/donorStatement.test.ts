@@ -7,6 +7,7 @@ import {createMemoryWorkspace} from '../../dev/standIns/memoryWorkspace';
 import {getOrganizationPath} from '../../domain/paths';
 import {printDonorStatement} from '../../src/services/documents/printDonorStatement';
 import {readPdf} from '../support/readPdf';
+import {cancelReceipt} from '../support/receiptFixtures';
 
 let now = new Date('2026-01-01T00:00:00Z');
 const backend = createBackend({clock: {now: () => now}});
@@ -22,8 +23,7 @@ beforeAll(async () => {
   };
   await issueAt('2026-03-31T18:29:59Z');
   await issueAt('2026-03-31T18:30:00Z', {amountPaise: 10_000_050, purpose: '<script>Puja</script>'});
-  const {id: receiptId} = await issueAt('2026-09-01T06:00:00Z');
-  await backend.callFunction(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId, reason: 'Duplicate'});
+  await cancelReceipt(backend, owner, await issueAt('2026-09-01T06:00:00Z'), 'Duplicate');
   await issueAt('2026-09-02T06:00:00Z', {donorId: await addDonor(backend, owner, {name: 'Meera Shah'})});
   await issueAt('2027-03-31T18:29:59Z', {amountPaise: 250_000, mode: 'cheque', reference: '000123'});
   await issueAt('2027-03-31T18:30:00Z');

@@ -1,5 +1,6 @@
 import {createBackend} from '../../dev/backend';
 import {addDonor, addMember, addOrganization, addReceipt} from '../../dev/fixtures';
+import {addEvent} from '../../dev/ownerFixtures';
 import {cancelReceipt, correctReceipt, setIssuedCount} from '../support/receiptFixtures';
 import {readCollection, readReceipts} from '../support/recount';
 
@@ -76,7 +77,7 @@ describe('correctReceipt', () => {
   test('the replacement inherits the collector and the event', async () => {
     const member = await addMember(backend, owner.orgId);
     const original = await addReceipt(backend, member);
-    await backend.callFunction(owner.uid, 'startEvent', {orgId: owner.orgId, eventId: 'navratri', name: 'Navratri'});
+    await addEvent(backend, owner);
 
     expect(await correctReceipt(backend, owner, original)).toMatchObject({
       collectorUid: member.uid,

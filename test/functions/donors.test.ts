@@ -1,6 +1,7 @@
 import {createBackend} from '../../dev/backend';
 import {addDonor, addMember, addOrganization, addPendingItem, addReceipt} from '../../dev/fixtures';
 import {getCollectionPath, getDocumentPath} from '../../domain/paths';
+import {cancelReceipt} from '../support/receiptFixtures';
 
 const backend = createBackend();
 const MOBILE = '9876543210';
@@ -136,11 +137,7 @@ describe('deleteDonor', () => {
   test('is refused for a donor with a receipt, even a cancelled one', async () => {
     await saveDonor(owner);
     const receipt = await addReceipt(backend, owner, {donorId: 'anjali'});
-    await backend.callFunction(owner.uid, 'cancelReceipt', {
-      orgId: owner.orgId,
-      receiptId: receipt.id,
-      reason: 'Mistake',
-    });
+    await cancelReceipt(backend, owner, receipt, 'Mistake');
 
     await expect(deleteDonor(owner)).rejects.toMatchObject({details: {reason: 'DONOR_HAS_RECEIPTS'}});
   });

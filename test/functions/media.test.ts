@@ -7,6 +7,7 @@ import {getDocumentPath, getOrganizationPath} from '../../domain/paths';
 import {createSignedQuery} from '../../functions/src/media/signedQuery';
 import {createFunctionMediaStore} from '../../src/services/api/mediaStore';
 import {addImage, buildFileBase64, buildFileBytes, createImagePath} from '../support/media';
+import {cancelReceipt} from '../support/receiptFixtures';
 import {dumpDocumentTree} from '../support/scanFirestore';
 
 const backend = createBackend();
@@ -134,10 +135,6 @@ describe('an archived PDF', () => {
     return backend.callFunction(owner.uid, 'putMedia', {path, base64: buildFileBase64(format)});
   }
 
-  function cancelReceipt() {
-    return backend.callFunction(owner.uid, 'cancelReceipt', {orgId: owner.orgId, receiptId, reason: 'Wrong amount'});
-  }
-
   async function readPdfPath() {
     return (await backend.firestore.doc(getDocumentPath(owner.orgId, 'receipts', receiptId)).get()).get('pdfPath');
   }
@@ -161,14 +158,14 @@ describe('an archived PDF', () => {
   test('is removed by cancelling the receipt', async () => {
     await archiveFile('pdf');
 
-    await cancelReceipt();
+    await cancelReceipt(backend, owner, {id: receiptId});
 
     expect(await dumpDocumentTree(backend.firestore.doc(path))).toEqual([]);
     expect(await readPdfPath()).toBeNull();
   });
 
   test('is refused once the receipt is cancelled', async () => {
-    await cancelReceipt();
+    await cancelReceipt(backend, owner, {id: receiptId});
 
     await expect(archiveFile('pdf')).rejects.toMatchObject({details: {reason: 'MEDIA_RECEIPT_CANCELLED'}});
   });

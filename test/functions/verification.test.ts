@@ -3,6 +3,7 @@ import {FUNCTIONS_URL} from '../../dev/emulatorSettings';
 import {addDonor, addOrganization, addReceipt} from '../../dev/fixtures';
 import {getOrganizationPath} from '../../domain/paths';
 import {buildVerificationUrl} from '../../domain/verification';
+import {cancelReceipt} from '../support/receiptFixtures';
 
 const backend = createBackend({clock: {now: () => new Date('2027-03-31T18:30:00Z')}});
 let owner;
@@ -28,11 +29,7 @@ test("a receipt's link opens a page with its details", async () => {
 test('the page of a cancelled receipt says so and holds nothing about the donor', async () => {
   const donorId = await addDonor(backend, owner, {name: 'Meera', mobile: '9123456789', address: 'Kothrud'});
   const receipt = await addReceipt(backend, owner, {donorId, purpose: 'Memorial', mode: 'cheque', reference: '004512'});
-  await backend.callFunction(owner.uid, 'cancelReceipt', {
-    orgId: owner.orgId,
-    receiptId: receipt.id,
-    reason: 'Bounced',
-  });
+  await cancelReceipt(backend, owner, receipt, 'Bounced');
 
   const {texts, html} = await fetchPage(receipt);
 

@@ -2,6 +2,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {createBackend} from '../../dev/backend';
 import {addDonor, addMember, addOrganization, addPendingItem, addReceipt} from '../../dev/fixtures';
+import {addEvent} from '../../dev/ownerFixtures';
 import {getCollectionPath} from '../../domain/paths';
 import {enterText, pressControl} from '../support/interactions';
 import {createTestPhone} from '../support/testPhone';
@@ -141,7 +142,7 @@ describe('Donors', () => {
 
   test('"Not yet this event" lists a donor whose only receipt is from an earlier event', async () => {
     await addReceipt(backend, owner, {donorId: await addDonor(backend, owner, {name: 'Vikram Pawar'})});
-    await backend.callFunction(owner.uid, 'startEvent', {orgId: owner.orgId, eventId: 'navratri', name: 'Navratri'});
+    await addEvent(backend, owner);
     await addReceipt(backend, owner);
     await openTab('Donors', '2 donors');
 

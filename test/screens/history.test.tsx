@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createBackend} from '../../dev/backend';
 import {addBulkOrganization} from '../../dev/bulk/addBulkOrganization';
 import {addDonor, addMember, addOrganization, addReceipt} from '../../dev/fixtures';
+import {addEvent} from '../../dev/ownerFixtures';
 import {getDocumentPath} from '../../domain/paths';
 import {List} from '../../src/components/ui';
 import * as receiptsApi from '../../src/services/api/receipts';
@@ -88,7 +89,7 @@ test('the search finds receipts of an earlier event by number, UTR, mobile and n
   await addReceipt(backend, owner, {donorId: sureshId});
   await addReceipt(backend, owner, {...UPI, reference: '612345678901'});
   await addReceipt(backend, owner, {donorId: await addDonor(backend, owner, {name: 'माधुरी पाटील'})});
-  await backend.callFunction(owner.uid, 'startEvent', {orgId: owner.orgId, eventId: 'navratri', name: 'Navratri'});
+  await addEvent(backend, owner);
   await addReceipt(backend, owner, {donorId: sureshId});
   await openHistory(owner);
 

@@ -3,6 +3,7 @@ import {createBackend} from '../../dev/backend';
 import {addDonor, addMember, addOrganization, addReceipt, createRandomMobile} from '../../dev/fixtures';
 import {getAccount} from '../../functions/src/signIn/accountStore';
 import {enterText, pressControl} from '../support/interactions';
+import {submitReceiptForm} from '../support/newReceiptScreen';
 import {createRandomEmail, createRandomPhone} from '../support/signIn';
 import {getWorkspaceKeys} from '../support/signInScreens';
 import {createTestPhone} from '../support/testPhone';
@@ -37,8 +38,7 @@ async function launchWithUnsentWork(uid) {
   await enterText('Donor name', 'Anjali Deshpande');
   await pressControl('Add donor');
   await enterText('Amount', '501');
-  await pressControl('Confirm');
-  await pressControl('Issue');
+  await submitReceiptForm();
   await screen.findByText('Connect to issue receipt');
   await phone.launchApp();
 }

@@ -5,6 +5,7 @@ import {createMemoryMediaStore} from '../../dev/standIns/memoryMediaStore';
 import {getDocumentPath, getOrganizationPath} from '../../domain/paths';
 import {createId} from '../../src/services/createId';
 import {enterText, findControl, pressControl} from '../support/interactions';
+import {submitReceiptForm} from '../support/newReceiptScreen';
 import {openReceipt} from '../support/receiptScreen';
 import {createTestPhone} from '../support/testPhone';
 
@@ -170,8 +171,7 @@ test('a receipt that was just issued is marked, and Next receipt opens an empty 
   await pressControl('Anjali Deshpande');
   await pressControl('New receipt');
   await enterText('Amount', '501');
-  await pressControl('Confirm');
-  await pressControl('Issue');
+  await submitReceiptForm();
   await screen.findByLabelText('Receipt issued');
 
   await pressControl('Next receipt');

@@ -4,6 +4,7 @@ import {createBackend} from '../../dev/backend';
 import {addDonor, addMember, addOrganization} from '../../dev/fixtures';
 import {DAY_MS} from '../../domain/istDate';
 import {enterText, findControl, pressControl} from '../support/interactions';
+import {submitReceiptForm} from '../support/newReceiptScreen';
 import {createTestPhone} from '../support/testPhone';
 
 const BUY_LABEL = 'Buy 1 year for ₹999';
@@ -38,8 +39,7 @@ test('after a purchase at 25 receipts, the kept draft is issued as number 26', a
   await enterText('Donor', '9876543210');
   await screen.findByText('Anjali Deshpande');
   await enterText('Amount', '501');
-  await pressControl('Confirm');
-  await pressControl('Issue');
+  await submitReceiptForm();
 
   await pressControl(BUY_LABEL);
   await screen.findByText('Your plan is active');
