@@ -34,7 +34,11 @@ export interface Driver {
   pressControl(label: string | RegExp): Promise<void>;
   enterText(label: string, text: string): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;
+  /** Presses the backdrop of the open bottom sheet. */
+  closeSheet(): Promise<void>;
   setOnline(isOnline: boolean): Promise<void>;
+  /** Fails the next request whose URL ends with `endpointName`, as a lost connection does. */
+  abortNextRequest(endpointName: string): Promise<void>;
   /** Keeps the failures that a scenario causes on purpose out of `loggedErrors`. */
   ignoreCrashReports(): Promise<void>;
   captureScreen(name: string): Promise<void>;
@@ -96,10 +100,14 @@ export async function createDriver(
     },
     waitForText: text =>
       page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({visible: true}).first().waitFor(),
+    closeSheet: () => page.mouse.click(1, 1),
     async setOnline(isOnline) {
       await page.context().setOffline(!isOnline);
       // Chromium fires neither event on a computer with no network.
       await page.evaluate(type => window.dispatchEvent(new Event(type)), isOnline ? 'online' : 'offline');
+    },
+    async abortNextRequest(endpointName) {
+      await page.route(`**/${endpointName}`, route => route.abort(), {times: 1});
     },
     ignoreCrashReports: () =>
       page.evaluate(() => void Object.assign(window.preview.platform.crashReporter, {reportError() {}})),

@@ -45,12 +45,12 @@ async function captureHome(
 }
 
 async function captureReports(
-  {t, page, pressControl, captureScreen, waitForText}: Driver,
+  {t, page, pressControl, captureScreen, waitForText, abortNextRequest}: Driver,
   backend: Backend,
   owner: FixtureMember,
 ): Promise<void> {
   await pressControl(t('reports.title'));
-  await page.route('**/print-pdf', route => route.abort(), {times: 1});
+  await abortNextRequest('print-pdf');
   await pressControl(t('reports.summary.open'));
   await waitForText(t('common.unexpectedError'));
   await captureScreen('reports-pdf-failed');
@@ -87,12 +87,20 @@ async function captureNegativeBalance({
   await captureScreen('cash-older-offline');
 }
 
-async function captureHandover({t, page, pressControl, enterText, captureScreen, waitForText}: Driver): Promise<void> {
+async function captureHandover({
+  t,
+  page,
+  pressControl,
+  enterText,
+  captureScreen,
+  waitForText,
+  abortNextRequest,
+}: Driver): Promise<void> {
   await pressControl(t('cash.title'));
   await pressControl(/^Rohan Jadhav,/);
   await pressControl(t('cash.record'));
   await enterText(t('cash.amount'), '5000');
-  await page.route('**/recordHandover', route => route.abort(), {times: 1});
+  await abortNextRequest('recordHandover');
   await pressControl(t('common.save'));
   await waitForText(t('common.connectionError'));
   await captureScreen('cash-record-failed');

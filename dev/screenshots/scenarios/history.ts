@@ -63,7 +63,14 @@ async function captureSearch({t, pressControl, enterText, captureScreen, waitFor
   await pressControl(t('history.search.clear'));
 }
 
-async function captureExports({page, t, pressControl, captureScreen, waitForText}: Driver): Promise<void> {
+async function captureExports({
+  page,
+  t,
+  pressControl,
+  captureScreen,
+  waitForText,
+  abortNextRequest,
+}: Driver): Promise<void> {
   await pressControl(t('history.export.title'));
   await captureScreen('export');
   await page.evaluate(() => {
@@ -81,7 +88,7 @@ async function captureExports({page, t, pressControl, captureScreen, waitForText
   await waitForText(t('common.unexpectedError'));
   await captureScreen('export-failed');
 
-  await page.route('**/print-pdf', route => route.abort(), {times: 1});
+  await abortNextRequest('print-pdf');
   await pressControl(t('history.register.title'));
   await waitForText(t('common.errorTitle'));
   await captureScreen('register-failed');

@@ -4,7 +4,7 @@ import {addMember, addOrganization, addReceipt, createRandomMobile} from '../../
 import type {Driver} from '../driver';
 
 export async function captureScreens(
-  {t, signIn, pressControl, enterText, captureScreen, waitForText, setOnline, page}: Driver,
+  {t, signIn, pressControl, enterText, captureScreen, waitForText, setOnline, page, closeSheet}: Driver,
   backend: Backend,
 ): Promise<void> {
   const {orgId, uid} = await addOrganization(backend);
@@ -34,8 +34,7 @@ export async function captureScreens(
   }, CODE_LIFETIME_MS);
   await waitForText(t('members.code.expired'));
   await captureScreen('code-expired');
-  // The top-left corner is the sheet's backdrop.
-  await page.mouse.click(1, 1);
+  await closeSheet();
   await pressControl(t('common.back'));
 
   await addReceipt(backend, await addMember(backend, orgId), {amountPaise: 1_250_000});

@@ -133,8 +133,14 @@ async function captureCancellation({t, pressControl, captureScreen}: Driver): Pr
   await captureScreen('21-correction');
 }
 
-async function captureFailedCorrection({t, pressControl, captureScreen, waitForText, page}: Driver): Promise<void> {
-  await page.route('**/correctReceipt', route => route.abort(), {times: 1});
+async function captureFailedCorrection({
+  t,
+  pressControl,
+  captureScreen,
+  waitForText,
+  abortNextRequest,
+}: Driver): Promise<void> {
+  await abortNextRequest('correctReceipt');
   await pressControl(t('newReceipt.confirm'));
   await pressControl(t('newReceipt.issue'));
   await waitForText(t('newReceipt.drafts.sentHint'));

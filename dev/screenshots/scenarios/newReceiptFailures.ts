@@ -24,6 +24,7 @@ async function captureStorageFailure({
   enterText,
   captureScreen,
   waitForText,
+  closeSheet,
 }: Driver): Promise<void> {
   const controls = await page.evaluateHandle(() => {
     const {storage} = window.preview.platform;
@@ -34,8 +35,7 @@ async function captureStorageFailure({
   await pressControl(t('newReceipt.issue'));
   await waitForText(t('sync.storageError'));
   await captureScreen('preview-storage-error');
-  // The top-left corner is the sheet's backdrop.
-  await page.mouse.click(1, 1);
+  await closeSheet();
   await enterText(t('newReceipt.amount'), '750');
   await waitForText(t('sync.storageError'));
   await captureScreen('form-storage-error');

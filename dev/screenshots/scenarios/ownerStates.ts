@@ -55,11 +55,12 @@ async function captureStartEvent({
   enterText,
   captureScreen,
   waitForText,
+  abortNextRequest,
 }: Driver): Promise<void> {
   await pressControl(t('events.startNext'));
   await enterText(t('events.name'), 'Navratri');
   await pressControl(t('common.continue'));
-  await page.route('**/startEvent', route => route.abort(), {times: 1});
+  await abortNextRequest('startEvent');
   await pressControl(t('events.start'));
   await waitForText(t('common.connectionError'));
   await captureScreen('events-start-failed');

@@ -4,7 +4,7 @@ import {addDonor, addMember, addOrganization, addPendingItem} from '../../fixtur
 import type {Driver} from '../driver';
 
 export async function captureScreens(
-  {page, t, language, signIn, pressControl, enterText, captureScreen, waitForText, setOnline}: Driver,
+  {t, language, signIn, pressControl, enterText, captureScreen, waitForText, setOnline, closeSheet}: Driver,
   backend: Backend,
 ): Promise<void> {
   const {orgId} = await addOrganization(backend, {language});
@@ -50,8 +50,7 @@ export async function captureScreens(
   await enterText(t('newReceipt.amount'), '11,000');
   await pressControl(t('pending.dueDate'));
   await captureScreen('due-date');
-  // The top of the backdrop closes the sheet.
-  await page.mouse.click(200, 5);
+  await closeSheet();
   await pressControl(t('pending.tomorrow'));
   await captureScreen('form');
   await pressControl(t('common.save'));
